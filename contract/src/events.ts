@@ -1,0 +1,27 @@
+import type { PUSH_KINDS } from './vocabulary';
+
+/** What a tap on a notification opens: `id` is a message's for `message`, else an appointment's. */
+export interface PushTarget {
+  kind: (typeof PUSH_KINDS)[number];
+  id: string;
+}
+
+export interface PushPayload extends PushTarget {
+  title: string;
+  message: string;
+}
+
+/**
+ * Says what to fetch again, never what changed. One event may stand for many records, and then `id` is one of them.
+ * `link.changed` also covers a facility's name and rules. The `id` of `slots.changed` is the facility's.
+ */
+export interface ChangeEvent {
+  type: 'appointment.changed' | 'programme.changed' | 'link.changed' | 'message.new' | 'slots.changed';
+  id: string;
+}
+
+export type ServerFrame = { type: 'ready' } | { type: 'pong' } | { type: 'push'; push: PushPayload } | ChangeEvent;
+export type ClientFrame = { token: string } | { type: 'ping' };
+
+/** The socket's close code for a dead token. Any other close is worth a retry. */
+export const SOCKET_SESSION_EXPIRED = 4401;

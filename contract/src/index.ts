@@ -1,0 +1,10 @@
+// Types and pure rules only, so that zod stays out of the phone bundle. The schemas are in `./schemas`.
+export * from './actions';
+export * from './errors';
+export * from './events';
+export * from './german-time';
+export * from './inputs';
+export * from './next-appointment';
+export * from './programme-standing';
+export * from './vocabulary';
+export type * from './schemas/replies';

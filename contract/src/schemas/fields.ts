@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+/** PostgreSQL stores neither NUL nor half a surrogate pair, and the other control characters are never meant. */
+const ONE_LINE = /^[^\p{Cc}\p{Cs}]*$/u;
+
+export const line = (maxLength: number) =>
+  z.string().trim().min(1).max(maxLength).regex(ONE_LINE, 'must be one line of plain text');
+
+export const ref = line(100);
+
+export const count = (min: number, max: number) => z.int().min(min).max(max);
+
+const inThisCentury = [(value: string) => value.startsWith('20'), 'must be in the years 2000 to 2099'] as const;
+
+export const date = z.iso.date().refine(...inThisCentury);
+export const instant = z.iso.datetime({ offset: true }).refine(...inThisCentury);
+
+const isBlank = (value: unknown) => value === null || (typeof value === 'string' && value.trim() === '');
+
+export const unlessBlank = <T extends z.ZodType>(schema: T) =>
+  z.preprocess((value) => (isBlank(value) ? undefined : value), schema.optional()).optional();
