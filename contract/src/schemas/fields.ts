@@ -2,13 +2,19 @@ import { z } from 'zod';
 
 /** PostgreSQL stores neither NUL nor half a surrogate pair, and the other control characters are never meant. */
 const ONE_LINE = /^[^\p{Cc}\p{Cs}]*$/u;
+const MANY_LINES = /^(?:[^\p{Cc}\p{Cs}]|[\n\r\t])*$/u;
 
 export const line = (maxLength: number) =>
   z.string().trim().min(1).max(maxLength).regex(ONE_LINE, 'must be one line of plain text');
 
+export const paragraphs = (maxLength: number) =>
+  z.string().trim().min(1).max(maxLength).regex(MANY_LINES, 'must be plain text');
+
 export const ref = line(100);
 
 export const count = (min: number, max: number) => z.int().min(min).max(max);
+
+export const version = count(1, 2_000_000_000);
 
 const inThisCentury = [(value: string) => value.startsWith('20'), 'must be in the years 2000 to 2099'] as const;
 

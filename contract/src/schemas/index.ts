@@ -1,3 +1,5 @@
+export * from './facility';
 export * from './fields';
 export * from './records';
 export * from './replies';
+export * from './requests';

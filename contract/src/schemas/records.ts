@@ -1,13 +1,15 @@
 // What a facility writes. Only `ref` is always needed: an omitted, null or blank field keeps its stored value.
 import { z } from 'zod';
 import { APPOINTMENT_STATUSES, PROGRAMME_TYPES } from '../vocabulary';
-import { count, date, instant, line, ref, unlessBlank } from './fields';
+import { count, date, instant, line, ref, unlessBlank, version } from './fields';
 
 export const MAX_RECORDS = 100_000;
 export const MAX_RECORDS_BYTES = 32 * 1024 * 1024;
 
+const identity = { ref, version: unlessBlank(version) };
+
 export const programmeRecord = z.strictObject({
-  ref,
+  ...identity,
   participantRef: unlessBlank(ref),
   type: unlessBlank(z.enum(PROGRAMME_TYPES)),
   prescriptionNo: unlessBlank(line(100)),
@@ -32,7 +34,7 @@ const groupSession = {
 };
 
 export const slotRecord = z.strictObject({
-  ref,
+  ...identity,
   ...groupSession,
   capacity: unlessBlank(count(0, 1000)),
   bookedElsewhere: unlessBlank(count(0, 1000)),
@@ -42,23 +44,27 @@ export const slotRecord = z.strictObject({
 export type SlotRecord = z.output<typeof slotRecord>;
 
 export const appointmentRecord = z.strictObject({
-  ref,
+  ...identity,
   programmeRef: unlessBlank(ref),
   slotRef: unlessBlank(ref),
   ...groupSession,
   status: unlessBlank(z.enum(APPOINTMENT_STATUSES)),
-  version: unlessBlank(count(1, 2_000_000_000)),
 });
 export type AppointmentRecord = z.output<typeof appointmentRecord>;
 
-export const recordsBody = z.strictObject({
-  programmes: z.array(programmeRecord).max(MAX_RECORDS).optional(),
-  slots: z.array(slotRecord).max(MAX_RECORDS).optional(),
-  appointments: z.array(appointmentRecord).max(MAX_RECORDS).optional(),
-});
+export const RECORD_KINDS = ['programmes', 'slots', 'appointments'] as const;
+export type RecordKind = (typeof RECORD_KINDS)[number];
+
+export const recordsBody = z
+  .strictObject({
+    programmes: z.array(programmeRecord).optional(),
+    slots: z.array(slotRecord).optional(),
+    appointments: z.array(appointmentRecord).optional(),
+  })
+  .describe(`At most ${MAX_RECORDS} records and ${MAX_RECORDS_BYTES} bytes. Stored all or nothing.`);
 export type Records = z.output<typeof recordsBody>;
 
-export const recordsQuery = z.object({ dryRun: z.stringbool().optional() });
+export const recordsQuery = z.strictObject({ dryRun: z.stringbool().optional() });
 
 const refsByKind = z.object({
   programmes: z.array(z.string()),
@@ -70,7 +76,7 @@ export const recordsReply = z.object({
   created: z.int(),
   updated: z.int(),
   unchanged: z.int(),
-  kept: z.array(z.string()).describe('Appointments left alone, because the record is older than what is stored'),
+  kept: z.array(z.string()).describe('Records left alone, because what is stored is newer'),
   preview: z.object({ created: refsByKind, updated: refsByKind }).optional().describe('Only with dryRun'),
 });
 export type RecordsOutcome = z.infer<typeof recordsReply>;

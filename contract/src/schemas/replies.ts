@@ -20,11 +20,12 @@ export const errorReply = z.object({
   message: z.string(),
   retryAfterSeconds: z.int().optional(),
   problems: z
-    .array(z.object({ path: z.array(z.union([z.string(), z.int()])), message: z.string() }))
+    .array(z.object({ path: z.array(z.string()), message: z.string() }))
     .optional()
-    .describe('With invalid_input: each faulty field, such as ["appointments", 3, "slotRef"]'),
+    .describe('With invalid_input: each faulty field, such as ["appointments", "3", "slotRef"]'),
 });
 export type ErrorReply = z.infer<typeof errorReply>;
+export type Problem = NonNullable<ErrorReply['problems']>[number];
 
 export const configReply = z.object({
   supportEmail: z.string().nullable(),

@@ -1,0 +1,33 @@
+import { listAppointments } from '../appointments/queries';
+import { asParticipant } from '../db/access';
+import { iso } from '../db/tables';
+import { listLinks } from '../links/queries';
+import { listMessages } from '../messages/routes';
+import { listProgrammes } from '../programmes/queries';
+import { readPrefs } from '../push/routes';
+import type { Services } from '../services';
+import { readAccount } from './account';
+
+export async function exportAccount(services: Services, sessionId: string) {
+  const now = services.now();
+  const { appointments } = await listAppointments(services, sessionId, {});
+  return asParticipant(services.db, sessionId, async (tx) => ({
+    exportedAt: iso(now),
+    account: await readAccount(tx),
+    signIns: await tx.selectFrom('session').select('expiresAt').execute(),
+    links: await listLinks(tx),
+    redeemedCodes: await tx.selectFrom('appCode').select(['facilityId', 'redeemedAt']).execute(),
+    programmes: await listProgrammes(tx, now),
+    appointments,
+    changes: await tx
+      .selectFrom('participantChange')
+      .select(['kind', 'changedAt', 'appointmentId', 'startsAt', 'previousStartsAt', 'cancelReason'])
+      .orderBy('changedAt')
+      .execute(),
+    messages: await listMessages(tx),
+    readMarks: await tx.selectFrom('messageRead').select(['messageId', 'readAt']).execute(),
+    prefs: await readPrefs(tx),
+    devices: await tx.selectFrom('deviceToken').select(['token', 'platform', 'language', 'updatedAt']).execute(),
+    reminders: await tx.selectFrom('reminder').select(['appointmentId', 'startsAt']).execute(),
+  }));
+}

@@ -1,0 +1,62 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import pg from 'pg';
+import type { Log } from '../log';
+import { type Engine, EVENT_CHANNEL, isoTypes, type Listener } from './engine';
+
+const POOL_SIZE = 12;
+const CONNECT_TIMEOUT_MS = 10_000;
+const RELISTEN_AFTER_MS = 500;
+const LISTEN_CHECK_MS = 15_000;
+
+export function openPostgres(connectionString: string, log: Log): Engine {
+  const connection = {
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    // JIT compiling takes longer than any query here. The default search path would change with the role.
+    options: '-c jit=off -c datestyle=ISO -c search_path=public',
+  };
+  const pool = new pg.Pool({ ...connection, max: POOL_SIZE, idleTimeoutMillis: 300_000, types: isoTypes });
+  // A lost connection also fails its query, which is where it is handled. Unheard, it would end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
+
+  let closed = false;
+  let listening: pg.Client | undefined;
+
+  async function connectListener(listener: Listener) {
+    const client = new pg.Client({ ...connection, application_name: 'rehab-listen', query_timeout: CONNECT_TIMEOUT_MS });
+    listening = client;
+    client.on('error', () => void client.end());
+    client.on('notification', ({ payload }) => listener.onEvent(payload ?? ''));
+    await client.connect();
+    await client.query(`listen ${EVENT_CHANNEL}`);
+    // A connection that died silently would otherwise look like a quiet day.
+    const check = setInterval(() => client.query('select').catch(() => client.end()), LISTEN_CHECK_MS);
+    client.once('end', () => {
+      clearInterval(check);
+      void relisten(listener);
+    });
+  }
+
+  async function relisten(listener: Listener) {
+    if (!closed) log.warn('Lost the database connection for live events');
+    while (!closed) {
+      try {
+        await connectListener(listener);
+        return listener.onResumed();
+      } catch {
+        await sleep(RELISTEN_AFTER_MS);
+      }
+    }
+  }
+
+  return {
+    pool,
+    listen: connectListener,
+    async close() {
+      closed = true;
+      await Promise.all([listening?.end(), pool.end()]);
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import { facilityKeyReply, facilityPatch, facilityReply } from '@rehab-sport/contract/schemas';
+import { asFacility, writeAsFacility } from '../db/access';
+import type { Db } from '../db/tables';
+import { publish } from '../events/publish';
+import type { Api } from '../http/api';
+import type { Services } from '../services';
+import { codeRoutes } from './code-routes';
+import { replaceFacilityKey } from './keys';
+import { listRoutes } from './list-routes';
+import { messageRoute } from './message-route';
+import { recordRoutes } from './records/routes';
+import { removalRoutes } from './removal-routes';
+
+const readFacility = (tx: Db) => tx.selectFrom('facility').selectAll().executeTakeFirstOrThrow();
+
+function settingsRoutes(api: Api, { db }: Services) {
+  api.get('/facility', { schema: { response: { 200: facilityReply } } }, ({ facilityId }) => asFacility(db, facilityId, readFacility));
+
+  api.patch('/facility', { schema: { body: facilityPatch, response: { 200: facilityReply } } }, ({ facilityId, body }) =>
+    writeAsFacility(db, facilityId, async (tx) => {
+      if (Object.keys(body).length > 0) {
+        await tx.updateTable('facility').set(body).where('id', '=', facilityId).execute();
+        await publish(tx, [{ topic: `members:${facilityId}`, type: 'link.changed', id: facilityId }]);
+      }
+      return readFacility(tx);
+    }),
+  );
+
+  api.post('/facility/key', { schema: { response: { 200: facilityKeyReply } } }, ({ facilityId }) =>
+    writeAsFacility(db, facilityId, (tx) => replaceFacilityKey(tx, facilityId)),
+  );
+}
+
+export function facilityRoutes(api: Api, services: Services) {
+  for (const addRoutes of [settingsRoutes, recordRoutes, listRoutes, removalRoutes, codeRoutes, messageRoute]) {
+    addRoutes(api, services);
+  }
+}

@@ -1,0 +1,2 @@
+export { StartError } from './errors';
+export { serve } from './serve';

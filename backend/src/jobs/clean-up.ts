@@ -1,0 +1,17 @@
+import { DAY_MS } from '@rehab-sport/contract';
+import { iso } from '../db/tables';
+import type { Services } from '../services';
+
+const UNVERIFIED_KEPT_MS = 7 * DAY_MS;
+
+export async function cleanUp({ db, now }: Services) {
+  for (const table of ['session', 'mail', 'push', 'throttle'] as const) {
+    await db.deleteFrom(table).where('expiresAt', '<', iso(now())).execute();
+  }
+  await db.deleteFrom('reminder').where('startsAt', '<', iso(now())).execute();
+  await db
+    .deleteFrom('account')
+    .where('emailVerified', '=', false)
+    .where('createdAt', '<', iso(now() - UNVERIFIED_KEPT_MS))
+    .execute();
+}

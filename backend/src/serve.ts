@@ -1,0 +1,35 @@
+import { existsSync } from 'node:fs';
+import { DEMO_SIGN_IN, loadDemo } from './demo/load-demo';
+import { type PreparedServer, startServer } from './server';
+
+const SHUTDOWN_GRACE_MS = 25_000;
+
+async function trialNotes(server: PreparedServer) {
+  const { dataDir, smtpUrl, port } = server.services.settings;
+  const facilities = await loadDemo(server);
+  return [
+    `This is a trial with invented data, kept in ${dataDir}`,
+    `  Demo sign-in      ${DEMO_SIGN_IN.email} / ${DEMO_SIGN_IN.password}`,
+    ...facilities.map(({ name, unusedCode }) => `  Unused app code   ${unusedCode} (${name})`),
+    ...(smtpUrl ? [] : [`  Mail shows at     http://127.0.0.1:${port}/mailbox`]),
+    '  Facility keys     demo.json in that folder',
+    '',
+  ];
+}
+
+/** Runs the server until it is told to stop, then lets open requests and sendings finish. */
+export async function serve(webRoot: string) {
+  const signalled = new Promise((resolve) => ['SIGINT', 'SIGTERM'].forEach((signal) => process.on(signal, resolve)));
+  const server = await startServer({
+    env: process.env,
+    webRoot: existsSync(webRoot) ? webRoot : undefined,
+    beforeListening: async (ready) => {
+      if (ready.services.settings.trial) console.log((await trialNotes(ready)).join('\n'));
+    },
+  });
+  console.log(`Rehab Sport Appointment is running at ${server.address}`);
+
+  await signalled;
+  setTimeout(() => process.exit(1), SHUTDOWN_GRACE_MS).unref();
+  await server.stop();
+}

@@ -1,0 +1,101 @@
+// The operator's and the facility's routes, apart from writing records.
+import { z } from 'zod';
+import { CANCEL_REASONS } from '../vocabulary';
+import { count, line, paragraphs, ref } from './fields';
+import { appointmentReply, facilityReply, programmeReply, slotReply } from './replies';
+import { periodQuery } from './requests';
+
+export const PAGE_SIZE = 2000;
+
+const deadlineHours = count(0, 24 * 90);
+
+export const facilityBody = z.strictObject({
+  name: line(200),
+  address: line(300),
+  phonePublic: line(40)
+    .regex(/^\+?[\d ()/-]*\d[\d ()/-]*$/, 'must be a phone number')
+    .nullish(),
+  allowsCancel: z.boolean(),
+  cancelDeadlineHours: deadlineHours,
+  rescheduleDeadlineHours: deadlineHours,
+  expiryWarnDays: count(0, 365).optional(),
+});
+export type FacilitySettings = z.output<typeof facilityBody>;
+export const facilityPatch = facilityBody.partial();
+export const facilityKeyReply = z.object({ id: z.uuid(), key: z.string() });
+export type FacilityKey = z.infer<typeof facilityKeyReply>;
+export const facilitiesReply = z.object({ facilities: z.array(facilityReply) });
+
+export const refParams = z.object({ ref });
+export const pageQuery = periodQuery.extend({ after: ref.optional(), ref: ref.optional() });
+export type PageQuery = z.output<typeof pageQuery>;
+
+const next = z.string().nullable().describe('Pass as `after` for the next page; null on the last one');
+const versioned = { ref: z.string(), version: z.int() };
+const ownAddress = z.string().nullable().describe("Null where it is the facility's address");
+
+const listedProgramme = programmeReply.extend({
+  ...versioned,
+  unitsReported: z.int().nullable().describe('The last unitsDone that the facility sent'),
+});
+export type ListedProgramme = z.infer<typeof listedProgramme>;
+export const programmePage = z.object({ programmes: z.array(listedProgramme), next });
+
+const listedSlot = slotReply.omit({ freePlaces: true }).extend({
+  ...versioned,
+  locationAddress: ownAddress,
+  capacity: z.int(),
+  bookedElsewhere: z.int(),
+  booked: z.int(),
+  group: z.string().nullable(),
+  cancelled: z.boolean(),
+});
+export type ListedSlot = z.infer<typeof listedSlot>;
+export const slotPage = z.object({ slots: z.array(listedSlot), next });
+
+const listedAppointment = appointmentReply.omit({ actions: true }).extend({
+  ...versioned,
+  locationAddress: ownAddress,
+  programmeRef: z.string(),
+  slotRef: z.string().nullable(),
+});
+export type ListedAppointment = z.infer<typeof listedAppointment>;
+export const appointmentPage = z.object({ appointments: z.array(listedAppointment), next });
+
+export const changesQuery = z.object({ after: z.string().regex(/^\d{1,9}$/, 'must be a `next` value').optional() });
+const participantChange = z.object({
+  number: z.int(),
+  kind: z.enum(['rescheduled', 'cancelled']),
+  changedAt: z.iso.datetime(),
+  appointmentId: z.uuid(),
+  appointmentRef: z.string(),
+  participantRef: z.string(),
+  version: z.int(),
+  startsAt: z.iso.datetime(),
+  slotRef: z.string().nullable(),
+  previousStartsAt: z.iso.datetime().nullable(),
+  previousSlotRef: z.string().nullable(),
+  cancelReason: z.enum(CANCEL_REASONS).nullable(),
+});
+export type ParticipantChange = z.infer<typeof participantChange>;
+export const changesReply = z.object({
+  changes: z.array(participantChange),
+  next: z.string().describe('Pass as `after`, now or later, for what follows'),
+});
+export type ChangesPage = z.infer<typeof changesReply>;
+
+export const issueCodeBody = z.strictObject({ participantRef: ref });
+export const issuedCodeReply = z.object({ id: z.uuid(), code: z.string() });
+export type IssuedCode = z.infer<typeof issuedCodeReply>;
+const listedCode = z.object({
+  id: z.uuid(),
+  participantRef: z.string(),
+  status: z.enum(['issued', 'redeemed', 'revoked']),
+  issuedAt: z.iso.datetime(),
+  redeemedAt: z.iso.datetime().nullable(),
+});
+export type ListedCode = z.infer<typeof listedCode>;
+export const codesReply = z.object({ codes: z.array(listedCode) });
+
+export const messageBody = z.strictObject({ title: line(200), body: paragraphs(5000), participantRef: ref.nullish() });
+export const sentMessageReply = z.object({ id: z.uuid() });
