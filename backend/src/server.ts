@@ -38,6 +38,13 @@ async function listen(app: FastifyInstance, { host, port }: { host: string; port
   }
 }
 
+/** A connection that is busy when closing begins would otherwise stay open, idle, until its keep-alive ends. */
+async function drain(app: FastifyInstance) {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+  await app.close();
+  clearInterval(sweep);
+}
+
 export async function startServer(options: ServerOptions) {
   const { env, webRoot, now = Date.now, logTo = process.stdout, prepare, beforeListening } = options;
   const given = readEnvironment(env);
@@ -71,7 +78,7 @@ export async function startServer(options: ServerOptions) {
     const sendMail = settings.smtpUrl ? openSmtp(settings.smtpUrl) : openMailbox(app, settings);
     await serveWebApp(app, webRoot);
     const jobs = startJobs(services, hub, sendMail);
-    opened.push(jobs.stop, () => app.close());
+    opened.push(jobs.stop, () => drain(app));
     await beforeListening?.({ app, services });
     const address = await listen(app, settings);
 

@@ -6,6 +6,5 @@ export * from './german-time';
 export * from './inputs';
 export * from './next-appointment';
 export * from './programme-standing';
-export * from './repeats';
 export * from './vocabulary';
 export type * from './schemas/replies';

@@ -1,11 +1,5 @@
 // A participant's move or cancellation. Place counts, the change feed and the live events follow by trigger.
-import {
-  type Action,
-  type Appointment,
-  type CancelReason,
-  isCancelledByParticipant,
-  isMovedByParticipantTo,
-} from '@rehab-sport/contract';
+import type { Action, Appointment, CancelReason } from '@rehab-sport/contract';
 import { sql } from 'kysely';
 import { asParticipant } from '../db/access';
 import { type Db, iso } from '../db/tables';
@@ -24,7 +18,8 @@ const slotUnavailable = () => new ApiError('slot_unavailable', 'Slot no longer a
 interface Change {
   appointmentId: string;
   version: number | undefined;
-  isRepeat(appointment: Appointment): boolean;
+  /** Whether the appointment already is as this change would leave it. */
+  isDone(appointment: Appointment): boolean;
   action(appointment: Appointment): Action;
   apply(tx: Db, appointment: Appointment, now: number): Promise<void>;
 }
@@ -36,7 +31,8 @@ function makeChange(services: Services, sessionId: string, change: Change) {
     const now = services.now();
     const appointment = await readAppointment(tx, change.appointmentId, now);
 
-    if (change.isRepeat(appointment)) return appointment;
+    const isRepeat = appointment.changedBy === 'participant' && change.isDone(appointment);
+    if (isRepeat) return appointment;
     if (change.version !== undefined && change.version !== appointment.version) {
       throw new ApiError('appointment_changed', 'This appointment has changed in the meantime.');
     }
@@ -55,12 +51,12 @@ export const reschedule = (
   services: Services,
   sessionId: string,
   appointmentId: string,
-  { slotId, version }: { slotId: string; version?: number },
+  { slotId, startsAt, version }: { slotId: string; startsAt?: string; version?: number },
 ) =>
   makeChange(services, sessionId, {
     appointmentId,
     version,
-    isRepeat: (appointment) => isMovedByParticipantTo(appointment, slotId),
+    isDone: (appointment) => appointment.status === 'rescheduled' && appointment.slotId === slotId,
     action: ({ actions }) => actions.reschedule,
     async apply(tx, { id, programmeId, slotId: heldSlotId }, now) {
       const { numAffectedRows } = await sql`
@@ -69,7 +65,7 @@ export const reschedule = (
           slot_id = s.id, starts_at = s.starts_at, ends_at = s.ends_at, title = s.title,
           trainer_name = s.trainer_name, location_name = s.location_name, location_address = s.location_address
         from qualifying_slots(${id}, ${programmeId}, ${heldSlotId}, ${iso(now)}) s
-        where a.id = ${id} and s.id = ${slotId}`.execute(tx);
+        where a.id = ${id} and s.id = ${slotId} and s.starts_at = coalesce(${startsAt ?? null}, s.starts_at)`.execute(tx);
       if (!numAffectedRows) throw slotUnavailable();
     },
   });
@@ -83,7 +79,7 @@ export const cancel = (
   makeChange(services, sessionId, {
     appointmentId,
     version,
-    isRepeat: isCancelledByParticipant,
+    isDone: ({ status }) => status === 'cancelled',
     action: ({ actions }) => actions.cancel,
     async apply(tx, { id }, now) {
       await sql`

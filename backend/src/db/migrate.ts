@@ -12,6 +12,13 @@ declare
   name text;
   may_enter text := case when current_setting('server_version_num')::int >= 160000 then 'SET' else 'MEMBER' end;
 begin
+  perform pg_advisory_xact_lock(hashtext('rehab roles'));
+  -- A NOINHERIT login does not get the rights on the schema that come with owning the database.
+  if not has_schema_privilege('public', 'create') then
+    set local role pg_database_owner;
+    grant all on schema public to session_user with grant option;
+    set local role none;
+  end if;
   foreach name in array array['rehab_participant', 'rehab_facility'] loop
     begin
       if not exists (select from pg_roles where rolname = name) then

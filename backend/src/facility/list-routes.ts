@@ -14,8 +14,8 @@ import { asFacility } from '../db/access';
 import type { Api } from '../http/api';
 import { selectProgrammes, withStanding } from '../programmes/queries';
 import type { Services } from '../services';
+import { SESSION_FIELDS } from './records/merge';
 
-const SESSION_DETAILS = ['startsAt', 'endsAt', 'title', 'trainerName', 'locationName', 'locationAddress'] as const;
 
 /** A programme is in a period if its validity overlaps it. */
 function periodFilters(table: 'programme' | 'slot' | 'appointment', { from, to }: PageQuery) {
@@ -55,7 +55,7 @@ export function listRoutes(api: Api, { db, now }: Services) {
     asFacility(db, facilityId, async (tx) => {
       const select = tx
         .selectFrom('slot')
-        .select(['id', 'ref', 'version', ...SESSION_DETAILS, 'capacity', 'bookedElsewhere', 'group', 'cancelled'])
+        .select(['id', 'ref', 'version', ...SESSION_FIELDS, 'capacity', 'bookedElsewhere', 'group', 'cancelled'])
         .select(sql<number>`held + booked_elsewhere`.as('booked'));
       const { rows, next } = await readPage('slot', select, query);
       return { slots: rows, next };
@@ -66,7 +66,7 @@ export function listRoutes(api: Api, { db, now }: Services) {
     asFacility(db, facilityId, async (tx) => {
       const select = tx
         .selectFrom('appointment')
-        .select(['id', 'ref', 'version', 'facilityId', 'programmeId', 'slotId', ...SESSION_DETAILS, 'status'])
+        .select(['id', 'ref', 'version', 'facilityId', 'programmeId', 'slotId', ...SESSION_FIELDS, 'status'])
         .select(['previousStartsAt', 'movedBy', 'changedBy', 'cancelReason', 'updatedAt'])
         .select([
           sql<string>`(select ref from participant where id = participant_id)`.as('participantRef'),

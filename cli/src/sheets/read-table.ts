@@ -20,7 +20,7 @@ export class FileFault extends Error {
 const tidy = (cell: string) => cell.replace(/[\u200B\uFEFF]/g, '').replace(/\s*[\r\n]\s*|\u00A0/g, ' ').trim();
 
 const split = (text: string, delimiter: string, options: { to?: number; skip_records_with_error?: boolean }) =>
-  parse(text, { delimiter, record_delimiter: ['\r\n', '\n', '\r'], relax_column_count: true, relax_quotes: true, ltrim: true, ...options });
+  parse(text, { delimiter, record_delimiter: ['\r\n', '\n', '\r'], relax_column_count: true, relax_quotes: true, trim: true, ...options });
 
 /** The header says how the file is split: only the right delimiter yields column names that we know. */
 function findHeader(text: string) {
@@ -67,7 +67,7 @@ export async function readTable(file: string): Promise<Table> {
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new FileFault('has a quotation mark that is never closed', Number(error.records) + 1);
+    throw new FileFault('has a quotation mark that is never closed, or is closed in the middle of a cell', Number(error.records) + 1);
   }
   if (rows.length > MAX_RECORDS) throw new FileFault(`has more than ${MAX_RECORDS} rows`);
   return { header, headerRow: index + 1, rows };

@@ -4,7 +4,7 @@ import { CellFault } from './cells';
 
 const WEEKDAY = /^(mo|di|mi|do|fr|sa|so|tu|we|th|su)[a-z]*\.?,?\s+/i;
 const CLOCK = /^(\d{1,2})(?:[:.](\d\d)(?::(\d\d)(?:[.,](\d{1,3})\d*)?)?\s*(?:uhr|h|([ap])\.?m\.?)?|\s*uhr)$/i;
-const DAY_AND_CLOCK = /^(.*\d),?[ T]\s*(\d{1,2}(?:[:.]\d\d|\s*uhr).*?)\s*(Z|UTC|[+-]\d\d(?::?\d\d)?)?$/i;
+const DAY_AND_CLOCK = /^(.*\d),?[ T]\s*(\d{1,2}(?:[:.]\d\d|\s*uhr).*?)\s*(Z|UTC|[+-][01]\d(?::?[0-5]\d)?)?$/i;
 const MONTH_NAME_FORMATS = ['d. MMMM y', 'd. MMM y', 'd MMMM y', 'd MMM y', 'd-MMM-y', 'MMMM d, y', 'MMM d, y'];
 
 /** A plan repeats the same few thousand times, and zone arithmetic is slow. */

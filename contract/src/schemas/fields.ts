@@ -19,7 +19,12 @@ export const version = count(1, 2_000_000_000);
 const inThisCentury = [(value: string) => value.startsWith('20'), 'must be in the years 2000 to 2099'] as const;
 
 export const date = z.iso.date().refine(...inThisCentury);
-export const instant = z.iso.datetime({ offset: true }).refine(...inThisCentury);
+
+/** Comes out in UTC, the one form that compares as text. */
+export const instant = z.iso
+  .datetime({ offset: true, error: 'must be a date and time with an offset, such as 2027-06-08T10:00:00+02:00' })
+  .refine(...inThisCentury)
+  .transform((value) => new Date(value).toISOString());
 
 const isBlank = (value: unknown) => value === null || (typeof value === 'string' && value.trim() === '');
 

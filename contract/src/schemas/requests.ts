@@ -31,7 +31,11 @@ export const linkLabelBody = z.object({ label: line(LINK_LABEL_MAX_LENGTH).nulla
 export const idParams = z.object({ id: z.guid() });
 export const periodQuery = z.object({ from: instant.optional(), to: instant.optional() });
 
-export const rescheduleBody = z.strictObject({ slotId: z.guid().toLowerCase(), version: version.optional() });
+export const rescheduleBody = z.strictObject({
+  slotId: z.guid().toLowerCase(),
+  startsAt: instant.optional().describe('The start that was shown; a slot that has moved since is refused'),
+  version: version.optional(),
+});
 export const cancelBody = z
   .strictObject({ reason: z.enum(CANCEL_REASONS).nullish(), version: version.optional() })
   .nullish();

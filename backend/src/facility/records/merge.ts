@@ -2,7 +2,7 @@
 import type { Problem } from '@rehab-sport/contract';
 import type { RecordKind } from '@rehab-sport/contract/schemas';
 import { randomUUID } from 'node:crypto';
-import { type FacilityRecord, iso } from '../../db/tables';
+import type { FacilityRecord } from '../../db/tables';
 
 export const SESSION_FIELDS = ['startsAt', 'endsAt', 'title', 'trainerName', 'locationName', 'locationAddress'] as const;
 
@@ -33,21 +33,12 @@ export function checkTimes({ startsAt, endsAt }: { startsAt: string; endsAt: str
 interface SentRecord {
   ref: string;
   version?: number;
-  startsAt?: string;
-  endsAt?: string;
 }
 
 export type FieldsOf<Sent> = Omit<Sent, 'ref' | 'version'>;
 
-/** Without blanks, and with instants in the one form that compares as text. */
-function givenFields<Sent extends SentRecord>(record: Sent) {
-  const given: Record<string, unknown> = {};
-  for (const [key, value] of Object.entries(record)) {
-    if (value === undefined || key === 'ref' || key === 'version') continue;
-    given[key] = key === 'startsAt' || key === 'endsAt' ? iso(Date.parse(value)) : value;
-  }
-  return given;
-}
+const givenFields = ({ ref: _ref, version: _version, ...fields }: SentRecord): Record<string, unknown> =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
 
 export interface Edit<Sent> {
   given: FieldsOf<Sent>;

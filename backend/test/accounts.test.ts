@@ -1,0 +1,187 @@
+import { describe, expect, test } from 'vitest';
+import { caller, DAY, HOUR, newEmail, newParticipant, ok, openSocket, PASSWORD } from './support/client';
+import { useServer } from './support/test-server';
+
+const server = useServer();
+const anyone = (headers?) => caller(server.url, undefined, headers);
+const signUp = (email, password = PASSWORD, headers?) => anyone(headers).post('/auth/sign-up', { email, password, consent: true });
+const signIn = (email, password = PASSWORD) => anyone().post('/auth/sign-in', { email, password });
+
+async function mailTo(email, count = 1) {
+  await expect.poll(() => server.mail.to(email).length).toBe(count);
+  return server.mail.to(email).at(-1);
+}
+
+describe('signing up', () => {
+  test('gives no token until the mailed link is used, and the link works once', async () => {
+    const email = newEmail();
+    expect((await signUp(`  ${email.toUpperCase()} `)).status).toBe(202);
+    expect(await signIn(email)).toMatchObject({ status: 403, code: 'email_unverified' });
+    expect(await signIn(email, 'wrong password')).toMatchObject({ status: 401, code: 'wrong_credentials' });
+
+    const { link, token } = await mailTo(email);
+    expect(link).toMatch(/^https:\/\/termine\.example\.org\/verify\?token=/);
+    expect(JSON.stringify(await server.dump())).not.toContain(token);
+    expect((await anyone().post('/auth/verify', { token })).status).toBe(204);
+    expect((await anyone().post('/auth/verify', { token })).code).toBe('link_invalid');
+    const session = await ok(signIn(email));
+    expect(await ok(caller(server.url, session.token).get('/account'))).toMatchObject({ email, emailVerified: true });
+  });
+
+  test('opening the link changes nothing; its button verifies', async () => {
+    const email = newEmail();
+    await signUp(email, PASSWORD, { 'accept-language': 'de-DE,en;q=0.5' });
+    const { token, body } = await mailTo(email);
+    expect(body).toContain('bestätigen Sie');
+    expect(await (await fetch(`${server.url}/verify?token=${token}`)).text()).toContain('<button');
+    expect((await signIn(email)).code).toBe('email_unverified');
+    await fetch(`${server.url}/verify`, { method: 'POST', body: new URLSearchParams({ token }) });
+    expect((await signIn(email)).status).toBe(200);
+  });
+
+  test('a token in a page stays text', async () => {
+    const page = await fetch(`${server.url}/reset?token=${encodeURIComponent('"><script>alert(1)</script>')}`);
+    expect(await page.text()).not.toContain('<script>');
+  });
+
+  test('a link runs out after a day, and a forged one never works', async () => {
+    const email = newEmail();
+    await signUp(email);
+    const { token } = await mailTo(email);
+    expect((await anyone().post('/auth/verify', { token: `${token.split('_')[0]}_forged` })).code).toBe('link_invalid');
+    expect((await anyone().post('/auth/reset', { token, password: PASSWORD })).code).toBe('link_invalid');
+    server.now += DAY;
+    expect((await anyone().post('/auth/verify', { token })).code).toBe('link_invalid');
+  });
+
+  test('again on an unverified address replaces the password and voids the first link', async () => {
+    const email = newEmail();
+    await signUp(email, 'first password');
+    const first = await mailTo(email);
+    await signUp(email, 'second password');
+    const second = await mailTo(email, 2);
+    expect((await anyone().post('/auth/verify', { token: first.token })).code).toBe('link_invalid');
+    await ok(anyone().post('/auth/verify', { token: second.token }));
+    expect((await signIn(email, 'first password')).status).toBe(401);
+    expect((await signIn(email, 'second password')).status).toBe(200);
+  });
+
+  test('on a verified address changes nothing and tells only its owner', async () => {
+    const { email } = await newParticipant(server);
+    expect((await signUp(email, 'another password')).status).toBe(202);
+    expect((await mailTo(email)).body).toContain('already has an account');
+    expect((await signIn(email)).status).toBe(200);
+  });
+
+  test.each([
+    [{ email: 'nobody' }, 'email'],
+    [{ email: 'a@example.org\r\nBcc: b@example.org' }, 'email'],
+    [{ email: 'a@example.org, b@example.org' }, 'email'],
+    [{ password: '1234567' }, 'password'],
+    [{ consent: false }, 'consent'],
+  ])('refuses %j, naming the field', async (fault, field) => {
+    const reply = await anyone().post('/auth/sign-up', { email: newEmail(), password: PASSWORD, consent: true, ...fault });
+    expect(reply).toMatchObject({ status: 400, code: 'invalid_input', body: { message: expect.stringContaining(field) } });
+  });
+});
+
+describe('mail on request', () => {
+  test('is resent once in 60 s', async () => {
+    const email = newEmail();
+    await signUp(email);
+    await mailTo(email);
+    server.now += 59_000;
+    expect(await anyone().post('/auth/resend', { email })).toMatchObject({ status: 429, body: { retryAfterSeconds: 1 } });
+    server.now += 1000;
+    expect((await anyone().post('/auth/resend', { email })).status).toBe(202);
+    await mailTo(email, 2);
+  });
+
+  test.each(['/auth/resend', '/auth/request-reset'])('%s answers alike for known and unknown addresses', async (path) => {
+    const twice = async (email) => [(await anyone().post(path, { email })).status, (await anyone().post(path, { email })).status];
+    expect(await twice((await newParticipant(server)).email)).toEqual([202, 429]);
+    expect(await twice(newEmail())).toEqual([202, 429]);
+  });
+});
+
+describe('a reset', () => {
+  test('through its page sets the password and ends every session and socket', async () => {
+    const participant = await newParticipant(server);
+    const socket = await openSocket(server.url, participant.token);
+    await anyone().post('/auth/request-reset', { email: participant.email });
+    const { token } = await mailTo(participant.email);
+    const submit = (password, repeat) => fetch(`${server.url}/reset`, { method: 'POST', body: new URLSearchParams({ token, password, repeat }) });
+
+    expect(await (await submit('new password', 'other password')).text()).toContain('differ');
+    expect(await (await submit('short', 'short')).text()).toContain('needs 8');
+    expect((await submit('new password', 'new password')).status).toBe(200);
+    expect(await (await submit('third password', 'third password')).text()).toContain('no longer works');
+    expect((await participant.get('/appointments')).code).toBe('session_expired');
+    expect(await socket.closed).toBe(4401);
+    expect((await signIn(participant.email, 'new password')).status).toBe(200);
+  });
+
+  test('link runs out after two hours', async () => {
+    const { email } = await newParticipant(server);
+    await anyone().post('/auth/request-reset', { email });
+    const { token } = await mailTo(email);
+    server.now += 2 * HOUR;
+    expect((await anyone().post('/auth/reset', { token, password: 'new password' })).code).toBe('link_invalid');
+  });
+});
+
+describe('a session', () => {
+  test('lasts 90 days, and longer when renewed', async () => {
+    const participant = await newParticipant(server);
+    server.now += 89 * DAY;
+    const renewed = caller(server.url, (await ok(participant.post('/auth/renew'))).token);
+    server.now += DAY;
+    await server.runJobs();
+    expect((await participant.get('/account')).code).toBe('session_expired');
+    expect((await renewed.get('/account')).status).toBe(200);
+  });
+
+  test('is dead on every participant route after sign-out, while other devices stay signed in', async () => {
+    const participant = await newParticipant(server);
+    const other = caller(server.url, (await ok(signIn(participant.email))).token);
+    await ok(participant.post('/auth/sign-out'));
+
+    const id = crypto.randomUUID();
+    const bodies = { '/links': { code: 'ABCDEFGH' }, '/account/delete': { password: PASSWORD }, '/devices': { token: 't', platform: 'ios' } };
+    Object.assign(bodies, { '/prefs': { enabled: true, reminderHours: 1, changes: true, messages: true }, '/links/{id}': { label: 'x' } });
+    bodies['/appointments/{id}/reschedule'] = { slotId: id };
+    const { paths } = await ok(anyone().get('/openapi.json'));
+    const routes = Object.entries(paths).flatMap(([path, methods]) =>
+      Object.keys(methods)
+        .filter((method) => methods[method].security?.[0].participant)
+        .map((method) => [method, path.replace('/api', '')]),
+    );
+    expect(routes.length).toBeGreaterThan(18);
+    for (const [method, path] of routes) {
+      const reply = await participant[method](path.replace('{id}', id), method === 'get' ? undefined : bodies[path]);
+      expect([path, reply.status, reply.code]).toEqual([path, 401, 'session_expired']);
+    }
+    expect((await other.get('/account')).status).toBe(200);
+  });
+
+  test('needs a wait after ten wrong passwords, also in parallel', async () => {
+    const { email } = await newParticipant(server);
+    const replies = await Promise.all(Array.from({ length: 15 }, () => signIn(email, 'wrong password')));
+    expect(replies.filter(({ status }) => status === 401)).toHaveLength(10);
+    expect((await signIn(email)).code).toBe('too_many_attempts');
+    server.now += 15 * 60_000;
+    expect((await signIn(email)).status).toBe(200);
+  });
+});
+
+test('clean-up removes what has run out and accounts that were never verified', async () => {
+  const [unverified, verified] = [newEmail(), await newParticipant(server)];
+  await signUp(unverified);
+  await mailTo(unverified);
+  server.now += 400 * DAY;
+  await server.runJobs();
+  const { account, session, mail, throttle } = await server.dump();
+  expect([session, mail, throttle]).toEqual([[], [], []]);
+  expect(account.join()).not.toContain(unverified);
+  expect(account.join()).toContain(verified.email);
+});

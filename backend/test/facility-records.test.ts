@@ -1,0 +1,196 @@
+import { describe, expect, test } from 'vitest';
+import { caller, DAY, details, HOUR, iso, newBooking, newFacility, newParticipant, ok, programme, slot, times } from './support/client';
+import { START, useServer } from './support/test-server';
+
+const server = useServer();
+const TUESDAY = START + 7 * DAY;
+const book = () => newBooking(server, TUESDAY);
+
+describe('a list', () => {
+  test('sent again changes nothing, and blank fields keep their value', async () => {
+    const { facility, list } = await book();
+    const before = await server.dump();
+    expect(await facility.write(list)).toEqual({ created: 0, updated: 0, unchanged: 5, kept: [] });
+    expect(await facility.write({ slots: [{ ref: 'S1', title: ' ', capacity: null }] })).toMatchObject({ unchanged: 1 });
+    expect(await server.dump()).toEqual(before);
+  });
+
+  test('with faults names them all and stores nothing', async () => {
+    const { facility } = await book();
+    await facility.write({ programmes: [programme('W', 'Q')] });
+    const before = await server.dump();
+    const { status, body } = await facility.put('/facility/records', {
+      programmes: [programme('good', 'new'), programme('V', 'Q'), programme('X', 'P', { validUntil: '2019-01-01' })],
+      slots: [slot('T', TUESDAY), slot('T', TUESDAY), { ref: 'S1', endsAt: iso(START) }, { ...slot('U', TUESDAY), capacity: null }],
+      appointments: [
+        { ref: 'A', programmeRef: 'W' },
+        { ref: 'B', programmeRef: 'V', slotRef: 'nowhere' },
+        { ref: 'C', programmeRef: 'V', slotRef: 'S1', title: 'Both' },
+        { ref: 'D', programmeRef: 'V', slotRef: 'U' },
+      ],
+    });
+    expect([status, ...body.problems.map(({ path }) => path.join('.'))]).toEqual([
+      400,
+      ...['programmes.1.participantRef', 'programmes.2.validUntil', 'slots.1.ref', 'slots.2.endsAt', 'slots.3.capacity'],
+      ...['appointments.0.programmeRef', 'appointments.1.slotRef', 'appointments.2.title'],
+    ]);
+    expect(await server.dump()).toEqual(before);
+  });
+
+  test('in a dry run shows what would change and stores nothing', async () => {
+    const { facility } = await book();
+    const before = await server.dump();
+    const outcome = await ok(facility.put('/facility/records?dryRun=true', { programmes: [programme('W', 'Q')], slots: [{ ref: 'S1', title: 'Neu' }] }));
+    expect(outcome).toMatchObject({ created: 1, updated: 1, preview: { created: { programmes: ['W'] }, updated: { slots: ['S1'] } } });
+    expect(await server.dump()).toEqual(before);
+  });
+
+  test('past the stated limits is refused', async () => {
+    const { facility } = await book();
+    expect((await facility.put('/facility/records', { slots: Array(100_001).fill({}) })).code).toBe('too_large');
+    expect((await facility.post('/facility/messages', { title: 'x', body: 'x'.repeat(70_000) })).code).toBe('too_large');
+  });
+
+  test('with a new time makes the appointment rescheduled, and can go back to its slot', async () => {
+    const booking = await book();
+    await booking.facility.write({ appointments: [{ ref: 'A', ...times(TUESDAY + HOUR) }] });
+    expect(await booking.shown()).toMatchObject({ status: 'rescheduled', previousStartsAt: iso(TUESDAY), changedBy: 'facility', slotId: null });
+    expect(await booking.booked()).toEqual([0, 0, 0]);
+    await booking.facility.write(booking.list);
+    expect(await booking.booked()).toEqual([1, 0, 0]);
+  });
+
+  test('is read back page by page', async () => {
+    const facility = await newFacility(server.url);
+    await facility.write({ slots: Array.from({ length: 2100 }, (_, n) => slot(`S${n}`, TUESDAY + n * HOUR)) });
+    const first = await ok(facility.get('/facility/slots'));
+    const second = await ok(facility.get(`/facility/slots?after=${first.next}`));
+    expect([new Set([...first.slots, ...second.slots].map(({ ref }) => ref)).size, second.next]).toEqual([2100, null]);
+    expect((await ok(facility.get(`/facility/slots?from=${iso(TUESDAY + HOUR)}&to=${iso(TUESDAY + 3 * HOUR)}`))).slots).toHaveLength(2);
+  });
+});
+
+describe('an old list', () => {
+  test("does not undo a participant's move, also after the slot was edited", async () => {
+    const booking = await book();
+    await ok(booking.move('S2'));
+    await booking.facility.edit('slots', 'S2', times(TUESDAY + DAY + HOUR));
+    expect(await booking.facility.write(booking.list)).toMatchObject({ updated: 0, kept: ['A'] });
+    expect((await booking.facility.write({ appointments: [{ ref: 'A', slotRef: 'S3' }] })).kept).toEqual(['A']);
+    expect((await booking.shown()).startsAt).toBe(iso(TUESDAY + DAY + HOUR));
+  });
+
+  test("does not undo a participant's cancellation, but a deliberate edit does", async () => {
+    const booking = await book();
+    await ok(booking.cancel({ reason: 'illness' }));
+    await booking.facility.write(booking.list);
+    expect((await booking.facility.write({ appointments: [{ ref: 'A', status: 'confirmed' }] })).kept).toEqual(['A']);
+    expect((await booking.facility.write({ appointments: [{ ref: 'A', status: 'confirmed', version: 1 }] })).kept).toEqual(['A']);
+    expect(await booking.shown()).toMatchObject({ status: 'cancelled', changedBy: 'participant' });
+    await booking.facility.edit('appointments', 'A', { status: 'confirmed' });
+    expect(await booking.shown()).toMatchObject({ status: 'confirmed', changedBy: 'facility', cancelReason: null });
+  });
+
+  test("does not undo the desk's own changes, even when it gains a column", async () => {
+    const { facility, list, shown } = await book();
+    await facility.edit('appointments', 'A', { slotRef: 'S2' });
+    await facility.edit('slots', 'S2', { cancelled: true });
+    await facility.edit('slots', 'S3', times(TUESDAY + 5 * DAY));
+    const outcome = await facility.write({
+      slots: list.slots.map((row) => ({ ...row, cancelled: false, ...(row.ref === 'S3' && { endsAt: iso(TUESDAY + 2 * DAY + HOUR) }) })),
+      appointments: [{ ...list.appointments[0], status: 'confirmed' }],
+    });
+    expect(outcome).toMatchObject({ updated: 0, kept: ['S3'] });
+    expect(await shown()).toMatchObject({ status: 'cancelled', startsAt: iso(TUESDAY + DAY) });
+  });
+
+  test('may report attendance of a moved appointment once it has started, naming its slot', async () => {
+    const booking = await book();
+    await ok(booking.move('S2'));
+    const attend = async (fields) => (await booking.facility.write({ appointments: [{ ref: 'A', status: 'attended', ...fields }] })).kept;
+    expect(await attend({ slotRef: 'S2' })).toEqual(['A']);
+    server.now = TUESDAY + DAY;
+    expect([await attend({ slotRef: 'S1' }), await attend({}), await attend({ slotRef: 'S2' })]).toEqual([['A'], ['A'], []]);
+    expect((await booking.shown()).status).toBe('attended');
+  });
+});
+
+describe('changing a slot', () => {
+  test('carries its open appointments along and leaves the others', async () => {
+    const { facility } = await book();
+    await facility.write({ appointments: ['cancelled', 'attended'].map((status) => ({ ref: status, programmeRef: 'V', slotRef: 'S1', status })) });
+    await facility.write({ slots: [{ ref: 'S1', ...times(TUESDAY + HOUR), trainerName: 'Timo' }] });
+    expect(await facility.all('appointments')).toMatchObject([
+      { ref: 'A', status: 'rescheduled', startsAt: iso(TUESDAY + HOUR), trainerName: 'Timo', movedBy: 'facility', version: 2 },
+      { status: 'attended', startsAt: iso(TUESDAY), version: 1 },
+      { status: 'cancelled', startsAt: iso(TUESDAY), version: 1 },
+    ]);
+  });
+
+  test('in its trainer alone does not make the facility the mover', async () => {
+    const booking = await book();
+    await ok(booking.move('S2'));
+    await booking.facility.write({ ...booking.list, slots: [{ ref: 'S2', trainerName: 'Timo' }] });
+    expect(await booking.shown()).toMatchObject({ trainerName: 'Timo', changedBy: 'facility', movedBy: 'participant' });
+  });
+
+  test('to cancelled cancels them, and taking that back revives none', async () => {
+    const booking = await book();
+    await booking.facility.edit('slots', 'S1', { cancelled: true });
+    const revival = await booking.facility.put('/facility/records', { appointments: [{ ref: 'A', version: 2, status: 'confirmed' }] });
+    expect(revival.body.message).toContain('"S1" is cancelled');
+    await booking.facility.edit('slots', 'S1', { cancelled: false });
+    expect(await booking.shown()).toMatchObject({ status: 'cancelled', changedBy: 'facility' });
+  });
+
+  test('may overfill it', async () => {
+    const booking = await book();
+    await booking.facility.write({ slots: [{ ref: 'S2', capacity: 0 }], appointments: [{ ref: 'A', slotRef: 'S2' }] });
+    expect(await booking.booked()).toEqual([0, 1, 0]);
+  });
+});
+
+test("progress is the facility's figure plus sessions attended since", async () => {
+  const { facility, participant } = await book();
+  const standing = async () => (await ok(participant.get('/programmes'))).programmes[0];
+  await facility.write({ appointments: [{ ref: 'old', programmeRef: 'V', ...details(START - DAY), status: 'attended' }] });
+  expect((await standing()).unitsDone).toBe(1);
+  await facility.write({ programmes: [{ ref: 'V', unitsDone: 45 }] });
+  expect(await standing()).toMatchObject({ unitsDone: 45, remaining: 5, expiryWarning: false });
+  server.now = TUESDAY + HOUR;
+  await facility.write({ programmes: [{ ref: 'V', unitsDone: 45 }], appointments: [{ ref: 'A', status: 'attended' }] });
+  expect(await standing()).toMatchObject({ unitsDone: 46, remaining: 4, expiryWarning: true, state: 'active' });
+});
+
+describe('removing', () => {
+  test('a slot works only when nobody holds it', async () => {
+    const booking = await book();
+    expect((await booking.facility.delete('/facility/slots/S1')).code).toBe('slot_held');
+    await ok(booking.cancel());
+    await ok(booking.facility.delete('/facility/slots/S1'));
+    expect((await booking.shown()).slotId).toBeNull();
+  });
+
+  test.each(['appointments/A', 'programmes/V', 'participants/P'])('%s frees its place', async (path) => {
+    const booking = await book();
+    await ok(booking.facility.delete(`/facility/${path}`));
+    expect([await booking.booked(), await booking.participant.appointments()]).toEqual([[0, 0, 0], []]);
+    expect((await booking.facility.delete(`/facility/${path}`)).code).toBe('not_found');
+  });
+
+  test("a participant ends links and codes, so a reused number shows nobody else's data", async () => {
+    const { facility, participant, list } = await book();
+    const { code } = await facility.issueCode('P');
+    await ok(facility.delete('/facility/participants/P'));
+    await facility.write(list);
+    expect(await participant.appointments()).toEqual([]);
+    expect((await (await newParticipant(server)).post('/links', { code })).code).toBe('code_invalid');
+  });
+});
+
+test('a replaced key stops working', async () => {
+  const facility = await newFacility(server.url);
+  const { key } = await ok(facility.post('/facility/key'));
+  expect((await facility.get('/facility')).status).toBe(401);
+  expect((await caller(server.url, key).get('/facility')).body.id).toBe(facility.id);
+});
