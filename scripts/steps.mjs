@@ -19,7 +19,11 @@ export function run(command, { cwd = '.' } = {}) {
 
 /** @param {string} path @returns {string[]} */
 export const filesIn = (path) =>
-  statSync(path).isDirectory() ? readdirSync(path).sort().flatMap((name) => filesIn(join(path, name))) : [path];
+  statSync(path).isDirectory()
+    ? readdirSync(path)
+        .sort()
+        .flatMap((name) => filesIn(join(path, name)))
+    : [path];
 
 /**
  * Does `work` unless `output` was last made from exactly these sources and settings.
@@ -28,7 +32,8 @@ export const filesIn = (path) =>
  */
 export async function whenStale({ doing, output, sources, settings }, work) {
   const digest = createHash('sha256').update(JSON.stringify(settings ?? null));
-  for (const file of sources.flatMap((source) => filesIn(join(ROOT, source)))) digest.update(file).update(readFileSync(file));
+  for (const file of sources.flatMap((source) => filesIn(join(ROOT, source))))
+    digest.update(file).update(readFileSync(file));
   const fingerprint = digest.digest('hex');
   const stamp = join(ROOT, 'node_modules/.cache/built', output.replace(/\W/g, '-'));
   if (existsSync(join(ROOT, output)) && existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) return;

@@ -12,7 +12,9 @@ const DEBIAN_FOLDER = '/usr/lib/postgresql';
 /** Debian keeps the server's programs off the PATH. */
 export function postgresProgram(name: string) {
   const versions = existsSync(DEBIAN_FOLDER) ? readdirSync(DEBIAN_FOLDER).sort().reverse() : [];
-  const folders = process.env.POSTGRES_BIN ? [process.env.POSTGRES_BIN] : versions.map((version) => join(DEBIAN_FOLDER, version, 'bin'));
+  const folders = process.env.POSTGRES_BIN
+    ? [process.env.POSTGRES_BIN]
+    : versions.map((version) => join(DEBIAN_FOLDER, version, 'bin'));
   return folders.map((folder) => join(folder, name)).find(existsSync) ?? name;
 }
 
@@ -41,11 +43,19 @@ export async function startCluster(settings: string[] = []) {
   // PostgreSQL refuses to run as root.
   const user = process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
   if (user) chownSync(folder, user.uid, user.gid);
-  const run = (name: string, ...args: string[]) => promisify(execFile)(postgresProgram(name), ['-D', folder, ...args], { ...user, cwd: folder });
+  const run = (name: string, ...args: string[]) =>
+    promisify(execFile)(postgresProgram(name), ['-D', folder, ...args], { ...user, cwd: folder });
 
   const port = await freePort();
-  const options = [`port=${port}`, 'listen_addresses=127.0.0.1', `unix_socket_directories=${folder}`, 'max_connections=300', ...settings];
-  const start = () => run('pg_ctl', 'start', '-w', '-l', join(folder, 'log'), '-o', options.map((option) => `-c ${option}`).join(' '));
+  const options = [
+    `port=${port}`,
+    'listen_addresses=127.0.0.1',
+    `unix_socket_directories=${folder}`,
+    'max_connections=300',
+    ...settings,
+  ];
+  const start = () =>
+    run('pg_ctl', 'start', '-w', '-l', join(folder, 'log'), '-o', options.map((option) => `-c ${option}`).join(' '));
   const stop = () => run('pg_ctl', 'stop', '-w', '-m', 'immediate');
   await run('initdb', '-U', 'postgres', '--auth=trust', '--encoding=UTF8', '--locale=C.UTF-8', '--no-sync');
   await start();

@@ -9,7 +9,9 @@ export const SECRETS = { SECRET: 'secret-for-tests-0123456789-abcdefg', OPERATOR
 
 /** Starts a Node program that prints "running at URL" when it is ready. */
 export async function startProcess(args: string[], env: Record<string, string>) {
-  const child = spawn(process.execPath, args, { env: { PATH: process.env.PATH, PORT: String(await freePort()), ...env } });
+  const child = spawn(process.execPath, args, {
+    env: { PATH: process.env.PATH, PORT: String(await freePort()), ...env },
+  });
   const exited = once(child, 'exit');
   let output = '';
   const url = await new Promise<string>((resolve, reject) => {
@@ -35,4 +37,5 @@ export async function startProcess(args: string[], env: Record<string, string>) 
 }
 
 /** The built server, as an operator runs it. */
-export const startServerProcess = (env: Record<string, string>, command = COMMAND) => startProcess([command, 'serve'], { ...SECRETS, ...env });
+export const startServerProcess = (env: Record<string, string>, command = COMMAND) =>
+  startProcess([command, 'serve'], { ...SECRETS, ...env });

@@ -67,7 +67,15 @@ async function apiRoutes(api: Api, services: Services, hub: Hub) {
 
   socketRoute(api, services, hub);
   await scope(statusRoutes, authRoutes);
-  await scope(requireParticipant, accountRoutes, linkRoutes, appointmentRoutes, programmeRoutes, messageRoutes, pushRoutes);
+  await scope(
+    requireParticipant,
+    accountRoutes,
+    linkRoutes,
+    appointmentRoutes,
+    programmeRoutes,
+    messageRoutes,
+    pushRoutes,
+  );
   await scope(requireFacility, facilityRoutes);
   await scope(requireOperator, operatorRoutes);
 }
@@ -77,11 +85,18 @@ export async function addRoutes(app: FastifyInstance, services: Services, hub: H
   await app.register(helmet, {
     hsts: secure,
     contentSecurityPolicy: {
-      directives: { fontSrc: ["'self'"], styleSrc: ["'self'", "'unsafe-inline'"], upgradeInsecureRequests: secure ? [] : null },
+      directives: {
+        fontSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: secure ? [] : null,
+      },
     },
   });
   await app.register(rateLimit, { global: false, errorResponseBuilder: (_request, { ttl }) => tooManyAttempts(ttl) });
-  await app.register(websocket, { options: { maxPayload: FRAME_LIMIT_BYTES }, errorHandler: (_error, socket) => socket.terminate() });
+  await app.register(websocket, {
+    options: { maxPayload: FRAME_LIMIT_BYTES },
+    errorHandler: (_error, socket) => socket.terminate(),
+  });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -10,7 +10,8 @@ const url = (protocol: RegExp, example: string) => z.url({ protocol, error: `mus
 const secret = z
   .string()
   .refine((value) => value.length >= 32 && new Set(value).size >= 10, 'must be at least 32 random characters');
-const isProxy = (entry: string) => /^(loopback|linklocal|uniquelocal)$/.test(entry) || isIP(entry.split('/')[0] ?? '') > 0;
+const isProxy = (entry: string) =>
+  /^(loopback|linklocal|uniquelocal)$/.test(entry) || isIP(entry.split('/')[0] ?? '') > 0;
 
 const environment = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(8001),
@@ -20,7 +21,10 @@ const environment = z.object({
     .transform((value) => value.replace(/\/$/, ''))
     .optional(),
   DATA_DIR: z.string().default('.data'),
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://').optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
   SECRET: secret.optional(),
   OPERATOR_KEY: secret.optional(),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.de').optional(),
@@ -43,7 +47,8 @@ const NEEDED_IN_PRODUCTION = ['DATABASE_URL', 'SECRET', 'OPERATOR_KEY', 'SMTP_UR
 function productionFaults(given: Record<string, string | undefined>) {
   const faults = NEEDED_IN_PRODUCTION.filter((name) => !given[name]).map((name) => `${name}: is needed in production`);
   const address = URL.parse(given.PUBLIC_URL ?? '');
-  if (address?.protocol === 'http:' && !isLoopback(address.hostname)) faults.push('PUBLIC_URL: must start with https://');
+  if (address?.protocol === 'http:' && !isLoopback(address.hostname))
+    faults.push('PUBLIC_URL: must start with https://');
   if (given.SECRET && given.SECRET === given.OPERATOR_KEY) faults.push('OPERATOR_KEY: must differ from SECRET');
   return faults;
 }

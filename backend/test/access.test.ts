@@ -22,7 +22,15 @@ async function useEverything(participant, facility, participantRef) {
   const { id: accountId } = await ok(participant.get('/account'));
   const [session] = await server.query(`select id from session where account_id = '${accountId}'`);
   const [link] = await server.query(`select participant_id from link where account_id = '${accountId}'`);
-  return { participant, facility, accountId, deviceToken, sessionId: session.id, participantId: link.participant_id, appointmentId: id };
+  return {
+    participant,
+    facility,
+    accountId,
+    deviceToken,
+    sessionId: session.id,
+    participantId: link.participant_id,
+    appointmentId: id,
+  };
 }
 
 async function newHousehold() {
@@ -34,7 +42,10 @@ async function newHousehold() {
 beforeAll(async () => {
   mine = await newHousehold();
   stranger = await newHousehold();
-  await mine.facility.write({ programmes: [programme('W', 'Q')], appointments: [{ ref: 'B', programmeRef: 'W', slotRef: 'S2' }] });
+  await mine.facility.write({
+    programmes: [programme('W', 'Q')],
+    appointments: [{ ref: 'B', programmeRef: 'W', slotRef: 'S2' }],
+  });
   neighbour = await useEverything(await newParticipant(server, [mine.facility, 'Q']), mine.facility, 'Q');
 });
 
@@ -64,19 +75,30 @@ function ownRows(table, role) {
   } else {
     add('programme appointment participant_change message', `participant_id = '${participantId}'`);
     add('session link message_read notification_prefs device_token reminder', `account_id = '${accountId}'`);
-    Object.assign(conditions, { account: `id = '${accountId}'`, participant: `id = '${participantId}'`, app_code: `redeemed_by = '${accountId}'` });
+    Object.assign(conditions, {
+      account: `id = '${accountId}'`,
+      participant: `id = '${participantId}'`,
+      app_code: `redeemed_by = '${accountId}'`,
+    });
   }
   return conditions[table] ?? 'false';
 }
 
-const countOf = async (table, condition) => (await server.query(`select count(*)::int as n from ${table} where ${condition}`))[0].n;
+const countOf = async (table, condition) =>
+  (await server.query(`select count(*)::int as n from ${table} where ${condition}`))[0].n;
 
 describe.each(['participant', 'facility'])('under the %s role', (role) => {
-  const enter = () => (role === 'facility' ? `select enter_as_facility('${mine.facility.id}')` : `select enter_as_participant('${mine.sessionId}')`);
+  const enter = () =>
+    role === 'facility'
+      ? `select enter_as_facility('${mine.facility.id}')`
+      : `select enter_as_participant('${mine.sessionId}')`;
 
   test('a bare SELECT on every table sees its own rows and no others', async () => {
     for (const table of await server.tables()) {
-      expect(await countOf(table, `not coalesce(${ownRows(table, role)}, false)`), `${table} needs a stranger's row`).toBeGreaterThan(0);
+      expect(
+        await countOf(table, `not coalesce(${ownRows(table, role)}, false)`),
+        `${table} needs a stranger's row`,
+      ).toBeGreaterThan(0);
       const seen = await attempt(enter(), `select count(*)::int as n from ${table}`);
       expect([table, seen?.[0].n ?? 0]).toEqual([table, await countOf(table, ownRows(table, role))]);
     }
@@ -87,10 +109,15 @@ describe.each(['participant', 'facility'])('under the %s role', (role) => {
     let allowed = 0;
     for (const table of await server.tables()) {
       const own = await countOf(table, ownRows(table, role));
-      const columns = await server.query(`select column_name as name from information_schema.columns where table_schema = 'public' and table_name = '${table}'`);
+      const columns = await server.query(
+        `select column_name as name from information_schema.columns where table_schema = 'public' and table_name = '${table}'`,
+      );
       // Without triggers, which would refuse an update that changes nothing before its reach could be counted.
       const quietly = `alter table ${table} disable trigger user; ${enter()}`;
-      for (const statement of [...columns.map(({ name }) => `update ${table} set "${name}" = "${name}"`), `delete from ${table}`]) {
+      for (const statement of [
+        ...columns.map(({ name }) => `update ${table} set "${name}" = "${name}"`),
+        `delete from ${table}`,
+      ]) {
         const reached = await attempt(quietly, statement, async (result) => Number(result.numAffectedRows));
         expect([statement, reached ?? own]).toEqual([statement, own]);
         if (reached) allowed += 1;
@@ -101,7 +128,10 @@ describe.each(['participant', 'facility'])('under the %s role', (role) => {
 
   test('without an identity, no table shows a row', async () => {
     for (const table of await server.tables()) {
-      expect([table, (await attempt(`set local role rehab_${role}`, `select from ${table}`)) ?? []]).toEqual([table, []]);
+      expect([table, (await attempt(`set local role rehab_${role}`, `select from ${table}`)) ?? []]).toEqual([
+        table,
+        [],
+      ]);
     }
   });
 });
@@ -130,7 +160,8 @@ test('each kind of key opens only its own routes', async () => {
 
 test("the copy of my data has all of mine and nothing of a neighbour's", async () => {
   const copy = await ok(mine.participant.get('/account/export'));
-  for (const [part, rows] of Object.entries(copy)) if (Array.isArray(rows)) expect([part, rows.length]).toEqual([part, 1]);
+  for (const [part, rows] of Object.entries(copy))
+    if (Array.isArray(rows)) expect([part, rows.length]).toEqual([part, 1]);
   expect(JSON.stringify(copy)).toContain(mine.deviceToken);
   expect(JSON.stringify(copy)).not.toMatch(new RegExp(`argon2|${neighbour.appointmentId}`));
 });
@@ -141,11 +172,22 @@ test("deleting the account leaves nothing of it in any table, and all of the fac
   await ok(doomed.facility.post('/facility/messages', { title: 'An alle', body: 'Text' }));
   await server.runJobs();
   const before = await server.dump();
-  expect((await doomed.participant.post('/account/delete', { password: 'wrong password' })).code).toBe('wrong_credentials');
+  expect((await doomed.participant.post('/account/delete', { password: 'wrong password' })).code).toBe(
+    'wrong_credentials',
+  );
   await ok(doomed.participant.post('/account/delete', { password: PASSWORD }));
   const after = await server.dump();
 
-  const facilityTables = ['facility', 'facility_private', 'participant', 'programme', 'slot', 'appointment', 'participant_change', 'message'];
+  const facilityTables = [
+    'facility',
+    'facility_private',
+    'participant',
+    'programme',
+    'slot',
+    'appointment',
+    'participant_change',
+    'message',
+  ];
   for (const table of await server.tables()) {
     expect(before[table].length, table).toBeGreaterThan(untouched[table].length);
     if (table === 'app_code') expect(after[table]).toHaveLength(before[table].length);
@@ -153,7 +195,9 @@ test("deleting the account leaves nothing of it in any table, and all of the fac
   }
   expect(JSON.stringify(after)).not.toContain(doomed.accountId);
   server.now += DAY;
-  expect((await caller(server.url).post('/auth/sign-in', { email: doomed.participant.email, password: PASSWORD })).status).toBe(401);
+  expect(
+    (await caller(server.url).post('/auth/sign-in', { email: doomed.participant.email, password: PASSWORD })).status,
+  ).toBe(401);
 });
 
 test('the log holds no address, token or text', () => {

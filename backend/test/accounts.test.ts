@@ -4,7 +4,8 @@ import { useServer } from './support/test-server';
 
 const server = useServer();
 const anyone = (headers?) => caller(server.url, undefined, headers);
-const signUp = (email, password = PASSWORD, headers?) => anyone(headers).post('/auth/sign-up', { email, password, consent: true });
+const signUp = (email, password = PASSWORD, headers?) =>
+  anyone(headers).post('/auth/sign-up', { email, password, consent: true });
 const signIn = (email, password = PASSWORD) => anyone().post('/auth/sign-in', { email, password });
 
 async function mailTo(email, count = 1) {
@@ -80,8 +81,17 @@ describe('signing up', () => {
     [{ password: '1234567' }, 'password'],
     [{ consent: false }, 'consent'],
   ])('refuses %j, naming the field', async (fault, field) => {
-    const reply = await anyone().post('/auth/sign-up', { email: newEmail(), password: PASSWORD, consent: true, ...fault });
-    expect(reply).toMatchObject({ status: 400, code: 'invalid_input', body: { message: expect.stringContaining(field) } });
+    const reply = await anyone().post('/auth/sign-up', {
+      email: newEmail(),
+      password: PASSWORD,
+      consent: true,
+      ...fault,
+    });
+    expect(reply).toMatchObject({
+      status: 400,
+      code: 'invalid_input',
+      body: { message: expect.stringContaining(field) },
+    });
   });
 });
 
@@ -91,17 +101,26 @@ describe('mail on request', () => {
     await signUp(email);
     await mailTo(email);
     server.now += 59_000;
-    expect(await anyone().post('/auth/resend', { email })).toMatchObject({ status: 429, body: { retryAfterSeconds: 1 } });
+    expect(await anyone().post('/auth/resend', { email })).toMatchObject({
+      status: 429,
+      body: { retryAfterSeconds: 1 },
+    });
     server.now += 1000;
     expect((await anyone().post('/auth/resend', { email })).status).toBe(202);
     await mailTo(email, 2);
   });
 
-  test.each(['/auth/resend', '/auth/request-reset'])('%s answers alike for known and unknown addresses', async (path) => {
-    const twice = async (email) => [(await anyone().post(path, { email })).status, (await anyone().post(path, { email })).status];
-    expect(await twice((await newParticipant(server)).email)).toEqual([202, 429]);
-    expect(await twice(newEmail())).toEqual([202, 429]);
-  });
+  test.each(['/auth/resend', '/auth/request-reset'])(
+    '%s answers alike for known and unknown addresses',
+    async (path) => {
+      const twice = async (email) => [
+        (await anyone().post(path, { email })).status,
+        (await anyone().post(path, { email })).status,
+      ];
+      expect(await twice((await newParticipant(server)).email)).toEqual([202, 429]);
+      expect(await twice(newEmail())).toEqual([202, 429]);
+    },
+  );
 });
 
 describe('a reset', () => {
@@ -110,7 +129,8 @@ describe('a reset', () => {
     const socket = await openSocket(server.url, participant.token);
     await anyone().post('/auth/request-reset', { email: participant.email });
     const { token } = await mailTo(participant.email);
-    const submit = (password, repeat) => fetch(`${server.url}/reset`, { method: 'POST', body: new URLSearchParams({ token, password, repeat }) });
+    const submit = (password, repeat) =>
+      fetch(`${server.url}/reset`, { method: 'POST', body: new URLSearchParams({ token, password, repeat }) });
 
     expect(await (await submit('new password', 'other password')).text()).toContain('differ');
     expect(await (await submit('short', 'short')).text()).toContain('needs 8');
@@ -147,8 +167,15 @@ describe('a session', () => {
     await ok(participant.post('/auth/sign-out'));
 
     const id = crypto.randomUUID();
-    const bodies = { '/links': { code: 'ABCDEFGH' }, '/account/delete': { password: PASSWORD }, '/devices': { token: 't', platform: 'ios' } };
-    Object.assign(bodies, { '/prefs': { enabled: true, reminderHours: 1, changes: true, messages: true }, '/links/{id}': { label: 'x' } });
+    const bodies = {
+      '/links': { code: 'ABCDEFGH' },
+      '/account/delete': { password: PASSWORD },
+      '/devices': { token: 't', platform: 'ios' },
+    };
+    Object.assign(bodies, {
+      '/prefs': { enabled: true, reminderHours: 1, changes: true, messages: true },
+      '/links/{id}': { label: 'x' },
+    });
     bodies['/appointments/{id}/reschedule'] = { slotId: id };
     const { paths } = await ok(anyone().get('/openapi.json'));
     const routes = Object.entries(paths).flatMap(([path, methods]) =>

@@ -8,7 +8,8 @@ const server = useServer();
 const [PEOPLE, SLOTS, APPOINTMENTS] = [3, 6, 5];
 const upTo = (count) => fc.nat(count - 1);
 const range = (count) => [...Array(count).keys()];
-const step = (kind, fields = {}) => fc.record({ kind: fc.constant(kind), a: upTo(APPOINTMENTS), s: upTo(SLOTS), ...fields });
+const step = (kind, fields = {}) =>
+  fc.record({ kind: fc.constant(kind), a: upTo(APPOINTMENTS), s: upTo(SLOTS), ...fields });
 const stale = fc.constantFrom(false, false, false, true);
 
 const steps = fc.array(
@@ -22,7 +23,14 @@ const steps = fc.array(
     { weight: 1, arbitrary: step('slotCapacity', { capacity: upTo(3) }) },
     { weight: 1, arbitrary: step('slotCancel') },
     { weight: 2, arbitrary: step('oldList') },
-    { weight: 1, arbitrary: step('rules', { allowsCancel: fc.boolean(), cancelDeadlineHours: upTo(48), rescheduleDeadlineHours: upTo(48) }) },
+    {
+      weight: 1,
+      arbitrary: step('rules', {
+        allowsCancel: fc.boolean(),
+        cancelDeadlineHours: upTo(48),
+        rescheduleDeadlineHours: upTo(48),
+      }),
+    },
     { weight: 2, arbitrary: step('clock', { hours: upTo(15) }) },
   ),
   { minLength: 30, maxLength: 30 },
@@ -31,7 +39,14 @@ const steps = fc.array(
 class Model {
   rules = { allowsCancel: true, cancelDeadlineHours: 24, rescheduleDeadlineHours: 12 };
   slots = range(SLOTS).map((s) => ({ start: START + (30 + s * 15) * HOUR, capacity: 2, cancelled: false }));
-  appointments = range(APPOINTMENTS).map((a) => ({ person: a % PEOPLE, slot: a, start: this.slots[a].start, open: true, version: 1, last: '' }));
+  appointments = range(APPOINTMENTS).map((a) => ({
+    person: a % PEOPLE,
+    slot: a,
+    start: this.slots[a].start,
+    open: true,
+    version: 1,
+    last: '',
+  }));
   feedLength = 0;
 
   booked = (s) => this.appointments.filter(({ slot: held, open }) => held === s && open).length;
@@ -39,7 +54,10 @@ class Model {
   offered = (a) =>
     range(SLOTS).filter((s) => {
       const { start, capacity, cancelled } = this.slots[s];
-      const clash = this.appointments.some((other) => other !== a && other.person === a.person && other.open && Math.abs(other.start - start) < 0.75 * HOUR);
+      const clash = this.appointments.some(
+        (other) =>
+          other !== a && other.person === a.person && other.open && Math.abs(other.start - start) < 0.75 * HOUR,
+      );
       return s !== a.slot && !cancelled && start > server.now && this.booked(s) < capacity && !clash;
     });
 
@@ -51,7 +69,8 @@ class Model {
   }
 
   change(a, fields, last = '') {
-    if (Object.entries(fields).some(([key, value]) => a[key] !== value)) Object.assign(a, fields, { version: a.version + 1, last });
+    if (Object.entries(fields).some(([key, value]) => a[key] !== value))
+      Object.assign(a, fields, { version: a.version + 1, last });
   }
 
   /** Returns the code that the request must be refused with, if any. */
@@ -75,7 +94,12 @@ async function play(plan, outcomes) {
   const list = {
     programmes: range(PEOPLE).map((p) => programme(`V${p}`, `P${p}`)),
     slots: model.slots.map(({ start, capacity }, s) => slot(`S${s}`, start, { capacity, cancelled: false })),
-    appointments: model.appointments.map(({ person }, a) => ({ ref: `A${a}`, programmeRef: `V${person}`, slotRef: `S${a}`, status: 'confirmed' })),
+    appointments: model.appointments.map(({ person }, a) => ({
+      ref: `A${a}`,
+      programmeRef: `V${person}`,
+      slotRef: `S${a}`,
+      status: 'confirmed',
+    })),
   };
   await facility.write(list);
   const people = await Promise.all(range(PEOPLE).map((p) => newParticipant(server, [facility, `P${p}`])));
@@ -87,7 +111,10 @@ async function play(plan, outcomes) {
     lastRequest = request;
     const { a, action, s, version } = request;
     const appointment = model.appointments[a];
-    const reply = await people[appointment.person].post(`/appointments/${ids[a]}/${action}`, { version, ...(action === 'reschedule' && { slotId: slotIds[s] }) });
+    const reply = await people[appointment.person].post(`/appointments/${ids[a]}/${action}`, {
+      version,
+      ...(action === 'reschedule' && { slotId: slotIds[s] }),
+    });
     expect(reply.code).toBe(model.request(appointment, action, s, version));
     outcomes.add(reply.code ?? action);
   }
@@ -136,9 +163,17 @@ async function play(plan, outcomes) {
     const shown = (await Promise.all(people.map((person) => person.appointments()))).flat();
     model.appointments.forEach((a, index) => {
       const { startsAt, slotId, version, status, actions } = shown.find(({ id }) => id === ids[index]);
-      expect([startsAt, slotId, version, status !== 'cancelled']).toEqual([iso(a.start), slotIds[a.slot], a.version, a.open]);
+      expect([startsAt, slotId, version, status !== 'cancelled']).toEqual([
+        iso(a.start),
+        slotIds[a.slot],
+        a.version,
+        a.open,
+      ]);
       for (const action of ['cancel', 'reschedule']) {
-        expect([actions[action].allowed, actions[action].reason]).toEqual([!model.refusal(a, action), model.refusal(a, action)]);
+        expect([actions[action].allowed, actions[action].reason]).toEqual([
+          !model.refusal(a, action),
+          model.refusal(a, action),
+        ]);
       }
     });
   }
@@ -151,6 +186,7 @@ test('counts, versions and allowed actions match the model after every step', as
     fc.asyncProperty(steps, (plan) => play(plan, outcomes)),
     { seed: 2027, numRuns: 20, endOnFailure: true },
   );
-  const everyOutcome = 'appointment_changed cancel cancel_not_offered deadline_passed not_open reschedule slot_unavailable';
+  const everyOutcome =
+    'appointment_changed cancel cancel_not_offered deadline_passed not_open reschedule slot_unavailable';
   expect([...outcomes].sort().join(' ')).toBe(everyOutcome);
 });

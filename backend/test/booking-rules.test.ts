@@ -1,5 +1,16 @@
 import { describe, expect, test } from 'vitest';
-import { DAY, details, HOUR, iso, newBooking, newFacility, newParticipant, ok, programme, slot } from './support/client';
+import {
+  DAY,
+  details,
+  HOUR,
+  iso,
+  newBooking,
+  newFacility,
+  newParticipant,
+  ok,
+  programme,
+  slot,
+} from './support/client';
 import { START, useServer } from './support/test-server';
 
 const server = useServer();
@@ -7,33 +18,47 @@ const TUESDAY = START + 7 * DAY;
 
 describe('every status, setting and deadline edge', () => {
   const cases = ['confirmed', 'rescheduled', 'cancelled', 'attended', 'missed'].flatMap((status) =>
-    [true, false].flatMap((allowsCancel) => [0, 24].flatMap((hours) => [-1, 0, 1].map((offset) => ({ status, allowsCancel, hours, offset })))),
+    [true, false].flatMap((allowsCancel) =>
+      [0, 24].flatMap((hours) => [-1, 0, 1].map((offset) => ({ status, allowsCancel, hours, offset }))),
+    ),
   );
 
-  test.each(cases)('$status, allowsCancel $allowsCancel, $hours h, $offset ms from the deadline', async ({ status, allowsCancel, hours, offset }) => {
-    const closed = ['cancelled', 'attended', 'missed'].includes(status) ? 'not_open' : undefined;
-    const late = offset >= 0 ? 'deadline_passed' : undefined;
-    const expected = { cancel: closed ?? (allowsCancel ? late : 'cancel_not_offered'), reschedule: closed ?? late };
+  test.each(cases)(
+    '$status, allowsCancel $allowsCancel, $hours h, $offset ms from the deadline',
+    async ({ status, allowsCancel, hours, offset }) => {
+      const closed = ['cancelled', 'attended', 'missed'].includes(status) ? 'not_open' : undefined;
+      const late = offset >= 0 ? 'deadline_passed' : undefined;
+      const expected = { cancel: closed ?? (allowsCancel ? late : 'cancel_not_offered'), reschedule: closed ?? late };
 
-    for (const action of ['cancel', 'reschedule']) {
-      // The other action's deadline differs, so that mixing them up shows.
-      const deadlines = { cancelDeadlineHours: 5, rescheduleDeadlineHours: 5, [`${action}DeadlineHours`]: hours };
-      const booking = await newBooking(server, TUESDAY, { allowsCancel, ...deadlines });
-      await booking.facility.edit('appointments', 'A', { status });
-      server.now = TUESDAY - hours * HOUR + offset;
+      for (const action of ['cancel', 'reschedule']) {
+        // The other action's deadline differs, so that mixing them up shows.
+        const deadlines = { cancelDeadlineHours: 5, rescheduleDeadlineHours: 5, [`${action}DeadlineHours`]: hours };
+        const booking = await newBooking(server, TUESDAY, { allowsCancel, ...deadlines });
+        await booking.facility.edit('appointments', 'A', { status });
+        server.now = TUESDAY - hours * HOUR + offset;
 
-      const reason = expected[action];
-      expect((await booking.shown()).actions[action]).toEqual({ allowed: !reason, closesAt: iso(TUESDAY - hours * HOUR), reason });
-      const reply = await (action === 'cancel' ? booking.cancel() : booking.move('S2'));
-      expect([reply.status, reply.code]).toEqual(reason ? [409, reason] : [200, undefined]);
-    }
-  });
+        const reason = expected[action];
+        expect((await booking.shown()).actions[action]).toEqual({
+          allowed: !reason,
+          closesAt: iso(TUESDAY - hours * HOUR),
+          reason,
+        });
+        const reply = await (action === 'cancel' ? booking.cancel() : booking.move('S2'));
+        expect([reply.status, reply.code]).toEqual(reason ? [409, reason] : [200, undefined]);
+      }
+    },
+  );
 });
 
 describe('a move', () => {
   test('keeps the id, takes the slot, counts the places and reaches the facility', async () => {
     const booking = await newBooking(server, TUESDAY);
-    await booking.facility.edit('slots', 'S2', { title: 'Wasser', trainerName: 'Jörg', locationName: 'Bad', locationAddress: 'Am Park 1' });
+    await booking.facility.edit('slots', 'S2', {
+      title: 'Wasser',
+      trainerName: 'Jörg',
+      locationName: 'Bad',
+      locationAddress: 'Am Park 1',
+    });
     expect((await booking.shown()).locationAddress).toBe('Musterweg 4');
     expect(await ok(booking.move('S2', { version: 1 }))).toMatchObject({
       id: booking.id,
@@ -55,7 +80,10 @@ describe('a move', () => {
       { kind: 'rescheduled', appointmentRef: 'A', participantRef: 'P', previousSlotRef: 'S1', slotRef: 'S2' },
       { kind: 'cancelled', cancelReason: 'illness', previousStartsAt: null },
     ]);
-    expect(await ok(booking.facility.get(`/facility/changes?after=${feed.next}`))).toEqual({ changes: [], next: feed.next });
+    expect(await ok(booking.facility.get(`/facility/changes?after=${feed.next}`))).toEqual({
+      changes: [],
+      next: feed.next,
+    });
   });
 
   test('repeated changes nothing, also with the old version and after the deadline', async () => {
@@ -111,7 +139,16 @@ test('only qualifying slots are offered, and only those can be taken', async () 
       { ref: 'C', programmeRef: 'V', ...details(TUESDAY + 8 * DAY), status: 'cancelled' },
     ],
   });
-  const offered = ['first minute', 'overlaps itself', 'S2', 'S3', 'same group', 'right after another', 'overlaps a cancelled one', 'last minute'];
+  const offered = [
+    'first minute',
+    'overlaps itself',
+    'S2',
+    'S3',
+    'same group',
+    'right after another',
+    'overlaps a cancelled one',
+    'last minute',
+  ];
   expect(await booking.offered()).toEqual(offered);
   for (const { ref } of await booking.facility.all('slots')) {
     if (!offered.includes(ref)) expect([ref, (await booking.move(ref)).code]).toEqual([ref, 'slot_unavailable']);
@@ -120,14 +157,20 @@ test('only qualifying slots are offered, and only those can be taken', async () 
   const elsewhere = await newFacility(server.url);
   await elsewhere.write({ slots: [slot('X', TUESDAY + DAY)] });
   await ok(booking.participant.post('/links', { code: (await elsewhere.issueCode('P')).code }));
-  const reply = await booking.participant.post(`/appointments/${booking.id}/reschedule`, { slotId: (await elsewhere.slot('X')).id });
+  const reply = await booking.participant.post(`/appointments/${booking.id}/reschedule`, {
+    slotId: (await elsewhere.slot('X')).id,
+  });
   expect(reply.code).toBe('slot_unavailable');
 });
 
 test('the list takes from <= start < to, by start', async () => {
   const { facility, participant } = await newBooking(server, TUESDAY);
-  await facility.write({ appointments: [3, 2].map((day) => ({ ref: `A${day}`, programmeRef: 'V', slotRef: `S${day}` })) });
-  const { appointments, serverTime } = await ok(participant.get(`/appointments?from=${iso(TUESDAY)}&to=${iso(TUESDAY + 2 * DAY)}`));
+  await facility.write({
+    appointments: [3, 2].map((day) => ({ ref: `A${day}`, programmeRef: 'V', slotRef: `S${day}` })),
+  });
+  const { appointments, serverTime } = await ok(
+    participant.get(`/appointments?from=${iso(TUESDAY)}&to=${iso(TUESDAY + 2 * DAY)}`),
+  );
   expect(appointments.map(({ startsAt }) => startsAt)).toEqual([iso(TUESDAY), iso(TUESDAY + DAY)]);
   expect(serverTime).toBe(iso(START));
 });
@@ -135,7 +178,9 @@ test('the list takes from <= start < to, by start', async () => {
 describe('faults that other booking systems shipped', () => {
   test('a move across the clock change is stored at the right instant', async () => {
     const booking = await newBooking(server, '2027-10-26T10:00:00+02:00');
-    await booking.facility.write({ slots: [{ ...slot('N', 0), startsAt: '2027-11-02T10:00:00+01:00', endsAt: '2027-11-02T10:45:00+01:00' }] });
+    await booking.facility.write({
+      slots: [{ ...slot('N', 0), startsAt: '2027-11-02T10:00:00+01:00', endsAt: '2027-11-02T10:45:00+01:00' }],
+    });
     expect((await ok(booking.move('N'))).startsAt).toBe('2027-11-02T09:00:00.000Z');
   });
 

@@ -5,15 +5,19 @@ import { START, useServer } from './support/test-server';
 const server = useServer();
 const book = () => newBooking(server, START + 7 * DAY);
 
-test("a change reaches its participant and its facility, and a neighbour hears only that slots changed", async () => {
+test('a change reaches its participant and its facility, and a neighbour hears only that slots changed', async () => {
   const booking = await book();
   const neighbour = await newParticipant(server, [booking.facility, 'Q']);
-  const [own, desk, other] = await Promise.all([booking.participant, booking.facility, neighbour].map(({ token }) => openSocket(server.url, token)));
+  const [own, desk, other] = await Promise.all(
+    [booking.participant, booking.facility, neighbour].map(({ token }) => openSocket(server.url, token)),
+  );
   await ok(booking.move('S2'));
   await booking.facility.write({ slots: [{ ref: 'S2', ...times(START + 20 * DAY) }] });
 
   const changed = { type: 'appointment.changed', id: booking.id };
-  await expect.poll(() => own.frames.filter(({ type }) => type !== 'slots.changed')).toEqual([{ type: 'ready' }, changed, changed]);
+  await expect
+    .poll(() => own.frames.filter(({ type }) => type !== 'slots.changed'))
+    .toEqual([{ type: 'ready' }, changed, changed]);
   await expect.poll(() => desk.frames).toEqual([{ type: 'ready' }, changed, changed]);
   await expect.poll(() => [...new Set(other.types())]).toEqual(['ready', 'slots.changed']);
 });
@@ -53,13 +57,20 @@ test('a wrong token, or a replaced key, closes the socket', async () => {
   expect(await desk.closed).toBe(4401);
 });
 
-test.each(['', 'junk', 'null', '[]', '{"token":5}', '{"type":"ping"}', '{"token":"\\u0000"}', Buffer.from([0xff, 0]), 'x'.repeat(10_000)])(
-  'junk frame %# closes that socket only',
-  async (frame) => {
-    const { socket, closed, frames } = await openSocket(server.url);
-    socket.send(frame);
-    await closed;
-    expect(frames).toEqual([]);
-    expect((await fetch(`${server.url}/api/health`)).status).toBe(200);
-  },
-);
+test.each([
+  '',
+  'junk',
+  'null',
+  '[]',
+  '{"token":5}',
+  '{"type":"ping"}',
+  '{"token":"\\u0000"}',
+  Buffer.from([0xff, 0]),
+  'x'.repeat(10_000),
+])('junk frame %# closes that socket only', async (frame) => {
+  const { socket, closed, frames } = await openSocket(server.url);
+  socket.send(frame);
+  await closed;
+  expect(frames).toEqual([]);
+  expect((await fetch(`${server.url}/api/health`)).status).toBe(200);
+});

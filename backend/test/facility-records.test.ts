@@ -1,5 +1,18 @@
 import { describe, expect, test } from 'vitest';
-import { caller, DAY, details, HOUR, iso, newBooking, newFacility, newParticipant, ok, programme, slot, times } from './support/client';
+import {
+  caller,
+  DAY,
+  details,
+  HOUR,
+  iso,
+  newBooking,
+  newFacility,
+  newParticipant,
+  ok,
+  programme,
+  slot,
+  times,
+} from './support/client';
 import { START, useServer } from './support/test-server';
 
 const server = useServer();
@@ -11,7 +24,9 @@ describe('a list', () => {
     const { facility, list } = await book();
     const before = await server.dump();
     expect(await facility.write(list)).toEqual({ created: 0, updated: 0, unchanged: 5, kept: [] });
-    expect(await facility.write({ slots: [{ ref: 'S1', title: ' ', capacity: null }] })).toMatchObject({ unchanged: 1 });
+    expect(await facility.write({ slots: [{ ref: 'S1', title: ' ', capacity: null }] })).toMatchObject({
+      unchanged: 1,
+    });
     expect(await server.dump()).toEqual(before);
   });
 
@@ -21,7 +36,12 @@ describe('a list', () => {
     const before = await server.dump();
     const { status, body } = await facility.put('/facility/records', {
       programmes: [programme('good', 'new'), programme('V', 'Q'), programme('X', 'P', { validUntil: '2019-01-01' })],
-      slots: [slot('T', TUESDAY), slot('T', TUESDAY), { ref: 'S1', endsAt: iso(START) }, { ...slot('U', TUESDAY), capacity: null }],
+      slots: [
+        slot('T', TUESDAY),
+        slot('T', TUESDAY),
+        { ref: 'S1', endsAt: iso(START) },
+        { ...slot('U', TUESDAY), capacity: null },
+      ],
       appointments: [
         { ref: 'A', programmeRef: 'W' },
         { ref: 'B', programmeRef: 'V', slotRef: 'nowhere' },
@@ -31,7 +51,13 @@ describe('a list', () => {
     });
     expect([status, ...body.problems.map(({ path }) => path.join('.'))]).toEqual([
       400,
-      ...['programmes.1.participantRef', 'programmes.2.validUntil', 'slots.1.ref', 'slots.2.endsAt', 'slots.3.capacity'],
+      ...[
+        'programmes.1.participantRef',
+        'programmes.2.validUntil',
+        'slots.1.ref',
+        'slots.2.endsAt',
+        'slots.3.capacity',
+      ],
       ...['appointments.0.programmeRef', 'appointments.1.slotRef', 'appointments.2.title'],
     ]);
     expect(await server.dump()).toEqual(before);
@@ -40,21 +66,37 @@ describe('a list', () => {
   test('in a dry run shows what would change and stores nothing', async () => {
     const { facility } = await book();
     const before = await server.dump();
-    const outcome = await ok(facility.put('/facility/records?dryRun=true', { programmes: [programme('W', 'Q')], slots: [{ ref: 'S1', title: 'Neu' }] }));
-    expect(outcome).toMatchObject({ created: 1, updated: 1, preview: { created: { programmes: ['W'] }, updated: { slots: ['S1'] } } });
+    const outcome = await ok(
+      facility.put('/facility/records?dryRun=true', {
+        programmes: [programme('W', 'Q')],
+        slots: [{ ref: 'S1', title: 'Neu' }],
+      }),
+    );
+    expect(outcome).toMatchObject({
+      created: 1,
+      updated: 1,
+      preview: { created: { programmes: ['W'] }, updated: { slots: ['S1'] } },
+    });
     expect(await server.dump()).toEqual(before);
   });
 
   test('past the stated limits is refused', async () => {
     const { facility } = await book();
     expect((await facility.put('/facility/records', { slots: Array(100_001).fill({}) })).code).toBe('too_large');
-    expect((await facility.post('/facility/messages', { title: 'x', body: 'x'.repeat(70_000) })).code).toBe('too_large');
+    expect((await facility.post('/facility/messages', { title: 'x', body: 'x'.repeat(70_000) })).code).toBe(
+      'too_large',
+    );
   });
 
   test('with a new time makes the appointment rescheduled, and can go back to its slot', async () => {
     const booking = await book();
     await booking.facility.write({ appointments: [{ ref: 'A', ...times(TUESDAY + HOUR) }] });
-    expect(await booking.shown()).toMatchObject({ status: 'rescheduled', previousStartsAt: iso(TUESDAY), changedBy: 'facility', slotId: null });
+    expect(await booking.shown()).toMatchObject({
+      status: 'rescheduled',
+      previousStartsAt: iso(TUESDAY),
+      changedBy: 'facility',
+      slotId: null,
+    });
     expect(await booking.booked()).toEqual([0, 0, 0]);
     await booking.facility.write(booking.list);
     expect(await booking.booked()).toEqual([1, 0, 0]);
@@ -66,7 +108,9 @@ describe('a list', () => {
     const first = await ok(facility.get('/facility/slots'));
     const second = await ok(facility.get(`/facility/slots?after=${first.next}`));
     expect([new Set([...first.slots, ...second.slots].map(({ ref }) => ref)).size, second.next]).toEqual([2100, null]);
-    expect((await ok(facility.get(`/facility/slots?from=${iso(TUESDAY + HOUR)}&to=${iso(TUESDAY + 3 * HOUR)}`))).slots).toHaveLength(2);
+    expect(
+      (await ok(facility.get(`/facility/slots?from=${iso(TUESDAY + HOUR)}&to=${iso(TUESDAY + 3 * HOUR)}`))).slots,
+    ).toHaveLength(2);
   });
 });
 
@@ -85,7 +129,9 @@ describe('an old list', () => {
     await ok(booking.cancel({ reason: 'illness' }));
     await booking.facility.write(booking.list);
     expect((await booking.facility.write({ appointments: [{ ref: 'A', status: 'confirmed' }] })).kept).toEqual(['A']);
-    expect((await booking.facility.write({ appointments: [{ ref: 'A', status: 'confirmed', version: 1 }] })).kept).toEqual(['A']);
+    expect(
+      (await booking.facility.write({ appointments: [{ ref: 'A', status: 'confirmed', version: 1 }] })).kept,
+    ).toEqual(['A']);
     expect(await booking.shown()).toMatchObject({ status: 'cancelled', changedBy: 'participant' });
     await booking.facility.edit('appointments', 'A', { status: 'confirmed' });
     expect(await booking.shown()).toMatchObject({ status: 'confirmed', changedBy: 'facility', cancelReason: null });
@@ -97,7 +143,11 @@ describe('an old list', () => {
     await facility.edit('slots', 'S2', { cancelled: true });
     await facility.edit('slots', 'S3', times(TUESDAY + 5 * DAY));
     const outcome = await facility.write({
-      slots: list.slots.map((row) => ({ ...row, cancelled: false, ...(row.ref === 'S3' && { endsAt: iso(TUESDAY + 2 * DAY + HOUR) }) })),
+      slots: list.slots.map((row) => ({
+        ...row,
+        cancelled: false,
+        ...(row.ref === 'S3' && { endsAt: iso(TUESDAY + 2 * DAY + HOUR) }),
+      })),
       appointments: [{ ...list.appointments[0], status: 'confirmed' }],
     });
     expect(outcome).toMatchObject({ updated: 0, kept: ['S3'] });
@@ -107,10 +157,15 @@ describe('an old list', () => {
   test('may report attendance of a moved appointment once it has started, naming its slot', async () => {
     const booking = await book();
     await ok(booking.move('S2'));
-    const attend = async (fields) => (await booking.facility.write({ appointments: [{ ref: 'A', status: 'attended', ...fields }] })).kept;
+    const attend = async (fields) =>
+      (await booking.facility.write({ appointments: [{ ref: 'A', status: 'attended', ...fields }] })).kept;
     expect(await attend({ slotRef: 'S2' })).toEqual(['A']);
     server.now = TUESDAY + DAY;
-    expect([await attend({ slotRef: 'S1' }), await attend({}), await attend({ slotRef: 'S2' })]).toEqual([['A'], ['A'], []]);
+    expect([await attend({ slotRef: 'S1' }), await attend({}), await attend({ slotRef: 'S2' })]).toEqual([
+      ['A'],
+      ['A'],
+      [],
+    ]);
     expect((await booking.shown()).status).toBe('attended');
   });
 });
@@ -118,10 +173,24 @@ describe('an old list', () => {
 describe('changing a slot', () => {
   test('carries its open appointments along and leaves the others', async () => {
     const { facility } = await book();
-    await facility.write({ appointments: ['cancelled', 'attended'].map((status) => ({ ref: status, programmeRef: 'V', slotRef: 'S1', status })) });
+    await facility.write({
+      appointments: ['cancelled', 'attended'].map((status) => ({
+        ref: status,
+        programmeRef: 'V',
+        slotRef: 'S1',
+        status,
+      })),
+    });
     await facility.write({ slots: [{ ref: 'S1', ...times(TUESDAY + HOUR), trainerName: 'Timo' }] });
     expect(await facility.all('appointments')).toMatchObject([
-      { ref: 'A', status: 'rescheduled', startsAt: iso(TUESDAY + HOUR), trainerName: 'Timo', movedBy: 'facility', version: 2 },
+      {
+        ref: 'A',
+        status: 'rescheduled',
+        startsAt: iso(TUESDAY + HOUR),
+        trainerName: 'Timo',
+        movedBy: 'facility',
+        version: 2,
+      },
       { status: 'attended', startsAt: iso(TUESDAY), version: 1 },
       { status: 'cancelled', startsAt: iso(TUESDAY), version: 1 },
     ]);
@@ -137,7 +206,9 @@ describe('changing a slot', () => {
   test('to cancelled cancels them, and taking that back revives none', async () => {
     const booking = await book();
     await booking.facility.edit('slots', 'S1', { cancelled: true });
-    const revival = await booking.facility.put('/facility/records', { appointments: [{ ref: 'A', version: 2, status: 'confirmed' }] });
+    const revival = await booking.facility.put('/facility/records', {
+      appointments: [{ ref: 'A', version: 2, status: 'confirmed' }],
+    });
     expect(revival.body.message).toContain('"S1" is cancelled');
     await booking.facility.edit('slots', 'S1', { cancelled: false });
     expect(await booking.shown()).toMatchObject({ status: 'cancelled', changedBy: 'facility' });
@@ -153,7 +224,9 @@ describe('changing a slot', () => {
 test("progress is the facility's figure plus sessions attended since", async () => {
   const { facility, participant } = await book();
   const standing = async () => (await ok(participant.get('/programmes'))).programmes[0];
-  await facility.write({ appointments: [{ ref: 'old', programmeRef: 'V', ...details(START - DAY), status: 'attended' }] });
+  await facility.write({
+    appointments: [{ ref: 'old', programmeRef: 'V', ...details(START - DAY), status: 'attended' }],
+  });
   expect((await standing()).unitsDone).toBe(1);
   await facility.write({ programmes: [{ ref: 'V', unitsDone: 45 }] });
   expect(await standing()).toMatchObject({ unitsDone: 45, remaining: 5, expiryWarning: false });

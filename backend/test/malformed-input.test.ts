@@ -8,13 +8,38 @@ import { START, useServer } from './support/test-server';
 const server = useServer();
 
 const JUNK = [
-  ...['\0', 'a\0b', '\ud800', '', ' ', 'x'.repeat(6000), "'; drop table account; --", '<script>', '%', '../..', '__proto__'],
-  ...['2027-02-30', '2027-02-30T10:00:00Z', '0000-01-01', '9999-12-31T23:59:59+14:00', '2027-06-01T10:00:00+23:59', '2027-06-01T24:00:00Z'],
+  ...[
+    '\0',
+    'a\0b',
+    '\ud800',
+    '',
+    ' ',
+    'x'.repeat(6000),
+    "'; drop table account; --",
+    '<script>',
+    '%',
+    '../..',
+    '__proto__',
+  ],
+  ...[
+    '2027-02-30',
+    '2027-02-30T10:00:00Z',
+    '0000-01-01',
+    '9999-12-31T23:59:59+14:00',
+    '2027-06-01T10:00:00+23:59',
+    '2027-06-01T24:00:00Z',
+  ],
   ...['2027-06-01T10:00:00', '2099-12-31T23:59:59.9999999-23:59', '99999999999999999999', '-1'],
   ...[1e308, -1, 2 ** 31, 2 ** 53, 1.5, null, true, [], [[]], {}, { toString: 1 }],
 ];
 
-const PLAUSIBLE = { email: newEmail(), password: 'long enough', code: 'ABCDEFGH', participantRef: 'P', phonePublic: '030 1' };
+const PLAUSIBLE = {
+  email: newEmail(),
+  password: 'long enough',
+  code: 'ABCDEFGH',
+  participantRef: 'P',
+  phonePublic: '030 1',
+};
 
 function example(schema, name?) {
   if (name in PLAUSIBLE) return PLAUSIBLE[name];
@@ -22,12 +47,21 @@ function example(schema, name?) {
   if (anyOf) return example(anyOf[0], name);
   if (schema.enum ?? schema.const) return schema.enum?.[0] ?? schema.const;
   if (properties) return Object.fromEntries(Object.entries(properties).map(([key, part]) => [key, example(part, key)]));
-  return { uuid: crypto.randomUUID(), 'date-time': iso(START) }[format] ?? { integer: minimum, boolean: true }[type] ?? '1';
+  return (
+    { uuid: crypto.randomUUID(), 'date-time': iso(START) }[format] ?? { integer: minimum, boolean: true }[type] ?? '1'
+  );
 }
 
-const pathsIn = (value) => [[], ...Object.entries(value instanceof Object ? value : {}).flatMap(([key, part]) => pathsIn(part).map((path) => [key, ...path]))];
-const spoil = (value, [key, ...rest], junk) => (key === undefined ? junk : Object.assign(structuredClone(value), { [key]: spoil(value[key], rest, junk) }));
-const inUrl = (value) => encodeURIComponent(JSON.stringify(value).startsWith('"') ? value.toWellFormed() : JSON.stringify(value));
+const pathsIn = (value) => [
+  [],
+  ...Object.entries(value instanceof Object ? value : {}).flatMap(([key, part]) =>
+    pathsIn(part).map((path) => [key, ...path]),
+  ),
+];
+const spoil = (value, [key, ...rest], junk) =>
+  key === undefined ? junk : Object.assign(structuredClone(value), { [key]: spoil(value[key], rest, junk) });
+const inUrl = (value) =>
+  encodeURIComponent(JSON.stringify(value).startsWith('"') ? value.toWellFormed() : JSON.stringify(value));
 
 test('no 500, and a refusal stores nothing', async () => {
   const { paths } = await ok(caller(server.url).get('/openapi.json'));
@@ -39,23 +73,47 @@ test('no 500, and a refusal stores nothing', async () => {
     for (const [method, { parameters = [], requestBody, security }] of Object.entries(methods)) {
       if (!requestBody && parameters.length === 0) continue;
       const booking = await newBooking(server, START + 7 * DAY);
-      const tokens = { participant: booking.participant.token, facility: booking.facility.token, operator: OPERATOR_KEY };
+      const tokens = {
+        participant: booking.participant.token,
+        facility: booking.facility.token,
+        operator: OPERATOR_KEY,
+      };
       const authorization = `Bearer ${tokens[Object.keys(security?.[0] ?? {})[0]]}`;
-      const records = { programmes: [programme('W', 'Q')], slots: [slot('T', START)], appointments: [{ ref: 'B', programmeRef: 'V', ...details(START) }] };
+      const records = {
+        programmes: [programme('W', 'Q')],
+        slots: [slot('T', START)],
+        appointments: [{ ref: 'B', programmeRef: 'V', ...details(START) }],
+      };
       const valid = {
-        url: Object.fromEntries(parameters.map(({ name, schema }) => [name, name === 'id' ? booking.id : name === 'dryRun' ? 'false' : example(schema, name)])),
-        ...(requestBody && { body: path.endsWith('records') ? records : example(requestBody.content['application/json'].schema) }),
+        url: Object.fromEntries(
+          parameters.map(({ name, schema }) => [
+            name,
+            name === 'id' ? booking.id : name === 'dryRun' ? 'false' : example(schema, name),
+          ]),
+        ),
+        ...(requestBody && {
+          body: path.endsWith('records') ? records : example(requestBody.content['application/json'].schema),
+        }),
       };
       const places = pathsIn(valid).filter((place) => place.length > (place[0] === 'body' ? 0 : 1));
       const spoilings = places.flatMap((place) => JUNK.map((junk) => [place, junk]));
 
       let before = await stored();
       let refusedSince = 0;
-      for (const [place, junk] of fc.sample(fc.shuffledSubarray(spoilings, { minLength: Math.min(spoilings.length, 250) }), { seed: 7, numRuns: 1 })[0].slice(0, 250)) {
+      for (const [place, junk] of fc
+        .sample(fc.shuffledSubarray(spoilings, { minLength: Math.min(spoilings.length, 250) }), {
+          seed: 7,
+          numRuns: 1,
+        })[0]
+        .slice(0, 250)) {
         const { url, body } = spoil(valid, place, junk);
         const query = parameters.filter((part) => part.in === 'query').map(({ name }) => `${name}=${inUrl(url[name])}`);
         const address = `${server.url}${path.replace(/{(\w+)}/, (_, name) => inUrl(url[name]))}?${query.join('&')}`;
-        const response = await fetch(address, { method: method.toUpperCase(), headers: { authorization, 'content-type': 'application/json' }, body: JSON.stringify(body) });
+        const response = await fetch(address, {
+          method: method.toUpperCase(),
+          headers: { authorization, 'content-type': 'application/json' },
+          body: JSON.stringify(body),
+        });
         const reply = await response.text();
         const label = `${method} ${path} ${place.join('.')}=${JSON.stringify(junk).slice(0, 50)}`;
         expect(response.status, label).toBeLessThan(500);
@@ -80,10 +138,17 @@ test.each([
   ['application/xml', '<a/>'],
   ['text/plain', 'hello'],
 ])('a %s body that is no request gets a clear 400', async (type, body) => {
-  const response = await fetch(`${server.url}/api/auth/sign-in`, { method: 'POST', headers: { 'content-type': type }, body });
+  const response = await fetch(`${server.url}/api/auth/sign-in`, {
+    method: 'POST',
+    headers: { 'content-type': type },
+    body,
+  });
   expect([response.status, (await response.json()).code]).toEqual([400, 'invalid_input']);
 });
 
-test.each(['/api/appointments/%', '/api/nowhere', '/verify', '/verify?token=%00'])('%s is no server fault', async (path) => {
-  expect((await fetch(server.url + path)).status).toBeLessThan(500);
-});
+test.each(['/api/appointments/%', '/api/nowhere', '/verify', '/verify?token=%00'])(
+  '%s is no server fault',
+  async (path) => {
+    expect((await fetch(server.url + path)).status).toBeLessThan(500);
+  },
+);

@@ -10,7 +10,12 @@ async function withDevice(prefs = {}, platform = 'android', language = 'en') {
   const booking = await newBooking(server, JUNE_8, { cancelDeadlineHours: 0, rescheduleDeadlineHours: 0 });
   const token = `device-${booking.id}`;
   await ok(booking.participant.put('/prefs', { ...ALL_ON, ...prefs }));
-  await ok(caller(server.url, booking.participant.token, { 'accept-language': language }).post('/devices', { token, platform }));
+  await ok(
+    caller(server.url, booking.participant.token, { 'accept-language': language }).post('/devices', {
+      token,
+      platform,
+    }),
+  );
   async function kindsAt(instant = server.now) {
     server.now = instant;
     await server.runJobs();
@@ -29,7 +34,11 @@ describe('a reminder', () => {
   test.each([1, 3, 24])('goes out once, %i h before, also across a restart', async (reminderHours) => {
     const { kindsAt } = await withDevice({ reminderHours });
     const due = JUNE_8 - reminderHours * HOUR;
-    expect([await kindsAt(due - 1), await kindsAt(due), await kindsAt(due + 60_000)]).toEqual([[], ['reminder'], ['reminder']]);
+    expect([await kindsAt(due - 1), await kindsAt(due), await kindsAt(due + 60_000)]).toEqual([
+      [],
+      ['reminder'],
+      ['reminder'],
+    ]);
     await server.restart();
     expect(await kindsAt(due + 120_000)).toEqual(['reminder']);
   });
@@ -41,7 +50,11 @@ describe('a reminder', () => {
     expect([await cancelled.kindsAt(JUNE_8 - 3 * HOUR), await moved.kindsAt()]).toEqual([[], []]);
     expect(await moved.kindsAt(Date.parse('2027-06-10T07:00:00+02:00'))).toEqual(['reminder']);
     expect(server.relay.to(moved.token)).toMatchObject([
-      { platform: 1, topic: 'de.rehabsport.appointment', message: 'Ihr Termin ist am Donnerstag, 10. Juni um 10:00 Uhr.' },
+      {
+        platform: 1,
+        topic: 'de.rehabsport.appointment',
+        message: 'Ihr Termin ist am Donnerstag, 10. Juni um 10:00 Uhr.',
+      },
     ]);
   });
 
@@ -49,7 +62,11 @@ describe('a reminder', () => {
     ['a cancellation', ({ cancel }) => ok(cancel()), HOUR],
     ['a move', ({ move }) => ok(move('S3')), HOUR],
     ['switching off', ({ participant }) => ok(participant.put('/prefs', { ...ALL_ON, enabled: false })), HOUR],
-    ['unlinking', async ({ participant }) => ok(participant.delete(`/links/${(await ok(participant.get('/links'))).links[0].id}`)), HOUR],
+    [
+      'unlinking',
+      async ({ participant }) => ok(participant.delete(`/links/${(await ok(participant.get('/links'))).links[0].id}`)),
+      HOUR,
+    ],
     ['the start', () => undefined, 0],
   ])('that is waiting for the relay is dropped after %s', async (_what, happen, beforeStart) => {
     const device = await withDevice();
@@ -66,7 +83,12 @@ test("a facility's change and message leave by themselves, with nothing private 
   await device.change();
   const { id } = await device.message();
   const targets = () => server.relay.to(device.token).map(({ data }) => data.body);
-  await expect.poll(targets).toEqual(expect.arrayContaining([{ kind: 'change', id: device.id }, { kind: 'message', id }]));
+  await expect.poll(targets).toEqual(
+    expect.arrayContaining([
+      { kind: 'change', id: device.id },
+      { kind: 'message', id },
+    ]),
+  );
   expect(server.relay.to(device.token)[0]).toMatchObject({ platform: 2, priority: 'high' });
   expect(JSON.stringify(server.relay.to(device.token))).not.toMatch(/Geheim|Lindenau|Rücken|topic/);
 });
@@ -93,7 +115,12 @@ test("no push for one's own change, a repeated list, or a neighbour's message", 
 
 test('an import that changes fifty appointments gives one push', async () => {
   const device = await withDevice();
-  const fifty = (shift) => Array.from({ length: 50 }, (_, n) => ({ ref: `B${n}`, programmeRef: 'V', ...details(JUNE_8 + (n + 5) * DAY + shift) }));
+  const fifty = (shift) =>
+    Array.from({ length: 50 }, (_, n) => ({
+      ref: `B${n}`,
+      programmeRef: 'V',
+      ...details(JUNE_8 + (n + 5) * DAY + shift),
+    }));
   await device.facility.write({ appointments: fifty(0) });
   await device.facility.write({ appointments: fifty(HOUR) });
   expect(await device.kindsAt()).toEqual(['change']);

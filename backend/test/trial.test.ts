@@ -30,7 +30,11 @@ describe('a trial', () => {
     const { appointments } = await ok(demo.get('/appointments'));
     expect(new Set(appointments.map(({ status }) => status)).size).toBe(5);
     const { programmes } = await ok(demo.get('/programmes'));
-    expect(programmes).toMatchObject([{ unitsDone: 12, remaining: 38 }, { expiryWarning: true, remaining: null }, { state: 'completed' }]);
+    expect(programmes).toMatchObject([
+      { unitsDone: 12, remaining: 38 },
+      { expiryWarning: true, remaining: null },
+      { state: 'completed' },
+    ]);
     expect((await ok(demo.get('/messages'))).messages).toHaveLength(3);
     const { slots } = await ok(caller(server.address, facilities[0].key).get('/facility/slots'));
     expect(slots.some(({ booked, capacity }) => booked === capacity)).toBe(true);
@@ -40,8 +44,14 @@ describe('a trial', () => {
     const email = newEmail();
     await ok(caller(server.address).post('/auth/sign-up', { email, password: PASSWORD, consent: true }));
     await expect.poll(async () => (await fetch(`${server.address}/mailbox`)).text()).toContain(email);
-    const statusWith = (headers) => new Promise((resolve) => request(`${server.address}/mailbox`, { headers }, (reply) => resolve(reply.resume().statusCode)).end());
-    expect([await statusWith({ 'x-forwarded-for': '127.0.0.1' }), await statusWith({ host: 'rebound.example.org' })]).toEqual([404, 404]);
+    const statusWith = (headers) =>
+      new Promise((resolve) =>
+        request(`${server.address}/mailbox`, { headers }, (reply) => resolve(reply.resume().statusCode)).end(),
+      );
+    expect([
+      await statusWith({ 'x-forwarded-for': '127.0.0.1' }),
+      await statusWith({ host: 'rebound.example.org' }),
+    ]).toEqual([404, 404]);
   });
 
   test('refuses a second server on its folder', async () => {
@@ -59,21 +69,34 @@ describe('a trial', () => {
 
     const later = caller(server.address, demo.token);
     expect((await ok(later.get(`/appointments/${id}`))).status).toBe('cancelled');
-    expect((await ok(later.get('/appointments'))).appointments.filter(({ actions }) => actions.reschedule.allowed).length).toBeGreaterThan(20);
+    expect(
+      (await ok(later.get('/appointments'))).appointments.filter(({ actions }) => actions.reschedule.allowed).length,
+    ).toBeGreaterThan(20);
     expect((await ok(later.get('/programmes'))).programmes.some(({ expiryWarning }) => expiryWarning)).toBe(true);
     expect(facilities.map(({ unusedCode }) => unusedCode)).toEqual(codes);
   });
 });
 
 describe('production settings', () => {
-  const good = { ...SECRETS, DATABASE_URL: 'postgres://db/rehab', SMTP_URL: 'smtps://mail.example.org', PUBLIC_URL: 'https://termine.example.org/' };
+  const good = {
+    ...SECRETS,
+    DATABASE_URL: 'postgres://db/rehab',
+    SMTP_URL: 'smtps://mail.example.org',
+    PUBLIC_URL: 'https://termine.example.org/',
+  };
 
   test('are accepted when whole', () => {
-    expect(readEnvironment(good)).toMatchObject({ trial: false, push: 'none', publicUrl: 'https://termine.example.org' });
+    expect(readEnvironment(good)).toMatchObject({
+      trial: false,
+      push: 'none',
+      publicUrl: 'https://termine.example.org',
+    });
   });
 
   test('that are missing are all named', () => {
-    expect(() => readEnvironment({ NODE_ENV: 'production' })).toThrow(/DATABASE_URL[^]*SECRET[^]*OPERATOR_KEY[^]*SMTP_URL[^]*PUBLIC_URL/);
+    expect(() => readEnvironment({ NODE_ENV: 'production' })).toThrow(
+      /DATABASE_URL[^]*SECRET[^]*OPERATOR_KEY[^]*SMTP_URL[^]*PUBLIC_URL/,
+    );
   });
 
   test.each([

@@ -7,7 +7,8 @@ const DEFAULT_URL = 'http://127.0.0.1:8001';
 export async function call<Reply>(method: string, path: string, body?: unknown): Promise<Reply> {
   const key = process.env.REHAB_KEY?.trim();
   const base = (process.env.REHAB_URL?.trim() || DEFAULT_URL).replace(/(\/api)?\/?$/, '');
-  if (!key || !/^[ -~]+$/.test(key)) throw new Failure('usage', "Set REHAB_KEY to the facility's key (the operator key for `create`).");
+  if (!key || !/^[ -~]+$/.test(key))
+    throw new Failure('usage', "Set REHAB_KEY to the facility's key (the operator key for `create`).");
   if (!/^https?:\/\//.test(base)) throw new Failure('usage', 'REHAB_URL must start with https:// or http://');
 
   let reply: unknown;
@@ -24,7 +25,11 @@ export async function call<Reply>(method: string, path: string, body?: unknown):
   }
   if (response.ok) return reply as Reply;
   const { code, message, problems } = reply as ErrorReply;
-  throw new Failure(response.status >= 500 ? 'unreachable' : code, response.status === 401 ? `REHAB_KEY: ${message}` : message, problems);
+  throw new Failure(
+    response.status >= 500 ? 'unreachable' : code,
+    response.status === 401 ? `REHAB_KEY: ${message}` : message,
+    problems,
+  );
 }
 
 export interface Listed {
@@ -38,7 +43,10 @@ export async function listAll<Kind extends RecordKind>(kind: Kind, filter: { fro
   let after: string | null = null;
   do {
     const query: URLSearchParams = new URLSearchParams(after === null ? filter : { ...filter, after });
-    const page = await call<Record<Kind, Listed[Kind][]> & { next: string | null }>('GET', `/facility/${kind}?${query}`);
+    const page = await call<Record<Kind, Listed[Kind][]> & { next: string | null }>(
+      'GET',
+      `/facility/${kind}?${query}`,
+    );
     rows.push(...page[kind]);
     after = page.next;
   } while (after !== null);

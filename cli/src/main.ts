@@ -4,7 +4,10 @@ import { fileURLToPath } from 'node:url';
 import { addFacilityCommands } from './commands/facility';
 import { EXIT, Failure } from './failure';
 
-const program = new Command('rehab-sport').description('Rehab Sport Appointment').exitOverride().showHelpAfterError('(see --help)');
+const program = new Command('rehab-sport')
+  .description('Rehab Sport Appointment')
+  .exitOverride()
+  .showHelpAfterError('(see --help)');
 
 program
   .command('serve')

@@ -22,9 +22,17 @@ function file(content, name = `${crypto.randomUUID()}.csv`) {
 
 describe('import', () => {
   test('takes files in any order and encoding, with zeros, umlauts and German time intact', async () => {
-    expect(await run('import', ...FIXTURES)).toMatchObject({ exit: 0, out: '6 created, 0 updated, 0 unchanged, 0 kept.\n' });
+    expect(await run('import', ...FIXTURES)).toMatchObject({
+      exit: 0,
+      out: '6 created, 0 updated, 0 unchanged, 0 kept.\n',
+    });
     expect(await facility.all('appointments')).toMatchObject([
-      { participantRef: '00052', startsAt: '2088-09-07T07:15:00.000Z', trainerName: 'Käthe Probe', locationName: 'Saal 1; Südflügel' },
+      {
+        participantRef: '00052',
+        startsAt: '2088-09-07T07:15:00.000Z',
+        trainerName: 'Käthe Probe',
+        locationName: 'Saal 1; Südflügel',
+      },
       { participantRef: '00053', startsAt: '2088-12-14T17:00:00.000Z', status: 'confirmed' },
     ]);
     expect(await facility.all('programmes')).toMatchObject([
@@ -34,13 +42,24 @@ describe('import', () => {
   });
 
   test.each([
-    ['English, commas', 'Slot,Date,Start,End,Title,Trainer,Location,Places\nK-01,2088-09-07,09:15,10:00,Hüftschule,Käthe Probe,Saal 1; Südflügel,12'],
+    [
+      'English, commas',
+      'Slot,Date,Start,End,Title,Trainer,Location,Places\nK-01,2088-09-07,09:15,10:00,Hüftschule,Käthe Probe,Saal 1; Südflügel,12',
+    ],
     ['tabs, UTF-16', Buffer.from('\ufeffSTUNDE\tPLÄTZE\tORT\r\nK-01\t12\tSaal 1; Südflügel\r\n', 'utf16le')],
-    ['stray spaces and rows', 'sep=;\nPlan, Stand "heute"\n\n stunde ; plaetze ; Ort \n\n K-01\u00a0; 12,0 ; "Saal 1; Südflügel" \n;;\n'],
+    [
+      'stray spaces and rows',
+      'sep=;\nPlan, Stand "heute"\n\n stunde ; plaetze ; Ort \n\n K-01\u00a0; 12,0 ; "Saal 1; Südflügel" \n;;\n',
+    ],
     ["the API's names", 'ref,startsAt,capacity\nK-01,2088-09-07T07:15:00Z,12'],
   ])('reads the same row from %s', async (_form, content) => {
     await run('import', ...FIXTURES);
-    expect(await json('import', file(content))).toMatchObject({ created: 0, updated: 0, unchanged: 1, ignoredColumns: [] });
+    expect(await json('import', file(content))).toMatchObject({
+      created: 0,
+      updated: 0,
+      unchanged: 1,
+      ignoredColumns: [],
+    });
   });
 
   test('names every fault with file, row and column, and stores nothing', async () => {
@@ -51,7 +70,12 @@ describe('import', () => {
     const appointments = file('Termin;Verordnung;Stunde\nT1;R-1;A\nT2;R-9;C\n', 'termine.csv');
     const { exit, err } = await run('import', slots, appointments, FIXTURES[2]);
     expect(exit).toBe(1);
-    expect(err.replaceAll(`${server.dataDir}/`, '').split('\n').filter((line) => line.includes(', row '))).toEqual([
+    expect(
+      err
+        .replaceAll(`${server.dataDir}/`, '')
+        .split('\n')
+        .filter((line) => line.includes(', row ')),
+    ).toEqual([
       expect.stringMatching(/^slots.csv, row 3, column Datum: "03\/04\/2027" could be day\/month or month\/day/),
       expect.stringMatching(/^slots.csv, row 4, column Plätze: "viele" must be a whole number/),
       expect.stringMatching(/^slots.csv, row 4, column Beginn: .* the clocks skip/),
@@ -79,7 +103,9 @@ describe('import', () => {
   });
 
   test('as a dry run shows what would change', async () => {
-    expect((await run('import', '--dry-run', ...FIXTURES)).out).toMatch(/nothing stored[^]*New slots:\n {2}K-01\n {2}K-02/);
+    expect((await run('import', '--dry-run', ...FIXTURES)).out).toMatch(
+      /nothing stored[^]*New slots:\n {2}K-01\n {2}K-02/,
+    );
     expect(await facility.all('slots')).toEqual([]);
   });
 
@@ -103,7 +129,9 @@ test.each(['de', 'en'])('an export in %s imports back unchanged, and no cell is 
   expect((await run('export', folder, '--language', language)).exit).toBe(0);
   expect((await run('export', folder, '--language', language)).err).toContain('exists');
   const files = readdirSync(folder).map((name) => join(folder, name));
-  expect(files.map((path) => readFileSync(path, 'utf8').replace(/"x,=2;=3 ""y"""/, '')).join('\n')).not.toMatch(/(^|[;,])"?[=+@-]/m);
+  expect(files.map((path) => readFileSync(path, 'utf8').replace(/"x,=2;=3 ""y"""/, '')).join('\n')).not.toMatch(
+    /(^|[;,])"?[=+@-]/m,
+  );
   expect(await json('import', ...files)).toMatchObject({ created: 0, updated: 0, unchanged: 9, kept: [] });
 });
 
@@ -112,7 +140,10 @@ test('the desk moves and cancels, and its old list undoes neither', async () => 
   expect((await run('move', 'E-1', '--start', '08.09.2088 14:00')).out).toBe('E-1 is now on 08.09.2088 14:00.\n');
   await run('cancel-slot', 'K-02');
   await run('import', ...FIXTURES);
-  expect(await facility.all('appointments')).toMatchObject([{ status: 'rescheduled', endsAt: '2088-09-08T12:45:00.000Z' }, { status: 'cancelled' }]);
+  expect(await facility.all('appointments')).toMatchObject([
+    { status: 'rescheduled', endsAt: '2088-09-08T12:45:00.000Z' },
+    { status: 'cancelled' },
+  ]);
   expect(await json('move', 'E-2', '--slot', 'K-01')).toMatchObject({ status: 'rescheduled', slotRef: 'K-01' });
   expect(await json('cancel', 'E-1')).toMatchObject({ status: 'cancelled' });
   await run('remove', 'participant', '00052');
@@ -120,9 +151,16 @@ test('the desk moves and cancels, and its old list undoes neither', async () => 
 });
 
 test('a facility is created, sets its rules, and handles codes and messages', async () => {
-  const created = await runCommand(COMMAND, ['create', '--name', 'Bad', '--address', 'Park 1', '--json'], { ...env(), REHAB_KEY: OPERATOR_KEY });
+  const created = await runCommand(COMMAND, ['create', '--name', 'Bad', '--address', 'Park 1', '--json'], {
+    ...env(),
+    REHAB_KEY: OPERATOR_KEY,
+  });
   facility = { token: JSON.parse(created.out).key };
-  expect(await json('set', '--allows-cancel', 'nein', '--reschedule-deadline-hours', '48')).toMatchObject({ allowsCancel: false, rescheduleDeadlineHours: 48, cancelDeadlineHours: 24 });
+  expect(await json('set', '--allows-cancel', 'nein', '--reschedule-deadline-hours', '48')).toMatchObject({
+    allowsCancel: false,
+    rescheduleDeadlineHours: 48,
+    cancelDeadlineHours: 24,
+  });
 
   const { id, code } = await json('codes', 'issue', '007');
   const participant = await newParticipant(server);

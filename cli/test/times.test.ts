@@ -2,10 +2,18 @@ import { expect, test } from 'vitest';
 import { readCount } from '../src/sheets/cells';
 import { readDate, readInstant } from '../src/sheets/times';
 
-test.each(['14.06.2027', '14.6.27', '2027-06-14', '2027/6/14', '14/06/2027', '6/14/2027', 'Mo, 14.06.2027', '14. Juni 2027', 'June 14, 2027', '2027-06-14 00:00:00'])(
-  '%s is 14 June',
-  (text) => expect(readDate(text)).toBe('2027-06-14'),
-);
+test.each([
+  '14.06.2027',
+  '14.6.27',
+  '2027-06-14',
+  '2027/6/14',
+  '14/06/2027',
+  '6/14/2027',
+  'Mo, 14.06.2027',
+  '14. Juni 2027',
+  'June 14, 2027',
+  '2027-06-14 00:00:00',
+])('%s is 14 June', (text) => expect(readDate(text)).toBe('2027-06-14'));
 
 test.each([
   ['03/04/2027', 'day/month or month/day'],

@@ -15,7 +15,10 @@ test.each([
 });
 
 test('today is the German date', () => {
-  expect(['2027-06-01T21:59:59Z', '2027-06-01T22:00:00Z'].map((instant) => germanDate(Date.parse(instant)))).toEqual(['2027-06-01', '2027-06-02']);
+  expect(['2027-06-01T21:59:59Z', '2027-06-01T22:00:00Z'].map((instant) => germanDate(Date.parse(instant)))).toEqual([
+    '2027-06-01',
+    '2027-06-02',
+  ]);
 });
 
 test('the next appointment starts after now and is not cancelled', () => {

@@ -39,7 +39,8 @@ function show(reply: FastifyReply, page: Page) {
 export async function mailedLinkPages(pages: Api, services: Services) {
   await pages.register(formBody);
   pages.setErrorHandler((error, _request, reply) => {
-    const dead = error instanceof ApiError ? error.code === 'link_invalid' : error instanceof Error && 'validation' in error;
+    const dead =
+      error instanceof ApiError ? error.code === 'link_invalid' : error instanceof Error && 'validation' in error;
     if (!dead) throw error;
     return show(reply.code(400), (texts) => [texts.deadTitle, `<p>${texts.deadIntro}</p>`]);
   });
@@ -47,7 +48,10 @@ export async function mailedLinkPages(pages: Api, services: Services) {
   const submitted = <Body>(body: Body) => ({ config: openToAnyone, schema: { hide: true, body } });
 
   pages.get('/verify', opened, ({ query }, reply) =>
-    show(reply, (texts) => [texts.verifyTitle, form('/verify', query.token, `<p>${texts.verifyIntro}</p>`, texts.verifyButton)]),
+    show(reply, (texts) => [
+      texts.verifyTitle,
+      form('/verify', query.token, `<p>${texts.verifyIntro}</p>`, texts.verifyButton),
+    ]),
   );
 
   pages.post('/verify', submitted(verifyBody), async ({ body }, reply) => {

@@ -33,7 +33,8 @@ const de: typeof en = {
   resetDoneTitle: 'Passwort gespeichert',
   resetDoneIntro: 'Gehen Sie zurück zur App und melden Sie sich mit dem neuen Passwort an.',
   deadTitle: 'Dieser Link gilt nicht mehr',
-  deadIntro: 'Er wurde schon benutzt oder ist zu alt. Versuchen Sie sich anzumelden, oder fordern Sie in der App einen neuen Link an.',
+  deadIntro:
+    'Er wurde schon benutzt oder ist zu alt. Versuchen Sie sich anzumelden, oder fordern Sie in der App einen neuen Link an.',
 };
 
 export const PAGE_TEXTS = { en, de };

@@ -31,7 +31,11 @@ export async function signIn(services: Services, email: string, password: string
 export async function renewSession({ db, now, tokens }: Services, sessionId: string) {
   const expiresAt = now() + SESSION_LIFETIME_MS;
   await asParticipant(db, sessionId, (tx) =>
-    tx.updateTable('session').set({ expiresAt: iso(expiresAt) }).where('id', '=', sessionId).execute(),
+    tx
+      .updateTable('session')
+      .set({ expiresAt: iso(expiresAt) })
+      .where('id', '=', sessionId)
+      .execute(),
   );
   return tokens.issue(sessionId, expiresAt);
 }

@@ -58,7 +58,12 @@ export async function forgiveAttempt(services: Services, limit: Limit, email: st
     .execute();
 }
 
-export async function forgetAttempts(services: Services, tx: Db, email: string, limits = Object.keys(LIMITS) as Limit[]) {
+export async function forgetAttempts(
+  services: Services,
+  tx: Db,
+  email: string,
+  limits = Object.keys(LIMITS) as Limit[],
+) {
   const keys = limits.map((limit) => keyOf(services, limit, email));
   await tx.deleteFrom('throttle').where('key', '=', anyOf(keys)).execute();
 }

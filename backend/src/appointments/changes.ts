@@ -65,7 +65,9 @@ export const reschedule = (
           slot_id = s.id, starts_at = s.starts_at, ends_at = s.ends_at, title = s.title,
           trainer_name = s.trainer_name, location_name = s.location_name, location_address = s.location_address
         from qualifying_slots(${id}, ${programmeId}, ${heldSlotId}, ${iso(now)}) s
-        where a.id = ${id} and s.id = ${slotId} and s.starts_at = coalesce(${startsAt ?? null}, s.starts_at)`.execute(tx);
+        where a.id = ${id} and s.id = ${slotId} and s.starts_at = coalesce(${startsAt ?? null}, s.starts_at)`.execute(
+        tx,
+      );
       if (!numAffectedRows) throw slotUnavailable();
     },
   });

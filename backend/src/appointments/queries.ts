@@ -30,7 +30,9 @@ export async function listAppointments(
 }
 
 export async function readAppointment(tx: Db, id: string, now: number): Promise<Appointment> {
-  const { rows } = await sql<{ shown: Shown }>`select shown from shown_appointments(${iso(now)}) where id = ${id}`.execute(tx);
+  const { rows } = await sql<{
+    shown: Shown;
+  }>`select shown from shown_appointments(${iso(now)}) where id = ${id}`.execute(tx);
   if (!rows[0]) throw notFound('appointment');
   return withActions(rows[0].shown, now);
 }

@@ -25,13 +25,19 @@ export function appointmentRoutes(api: Api, services: Services) {
     asParticipant(services.db, sessionId, (tx) => readAppointment(tx, params.id, services.now())),
   );
 
-  api.get('/appointments/:id/slots', { schema: { params: idParams, response: { 200: slotsReply } } }, async (request, reply) => {
-    const json = await listSlots(services, request.sessionId, request.params.id);
-    return (reply as FastifyReply).type('application/json; charset=utf-8').send(json);
-  });
+  api.get(
+    '/appointments/:id/slots',
+    { schema: { params: idParams, response: { 200: slotsReply } } },
+    async (request, reply) => {
+      const json = await listSlots(services, request.sessionId, request.params.id);
+      return (reply as FastifyReply).type('application/json; charset=utf-8').send(json);
+    },
+  );
 
-  api.post('/appointments/:id/reschedule', { schema: { ...one, body: rescheduleBody } }, ({ sessionId, params, body }) =>
-    reschedule(services, sessionId, params.id, body),
+  api.post(
+    '/appointments/:id/reschedule',
+    { schema: { ...one, body: rescheduleBody } },
+    ({ sessionId, params, body }) => reschedule(services, sessionId, params.id, body),
   );
 
   api.post('/appointments/:id/cancel', { schema: { ...one, body: cancelBody } }, ({ sessionId, params, body }) =>

@@ -25,7 +25,11 @@ export function openPostgres(connectionString: string, log: Log): Engine {
   let listening: pg.Client | undefined;
 
   async function connectListener(listener: Listener) {
-    const client = new pg.Client({ ...connection, application_name: 'rehab-listen', query_timeout: CONNECT_TIMEOUT_MS });
+    const client = new pg.Client({
+      ...connection,
+      application_name: 'rehab-listen',
+      query_timeout: CONNECT_TIMEOUT_MS,
+    });
     listening = client;
     client.on('error', () => void client.end());
     client.on('notification', ({ payload }) => listener.onEvent(payload ?? ''));

@@ -1,5 +1,13 @@
 // The tables of ./migrations as Kysely sees them. Instants and dates arrive as ISO strings.
-import type { Appointment, CancelReason, Language, PLATFORMS, Prefs, Programme, PushTarget } from '@rehab-sport/contract';
+import type {
+  Appointment,
+  CancelReason,
+  Language,
+  PLATFORMS,
+  Prefs,
+  Programme,
+  PushTarget,
+} from '@rehab-sport/contract';
 import type { FacilitySettings, ListedCode, ParticipantChange } from '@rehab-sport/contract/schemas';
 import { type Generated, type Kysely, sql } from 'kysely';
 
@@ -79,7 +87,13 @@ export interface Tables {
   slot: SlotRow & { held: Generated<number> };
   appointment: AppointmentRow;
   participantChange: Omit<ParticipantChange, 'participantRef'> & { facilityId: string; participantId: string };
-  message: Identified & { facilityId: string; participantId: string | null; title: string; body: string; sentAt: string };
+  message: Identified & {
+    facilityId: string;
+    participantId: string | null;
+    title: string;
+    body: string;
+    sentAt: string;
+  };
   account: Identified & { email: string; emailVerified: Generated<boolean>; passwordHash: string; createdAt: string };
   session: Identified & { accountId: string; expiresAt: string };
   appCode: Identified & {
@@ -90,7 +104,13 @@ export interface Tables {
     issuedAt: string;
     redeemedAt: string | null;
   };
-  link: Identified & { accountId: string; facilityId: string; participantId: string; label: string | null; createdAt: string };
+  link: Identified & {
+    accountId: string;
+    facilityId: string;
+    participantId: string;
+    label: string | null;
+    createdAt: string;
+  };
   messageRead: { accountId: string; messageId: string; readAt: string };
   notificationPrefs: Prefs & { accountId: string };
   deviceToken: Identified & {

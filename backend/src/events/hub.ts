@@ -3,7 +3,8 @@ import type { ChangeEvent, PushPayload } from '@rehab-sport/contract';
 /** `members` are the accounts linked to a facility, and `desk` is the facility itself. */
 export type Topic = `${'account' | 'session' | 'participant' | 'members' | 'desk'}:${string}` | 'outbox';
 
-export type HubEvent = ChangeEvent | { type: 'push'; push: PushPayload } | { type: 'access.ended' | 'mail.queued' | 'push.queued' };
+export type HubEvent =
+  ChangeEvent | { type: 'push'; push: PushPayload } | { type: 'access.ended' | 'mail.queued' | 'push.queued' };
 
 export interface Subscriber {
   receive(event: HubEvent): void;

@@ -9,5 +9,7 @@ export type Announcement = HubEvent & { topic: Topic };
 export async function publish(tx: Db, announcements: Announcement[]) {
   const distinct = new Map(announcements.map((event) => [`${event.topic} ${event.type}`, JSON.stringify(event)]));
   if (distinct.size === 0) return;
-  await sql`select count(pg_notify(${EVENT_CHANNEL}, payload)) from unnest(${[...distinct.values()]}::text[]) payload`.execute(tx);
+  await sql`select count(pg_notify(${EVENT_CHANNEL}, payload)) from unnest(${[...distinct.values()]}::text[]) payload`.execute(
+    tx,
+  );
 }

@@ -32,7 +32,10 @@ async function topicsFor({ db, tokens }: Services, token: string): Promise<Topic
   }
   return asParticipant(db, sessionId, async (tx, accountId): Promise<Topic[]> => {
     const links = await tx.selectFrom('link').select(['participantId', 'facilityId']).execute();
-    const linked = links.flatMap((link): Topic[] => [`participant:${link.participantId}`, `members:${link.facilityId}`]);
+    const linked = links.flatMap((link): Topic[] => [
+      `participant:${link.participantId}`,
+      `members:${link.facilityId}`,
+    ]);
     return [`session:${sessionId}`, `account:${accountId}`, ...linked];
   });
 }

@@ -25,8 +25,13 @@ async function issueCode(services: Services, tx: Db, facilityId: string, partici
 export function codeRoutes(api: Api, services: Services) {
   const { db } = services;
 
-  api.post('/facility/codes', { schema: { body: issueCodeBody, response: { 201: issuedCodeReply } } }, async ({ facilityId, body }, reply) =>
-    reply.code(201).send(await writeAsFacility(db, facilityId, (tx) => issueCode(services, tx, facilityId, body.participantRef))),
+  api.post(
+    '/facility/codes',
+    { schema: { body: issueCodeBody, response: { 201: issuedCodeReply } } },
+    async ({ facilityId, body }, reply) =>
+      reply
+        .code(201)
+        .send(await writeAsFacility(db, facilityId, (tx) => issueCode(services, tx, facilityId, body.participantRef))),
   );
 
   api.get('/facility/codes', { schema: { response: { 200: codesReply } } }, async ({ facilityId }) => ({
@@ -40,15 +45,19 @@ export function codeRoutes(api: Api, services: Services) {
     ),
   }));
 
-  api.delete('/facility/codes/:id', { schema: { params: idParams, response: noContent } }, async ({ facilityId, params }, reply) => {
-    await writeAsFacility(db, facilityId, (tx) =>
-      tx
-        .updateTable('appCode')
-        .set({ status: 'revoked' })
-        .where('id', '=', params.id)
-        .returning('id')
-        .executeTakeFirstOrThrow(() => notFound('code')),
-    );
-    return reply.code(204).send();
-  });
+  api.delete(
+    '/facility/codes/:id',
+    { schema: { params: idParams, response: noContent } },
+    async ({ facilityId, params }, reply) => {
+      await writeAsFacility(db, facilityId, (tx) =>
+        tx
+          .updateTable('appCode')
+          .set({ status: 'revoked' })
+          .where('id', '=', params.id)
+          .returning('id')
+          .executeTakeFirstOrThrow(() => notFound('code')),
+      );
+      return reply.code(204).send();
+    },
+  );
 }

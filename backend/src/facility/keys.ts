@@ -10,7 +10,11 @@ export function newFacilityKey() {
 }
 
 export async function findFacilityByKey(db: Db, key: string) {
-  const found = await db.selectFrom('facilityPrivate').select('facilityId').where('keyHash', '=', plainHash(key)).executeTakeFirst();
+  const found = await db
+    .selectFrom('facilityPrivate')
+    .select('facilityId')
+    .where('keyHash', '=', plainHash(key))
+    .executeTakeFirst();
   return found?.facilityId;
 }
 

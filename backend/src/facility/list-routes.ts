@@ -16,11 +16,13 @@ import { selectProgrammes, withStanding } from '../programmes/queries';
 import type { Services } from '../services';
 import { SESSION_FIELDS } from './records/merge';
 
-
 /** A programme is in a period if its validity overlaps it. */
 function periodFilters(table: 'programme' | 'slot' | 'appointment', { from, to }: PageQuery) {
   if (table === 'programme') {
-    return [from && sql`valid_until >= ${germanDate(Date.parse(from))}`, to && sql`valid_from <= ${germanDate(Date.parse(to) - 1)}`];
+    return [
+      from && sql`valid_until >= ${germanDate(Date.parse(from))}`,
+      to && sql`valid_from <= ${germanDate(Date.parse(to) - 1)}`,
+    ];
   }
   const startsAt = sql.ref(`${table}.startsAt`);
   return [from && sql`${startsAt} >= ${from}`, to && sql`${startsAt} < ${to}`];
@@ -33,7 +35,11 @@ async function readPage<Tables, From extends keyof Tables, Row extends { ref: st
   query: PageQuery,
 ) {
   const ref = sql.ref(`${table}.ref`);
-  const filters = [sql`${ref} > ${query.after ?? ''}`, query.ref && sql`${ref} = ${query.ref}`, ...periodFilters(table, query)];
+  const filters = [
+    sql`${ref} > ${query.after ?? ''}`,
+    query.ref && sql`${ref} = ${query.ref}`,
+    ...periodFilters(table, query),
+  ];
   const rows = await select
     .where(sql<boolean>`${sql.join(filters.filter(Boolean), sql` and `)}`)
     .orderBy(ref)
@@ -43,54 +49,73 @@ async function readPage<Tables, From extends keyof Tables, Row extends { ref: st
 }
 
 export function listRoutes(api: Api, { db, now }: Services) {
-  api.get('/facility/programmes', { schema: { querystring: pageQuery, response: { 200: programmePage } } }, ({ facilityId, query }) =>
-    asFacility(db, facilityId, async (tx) => {
-      const select = selectProgrammes(tx).select(['programme.ref', 'version', 'unitsReported']);
-      const { rows, next } = await readPage('programme', select, query);
-      return { programmes: withStanding(rows, now()), next };
-    }),
+  api.get(
+    '/facility/programmes',
+    { schema: { querystring: pageQuery, response: { 200: programmePage } } },
+    ({ facilityId, query }) =>
+      asFacility(db, facilityId, async (tx) => {
+        const select = selectProgrammes(tx).select(['programme.ref', 'version', 'unitsReported']);
+        const { rows, next } = await readPage('programme', select, query);
+        return { programmes: withStanding(rows, now()), next };
+      }),
   );
 
-  api.get('/facility/slots', { schema: { querystring: pageQuery, response: { 200: slotPage } } }, ({ facilityId, query }) =>
-    asFacility(db, facilityId, async (tx) => {
-      const select = tx
-        .selectFrom('slot')
-        .select(['id', 'ref', 'version', ...SESSION_FIELDS, 'capacity', 'bookedElsewhere', 'group', 'cancelled'])
-        .select(sql<number>`held + booked_elsewhere`.as('booked'));
-      const { rows, next } = await readPage('slot', select, query);
-      return { slots: rows, next };
-    }),
+  api.get(
+    '/facility/slots',
+    { schema: { querystring: pageQuery, response: { 200: slotPage } } },
+    ({ facilityId, query }) =>
+      asFacility(db, facilityId, async (tx) => {
+        const select = tx
+          .selectFrom('slot')
+          .select(['id', 'ref', 'version', ...SESSION_FIELDS, 'capacity', 'bookedElsewhere', 'group', 'cancelled'])
+          .select(sql<number>`held + booked_elsewhere`.as('booked'));
+        const { rows, next } = await readPage('slot', select, query);
+        return { slots: rows, next };
+      }),
   );
 
-  api.get('/facility/appointments', { schema: { querystring: pageQuery, response: { 200: appointmentPage } } }, ({ facilityId, query }) =>
-    asFacility(db, facilityId, async (tx) => {
-      const select = tx
-        .selectFrom('appointment')
-        .select(['id', 'ref', 'version', 'facilityId', 'programmeId', 'slotId', ...SESSION_FIELDS, 'status'])
-        .select(['previousStartsAt', 'movedBy', 'changedBy', 'cancelReason', 'updatedAt'])
-        .select([
-          sql<string>`(select ref from participant where id = participant_id)`.as('participantRef'),
-          sql<string>`(select ref from programme where id = programme_id)`.as('programmeRef'),
-          sql<string | null>`(select ref from slot where id = slot_id)`.as('slotRef'),
-        ]);
-      const { rows, next } = await readPage('appointment', select, query);
-      return { appointments: rows, next };
-    }),
+  api.get(
+    '/facility/appointments',
+    { schema: { querystring: pageQuery, response: { 200: appointmentPage } } },
+    ({ facilityId, query }) =>
+      asFacility(db, facilityId, async (tx) => {
+        const select = tx
+          .selectFrom('appointment')
+          .select(['id', 'ref', 'version', 'facilityId', 'programmeId', 'slotId', ...SESSION_FIELDS, 'status'])
+          .select(['previousStartsAt', 'movedBy', 'changedBy', 'cancelReason', 'updatedAt'])
+          .select([
+            sql<string>`(select ref from participant where id = participant_id)`.as('participantRef'),
+            sql<string>`(select ref from programme where id = programme_id)`.as('programmeRef'),
+            sql<string | null>`(select ref from slot where id = slot_id)`.as('slotRef'),
+          ]);
+        const { rows, next } = await readPage('appointment', select, query);
+        return { appointments: rows, next };
+      }),
   );
 
-  api.get('/facility/changes', { schema: { querystring: changesQuery, response: { 200: changesReply } } }, ({ facilityId, query }) =>
-    asFacility(db, facilityId, async (tx) => {
-      const after = Number(query.after ?? 0);
-      const changes = await tx
-        .selectFrom('participantChange')
-        .innerJoin('participant', 'participant.id', 'participantChange.participantId')
-        .select(['number', 'kind', 'changedAt', 'appointmentId', 'appointmentRef', 'participant.ref as participantRef'])
-        .select(['version', 'startsAt', 'slotRef', 'previousStartsAt', 'previousSlotRef', 'cancelReason'])
-        .where('number', '>', after)
-        .orderBy('number')
-        .limit(sql.lit(PAGE_SIZE))
-        .execute();
-      return { changes, next: String(changes.at(-1)?.number ?? after) };
-    }),
+  api.get(
+    '/facility/changes',
+    { schema: { querystring: changesQuery, response: { 200: changesReply } } },
+    ({ facilityId, query }) =>
+      asFacility(db, facilityId, async (tx) => {
+        const after = Number(query.after ?? 0);
+        const changes = await tx
+          .selectFrom('participantChange')
+          .innerJoin('participant', 'participant.id', 'participantChange.participantId')
+          .select([
+            'number',
+            'kind',
+            'changedAt',
+            'appointmentId',
+            'appointmentRef',
+            'participant.ref as participantRef',
+          ])
+          .select(['version', 'startsAt', 'slotRef', 'previousStartsAt', 'previousSlotRef', 'cancelReason'])
+          .where('number', '>', after)
+          .orderBy('number')
+          .limit(sql.lit(PAGE_SIZE))
+          .execute();
+        return { changes, next: String(changes.at(-1)?.number ?? after) };
+      }),
   );
 }

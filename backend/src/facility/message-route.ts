@@ -13,25 +13,33 @@ async function findRecipient(tx: Db, ref: string) {
     .select('id')
     .where('ref', '=', ref)
     .forKeyShare()
-    .executeTakeFirstOrThrow(() => invalidInput([{ path: ['participantRef'], message: 'is not one of your participants' }]));
+    .executeTakeFirstOrThrow(() =>
+      invalidInput([{ path: ['participantRef'], message: 'is not one of your participants' }]),
+    );
   return id;
 }
 
 export function messageRoute(api: Api, { db, now }: Services) {
-  api.post('/facility/messages', { schema: { body: messageBody, response: { 201: sentMessageReply } } }, async (request, reply) => {
-    const { facilityId } = request;
-    const { participantRef, ...text } = request.body;
-    const sent = await asFacility(db, facilityId, async (tx) => {
-      const participantId = participantRef ? await findRecipient(tx, participantRef) : null;
-      const { id } = await tx
-        .insertInto('message')
-        .values({ ...text, facilityId, participantId, sentAt: iso(now()) })
-        .returning('id')
-        .executeTakeFirstOrThrow();
-      await sql`select queue_message_pushes(${id})`.execute(tx);
-      await publish(tx, [{ topic: participantId ? `participant:${participantId}` : `members:${facilityId}`, type: 'message.new', id }]);
-      return { id };
-    });
-    return reply.code(201).send(sent);
-  });
+  api.post(
+    '/facility/messages',
+    { schema: { body: messageBody, response: { 201: sentMessageReply } } },
+    async (request, reply) => {
+      const { facilityId } = request;
+      const { participantRef, ...text } = request.body;
+      const sent = await asFacility(db, facilityId, async (tx) => {
+        const participantId = participantRef ? await findRecipient(tx, participantRef) : null;
+        const { id } = await tx
+          .insertInto('message')
+          .values({ ...text, facilityId, participantId, sentAt: iso(now()) })
+          .returning('id')
+          .executeTakeFirstOrThrow();
+        await sql`select queue_message_pushes(${id})`.execute(tx);
+        await publish(tx, [
+          { topic: participantId ? `participant:${participantId}` : `members:${facilityId}`, type: 'message.new', id },
+        ]);
+        return { id };
+      });
+      return reply.code(201).send(sent);
+    },
+  );
 }

@@ -8,17 +8,23 @@ export function operatorRoutes(api: Api, { db }: Services) {
     facilities: await db.selectFrom('facility').selectAll().orderBy('name').execute(),
   }));
 
-  api.post('/operator/facilities', { schema: { body: facilityBody, response: { 201: facilityKeyReply } } }, async ({ body }, reply) => {
-    const { key, keyHash } = newFacilityKey();
-    const id = await db.transaction().execute(async (tx) => {
-      const facility = await tx.insertInto('facility').values(body).returning('id').executeTakeFirstOrThrow();
-      await tx.insertInto('facilityPrivate').values({ facilityId: facility.id, keyHash }).execute();
-      return facility.id;
-    });
-    return reply.code(201).send({ id, key });
-  });
+  api.post(
+    '/operator/facilities',
+    { schema: { body: facilityBody, response: { 201: facilityKeyReply } } },
+    async ({ body }, reply) => {
+      const { key, keyHash } = newFacilityKey();
+      const id = await db.transaction().execute(async (tx) => {
+        const facility = await tx.insertInto('facility').values(body).returning('id').executeTakeFirstOrThrow();
+        await tx.insertInto('facilityPrivate').values({ facilityId: facility.id, keyHash }).execute();
+        return facility.id;
+      });
+      return reply.code(201).send({ id, key });
+    },
+  );
 
-  api.post('/operator/facilities/:id/key', { schema: { params: idParams, response: { 200: facilityKeyReply } } }, ({ params }) =>
-    db.transaction().execute((tx) => replaceFacilityKey(tx, params.id)),
+  api.post(
+    '/operator/facilities/:id/key',
+    { schema: { params: idParams, response: { 200: facilityKeyReply } } },
+    ({ params }) => db.transaction().execute((tx) => replaceFacilityKey(tx, params.id)),
   );
 }

@@ -24,7 +24,11 @@ const REMOVALS: Record<string, Removal> = {
   programmes: participantsRecord('programme'),
 
   async slots(tx, ref) {
-    const { held } = await tx.selectFrom('slot').select('held').where('ref', '=', ref).executeTakeFirstOrThrow(() => notFound('slot'));
+    const { held } = await tx
+      .selectFrom('slot')
+      .select('held')
+      .where('ref', '=', ref)
+      .executeTakeFirstOrThrow(() => notFound('slot'));
     if (held > 0) throw new ApiError('slot_held', `This slot is held by ${held} appointment(s). Cancel it instead.`);
     await tx.deleteFrom('slot').where('ref', '=', ref).execute();
     return [];
@@ -32,19 +36,30 @@ const REMOVALS: Record<string, Removal> = {
 
   // Programmes, appointments, messages, codes and links go too, so that a reused number shows nobody else's data.
   async participants(tx, ref) {
-    await tx.deleteFrom('participant').where('ref', '=', ref).returning('id').executeTakeFirstOrThrow(() => notFound('participant'));
+    await tx
+      .deleteFrom('participant')
+      .where('ref', '=', ref)
+      .returning('id')
+      .executeTakeFirstOrThrow(() => notFound('participant'));
     return [];
   },
 };
 
 export function removalRoutes(api: Api, { db }: Services) {
   for (const [kind, remove] of Object.entries(REMOVALS)) {
-    api.delete(`/facility/${kind}/:ref`, { schema: { params: refParams, response: noContent } }, async ({ facilityId, params }, reply) => {
-      await writeAsFacility(db, facilityId, async (tx) => {
-        const announcements = await remove(tx, params.ref);
-        await publish(tx, [...announcements, { topic: `members:${facilityId}`, type: 'slots.changed', id: facilityId }]);
-      });
-      return reply.code(204).send();
-    });
+    api.delete(
+      `/facility/${kind}/:ref`,
+      { schema: { params: refParams, response: noContent } },
+      async ({ facilityId, params }, reply) => {
+        await writeAsFacility(db, facilityId, async (tx) => {
+          const announcements = await remove(tx, params.ref);
+          await publish(tx, [
+            ...announcements,
+            { topic: `members:${facilityId}`, type: 'slots.changed', id: facilityId },
+          ]);
+        });
+        return reply.code(204).send();
+      },
+    );
   }
 }

@@ -14,16 +14,21 @@ import { removalRoutes } from './removal-routes';
 const readFacility = (tx: Db) => tx.selectFrom('facility').selectAll().executeTakeFirstOrThrow();
 
 function settingsRoutes(api: Api, { db }: Services) {
-  api.get('/facility', { schema: { response: { 200: facilityReply } } }, ({ facilityId }) => asFacility(db, facilityId, readFacility));
+  api.get('/facility', { schema: { response: { 200: facilityReply } } }, ({ facilityId }) =>
+    asFacility(db, facilityId, readFacility),
+  );
 
-  api.patch('/facility', { schema: { body: facilityPatch, response: { 200: facilityReply } } }, ({ facilityId, body }) =>
-    writeAsFacility(db, facilityId, async (tx) => {
-      if (Object.keys(body).length > 0) {
-        await tx.updateTable('facility').set(body).where('id', '=', facilityId).execute();
-        await publish(tx, [{ topic: `members:${facilityId}`, type: 'link.changed', id: facilityId }]);
-      }
-      return readFacility(tx);
-    }),
+  api.patch(
+    '/facility',
+    { schema: { body: facilityPatch, response: { 200: facilityReply } } },
+    ({ facilityId, body }) =>
+      writeAsFacility(db, facilityId, async (tx) => {
+        if (Object.keys(body).length > 0) {
+          await tx.updateTable('facility').set(body).where('id', '=', facilityId).execute();
+          await publish(tx, [{ topic: `members:${facilityId}`, type: 'link.changed', id: facilityId }]);
+        }
+        return readFacility(tx);
+      }),
   );
 
   api.post('/facility/key', { schema: { response: { 200: facilityKeyReply } } }, ({ facilityId }) =>

@@ -15,7 +15,12 @@ const LONGEST_RETRY_SECONDS = 60;
  * Takes due rows for this process by putting them off for a while. No transaction stays open during the sending,
  * and the rows of a process that dies fall due again by themselves.
  */
-export function claimDue<T extends Outbox>({ now }: Services, outbox: T, limit: number, only: Expression<SqlBool> = sql`true`) {
+export function claimDue<T extends Outbox>(
+  { now }: Services,
+  outbox: T,
+  limit: number,
+  only: Expression<SqlBool> = sql`true`,
+) {
   const table = sql.table(outbox);
   return sql<Selectable<Tables[T]>>`(
     update ${table} set due_at = ${iso(now() + LEASE_MS)}, attempts = attempts + 1

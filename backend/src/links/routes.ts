@@ -23,16 +23,25 @@ export function linkRoutes(api: Api, services: Services) {
     { schema: { params: idParams, body: linkLabelBody, response: noContent } },
     async ({ sessionId, params, body }, reply) => {
       await asParticipant(db, sessionId, (tx) =>
-        tx.updateTable('link').set(body).where('id', '=', params.id).returning('id').executeTakeFirstOrThrow(orNotFound),
+        tx
+          .updateTable('link')
+          .set(body)
+          .where('id', '=', params.id)
+          .returning('id')
+          .executeTakeFirstOrThrow(orNotFound),
       );
       return reply.code(204).send();
     },
   );
 
-  api.delete('/links/:id', { schema: { params: idParams, response: noContent } }, async ({ sessionId, params }, reply) => {
-    await asParticipant(db, sessionId, (tx) =>
-      tx.deleteFrom('link').where('id', '=', params.id).returning('id').executeTakeFirstOrThrow(orNotFound),
-    );
-    return reply.code(204).send();
-  });
+  api.delete(
+    '/links/:id',
+    { schema: { params: idParams, response: noContent } },
+    async ({ sessionId, params }, reply) => {
+      await asParticipant(db, sessionId, (tx) =>
+        tx.deleteFrom('link').where('id', '=', params.id).returning('id').executeTakeFirstOrThrow(orNotFound),
+      );
+      return reply.code(204).send();
+    },
+  );
 }

@@ -34,7 +34,12 @@ export async function useMailedLink(services: Services, tx: Db, token: string, p
     .where('mail.id', '=', mailId)
     .where('purpose', '=', purpose)
     .where('expiresAt', '>', iso(services.now()));
-  const account = await tx.selectFrom('account').select(['id', 'email']).where('id', '=', live).forUpdate().executeTakeFirst();
+  const account = await tx
+    .selectFrom('account')
+    .select(['id', 'email'])
+    .where('id', '=', live)
+    .forUpdate()
+    .executeTakeFirst();
   if (!account) throw dead;
 
   // Read again under the lock: another request may have spent the link meanwhile.

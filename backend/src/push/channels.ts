@@ -25,7 +25,15 @@ function throughRelay(relayUrl: string): SendPush {
   return async ({ id, token, platform, payload: { title, message, ...target } }) => {
     // On Android a `topic` would broadcast.
     const addressing = platform === 'ios' ? { platform: 1, topic: APP_ID } : { platform: 2 };
-    const notification = { notif_id: id, tokens: [token], ...addressing, title, message, priority: 'high', data: { body: target } };
+    const notification = {
+      notif_id: id,
+      tokens: [token],
+      ...addressing,
+      title,
+      message,
+      priority: 'high',
+      data: { body: target },
+    };
     const response = await fetch(endpoint, {
       method: 'POST',
       headers: { 'content-type': 'application/json' },

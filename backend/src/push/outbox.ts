@@ -54,7 +54,8 @@ export async function sendDuePushes(services: Services, kind: PushTarget['kind']
 
   await sql`delete from push where id = any(${finished})`.execute(db);
   if (deadDevices.length > 0) await sql`delete from device_token where id = any(${deadDevices})`.execute(db);
-  if (failed.length > 0) log.warn({ err: lastFailure, count: failed.length }, 'Pushes were not sent, and will be tried again');
+  if (failed.length > 0)
+    log.warn({ err: lastFailure, count: failed.length }, 'Pushes were not sent, and will be tried again');
   await retryLater(services, 'push', failed);
   return pushes.length === BATCH;
 }

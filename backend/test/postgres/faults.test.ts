@@ -17,7 +17,11 @@ beforeAll(async () => void (cluster = await startCluster()));
 afterAll(() => cluster.remove());
 beforeEach(async () => {
   site = await deploy(cluster.adminUrl, 1);
-  ({ facility, people } = await site.populate(8, range(3).map((n) => slot(`S${n}`, NEXT_WEEK + n * DAY)), () => 'S0'));
+  ({ facility, people } = await site.populate(
+    8,
+    range(3).map((n) => slot(`S${n}`, NEXT_WEEK + n * DAY)),
+    () => 'S0',
+  ));
 });
 afterEach(() => site.stop());
 
@@ -98,7 +102,10 @@ test('mail and pushes wait while their servers are away', async () => {
 test('when the LISTEN connection is cut, apps are told to catch up and hear events again', async () => {
   const { url } = site.processes[0];
   const before = await openSocket(url, people[0].token);
-  await runSql(site.database.adminUrl, "select pg_terminate_backend(pid) from pg_stat_activity where application_name = 'rehab-listen'");
+  await runSql(
+    site.database.adminUrl,
+    "select pg_terminate_backend(pid) from pg_stat_activity where application_name = 'rehab-listen'",
+  );
   expect(await before.closed).toBe(1013);
   const after = await openSocket(url, people[0].token);
   await facility.edit('appointments', 'A0', { status: 'cancelled' });
@@ -109,7 +116,8 @@ test('a request under way is finished at shutdown', async () => {
   const [server] = site.processes;
   await openSocket(server.url, people[0].token);
   const blocker = site.query(`select lock_facility('${facility.id}'), pg_sleep(1.5)`);
-  const locks = async (granted) => (await site.query(`select from pg_locks where locktype = 'advisory' and granted = ${granted}`)).length;
+  const locks = async (granted) =>
+    (await site.query(`select from pg_locks where locktype = 'advisory' and granted = ${granted}`)).length;
   await expect.poll(() => locks(true)).toBe(1);
   const move = people[0].move('S1');
   await expect.poll(() => locks(false)).toBe(1);
@@ -120,7 +128,9 @@ test('a request under way is finished at shutdown', async () => {
 test('production has no demo data or mailbox, and sends security headers', async () => {
   const response = await fetch(`${site.processes[0].url}/mailbox`);
   expect(response.status).toBe(404);
-  expect([...response.headers.keys()]).toEqual(expect.arrayContaining(['content-security-policy', 'strict-transport-security', 'x-content-type-options']));
+  expect([...response.headers.keys()]).toEqual(
+    expect.arrayContaining(['content-security-policy', 'strict-transport-security', 'x-content-type-options']),
+  );
   expect(await site.query("select from account where email like 'demo@%'")).toEqual([]);
 });
 
@@ -129,7 +139,10 @@ test('a backup restores on a new cluster, with sign-ins and access rules', async
   const backup = execFileSync(postgresProgram('pg_dump'), ['--format=custom', site.database.url]);
   const fresh = await startCluster();
   try {
-    await runSql(fresh.adminUrl, 'create role rehab_participant; create role rehab_facility; grant rehab_participant, rehab_facility to rehab');
+    await runSql(
+      fresh.adminUrl,
+      'create role rehab_participant; create role rehab_facility; grant rehab_participant, rehab_facility to rehab',
+    );
     const { url, adminUrl } = await createDatabase(fresh.adminUrl);
     await runSql(adminUrl, 'alter schema public owner to rehab');
     execFileSync(postgresProgram('pg_restore'), ['--single-transaction', '--dbname', url], { input: backup });

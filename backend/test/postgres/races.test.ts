@@ -14,7 +14,11 @@ const slots = (count, capacity) => range(count).map((n) => slot(`S${n}`, NEXT_WE
 const outcomes = (replies) => replies.map(({ status, code }) => code ?? status).sort();
 
 test('of 200 who race for 5 places, exactly 5 win', async () => {
-  const { facility, people } = await site.populate(200, [slot('home', NEXT_WEEK - DAY, { capacity: 200 }), ...slots(1, 5)], () => 'home');
+  const { facility, people } = await site.populate(
+    200,
+    [slot('home', NEXT_WEEK - DAY, { capacity: 200 }), ...slots(1, 5)],
+    () => 'home',
+  );
   const replies = await Promise.all(people.map(({ move }) => move('S0')));
   expect(outcomes(replies)).toEqual([...Array(5).fill(200), ...Array(195).fill('slot_unavailable')]);
   expect([(await facility.slot('S0')).booked, (await facility.slot('home')).booked]).toEqual([5, 195]);
@@ -23,7 +27,9 @@ test('of 200 who race for 5 places, exactly 5 win', async () => {
 test('two swap slots at once without deadlock', async () => {
   const { people } = await site.populate(2, slots(2, 2), (n) => `S${n}`);
   for (const round of range(50)) {
-    expect(outcomes(await Promise.all(people.map(({ move }, n) => move(`S${(n + round + 1) % 2}`))))).toEqual([200, 200]);
+    expect(outcomes(await Promise.all(people.map(({ move }, n) => move(`S${(n + round + 1) % 2}`))))).toEqual([
+      200, 200,
+    ]);
   }
 });
 
@@ -38,7 +44,9 @@ test('an appointment that is moved and cancelled at once ends cancelled', async 
 
 test('of two appointments of one participant that go for the same slot, one gets it', async () => {
   const { facility, people } = await site.populate(30, slots(3, 100), () => 'S0');
-  await facility.write({ appointments: range(30).map((n) => ({ ref: `B${n}`, programmeRef: `V${n}`, slotRef: 'S1' })) });
+  await facility.write({
+    appointments: range(30).map((n) => ({ ref: `B${n}`, programmeRef: `V${n}`, slotRef: 'S1' })),
+  });
   for (const person of people) {
     const replies = await Promise.all((await person.appointments()).map(({ id }) => person.move('S2', id)));
     expect(outcomes(replies)).toEqual([200, 'slot_unavailable']);
@@ -50,7 +58,7 @@ test('imports during moves undo none, and a reader of the change feed misses non
   let moving = true;
   const followed = [];
   const reader = (async () => {
-    for (let after = '0', last = false; !last; ) {
+    for (let after = '0', last = false; !last;) {
       last = !moving;
       const page = await ok(facility.get(`/facility/changes?after=${after}`));
       followed.push(...page.changes);
@@ -59,7 +67,10 @@ test('imports during moves undo none, and a reader of the change feed misses non
   })();
   const importer = (async () => {
     for (let round = 1; moving; round++) {
-      await facility.write({ ...list, slots: list.slots.map((row, n) => ({ ...row, ...times(NEXT_WEEK + n * DAY + (round % 5) * HOUR) })) });
+      await facility.write({
+        ...list,
+        slots: list.slots.map((row, n) => ({ ...row, ...times(NEXT_WEEK + n * DAY + (round % 5) * HOUR) })),
+      });
     }
   })();
   const acknowledged = await Promise.all(
@@ -73,7 +84,12 @@ test('imports during moves undo none, and a reader of the change feed misses non
   await Promise.all([reader, importer]);
 
   expect(followed.map(({ number }) => number)).toEqual(range(200).map((n) => n + 1));
-  expect(followed.map(({ appointmentId, version }) => `${appointmentId} ${version}`).sort()).toEqual(acknowledged.flat().map(({ id, version }) => `${id} ${version}`).sort());
+  expect(followed.map(({ appointmentId, version }) => `${appointmentId} ${version}`).sort()).toEqual(
+    acknowledged
+      .flat()
+      .map(({ id, version }) => `${id} ${version}`)
+      .sort(),
+  );
   for (const [n, person] of people.entries()) {
     const target = await facility.slot(`S${1 + ((n + 9) % 4)}`);
     expect(await person.appointments()).toMatchObject([{ slotId: slotIds[target.ref], startsAt: target.startsAt }]);

@@ -25,7 +25,14 @@ export function caller(url, token?, headers = {}) {
     const body = raw ? JSON.parse(raw) : undefined;
     return { status: response.status, body, code: body?.code, headers: response.headers };
   };
-  return { token, get: send('GET'), post: send('POST'), put: send('PUT'), patch: send('PATCH'), delete: send('DELETE') };
+  return {
+    token,
+    get: send('GET'),
+    post: send('POST'),
+    put: send('PUT'),
+    patch: send('PATCH'),
+    delete: send('DELETE'),
+  };
 }
 
 export async function ok(request) {
@@ -49,11 +56,22 @@ export const programme = (ref, participantRef, fields = {}) => ({
 });
 
 export const times = (start) => ({ startsAt: iso(start), endsAt: iso(new Date(start).getTime() + 0.75 * HOUR) });
-export const details = (start) => ({ ...times(start), title: 'Rückentraining', trainerName: 'Mara', locationName: 'Halle 2' });
+export const details = (start) => ({
+  ...times(start),
+  title: 'Rückentraining',
+  trainerName: 'Mara',
+  locationName: 'Halle 2',
+});
 export const slot = (ref, start, fields = {}) => ({ ref, ...details(start), capacity: 15, ...fields });
 
 export async function newFacility(url, rules = {}) {
-  const settings = { name: 'Reha Lindenau', address: 'Musterweg 4', allowsCancel: true, cancelDeadlineHours: 24, rescheduleDeadlineHours: 24 };
+  const settings = {
+    name: 'Reha Lindenau',
+    address: 'Musterweg 4',
+    allowsCancel: true,
+    cancelDeadlineHours: 24,
+    rescheduleDeadlineHours: 24,
+  };
   const { id, key } = await ok(caller(url, OPERATOR_KEY).post('/operator/facilities', { ...settings, ...rules }));
   const api = caller(url, key);
   const all = async (kind) => (await ok(api.get(`/facility/${kind}`)))[kind];
@@ -75,7 +93,9 @@ export async function newFacility(url, rules = {}) {
 /** A verified, signed-in account. Signing up by mail has its own tests. */
 export async function newParticipant({ url, query }, ...links) {
   const email = newEmail();
-  await query(`insert into account (email, email_verified, password_hash, created_at) values ('${email}', true, '${PASSWORD_HASH}', now())`);
+  await query(
+    `insert into account (email, email_verified, password_hash, created_at) values ('${email}', true, '${PASSWORD_HASH}', now())`,
+  );
   const { token } = await ok(caller(url).post('/auth/sign-in', { email, password: PASSWORD }));
   const api = caller(url, token);
   for (const [facility, participantRef] of links) {
@@ -106,7 +126,8 @@ export async function newBooking(server, first, rules = {}, slotFields = {}) {
       const refs = new Map((await facility.all('slots')).map((stored) => [stored.id, stored.ref]));
       return slots.map((offer) => refs.get(offer.id));
     },
-    move: async (ref, fields = {}) => participant.post(`/appointments/${id}/reschedule`, { slotId: (await facility.slot(ref)).id, ...fields }),
+    move: async (ref, fields = {}) =>
+      participant.post(`/appointments/${id}/reschedule`, { slotId: (await facility.slot(ref)).id, ...fields }),
     cancel: (body = {}) => participant.post(`/appointments/${id}/cancel`, body),
     booked: async () => (await facility.all('slots')).map(({ booked }) => booked),
   };

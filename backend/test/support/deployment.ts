@@ -11,7 +11,12 @@ export const range = (count) => [...Array(count).keys()];
 export async function deploy(adminUrl, processCount) {
   const database = await createDatabase(adminUrl);
   const [mail, relay] = [await startMailServer(), await startRelay()];
-  const env = { DATABASE_URL: database.url, SMTP_URL: mail.url, PUSH_RELAY_URL: relay.url, PUBLIC_URL: 'https://termine.example.org' };
+  const env = {
+    DATABASE_URL: database.url,
+    SMTP_URL: mail.url,
+    PUSH_RELAY_URL: relay.url,
+    PUBLIC_URL: 'https://termine.example.org',
+  };
   const processes = await Promise.all(range(processCount).map(() => startServerProcess(env)));
   const query = (text) => runSql(database.url, text);
 
@@ -36,9 +41,13 @@ export async function deploy(adminUrl, processCount) {
       const slotIds = Object.fromEntries((await facility.all('slots')).map(({ ref, id }) => [ref, id]));
       const people = await Promise.all(
         range(count).map(async (n) => {
-          const person = await newParticipant({ ...deployment.on(n), query: (text) => (queue = queue.then(() => query(text))) }, [facility, `P${n}`]);
+          const person = await newParticipant(
+            { ...deployment.on(n), query: (text) => (queue = queue.then(() => query(text))) },
+            [facility, `P${n}`],
+          );
           const [{ id }] = await person.appointments();
-          const move = (ref, appointmentId = id) => person.post(`/appointments/${appointmentId}/reschedule`, { slotId: slotIds[ref] });
+          const move = (ref, appointmentId = id) =>
+            person.post(`/appointments/${appointmentId}/reschedule`, { slotId: slotIds[ref] });
           return { ...person, id, move, cancel: () => person.post(`/appointments/${id}/cancel`) };
         }),
       );
@@ -46,7 +55,9 @@ export async function deploy(adminUrl, processCount) {
     },
 
     miscountedSlots: () =>
-      query("select ref from slot s where held <> (select count(*) from appointment a where a.slot_id = s.id and a.status <> 'cancelled')"),
+      query(
+        "select ref from slot s where held <> (select count(*) from appointment a where a.slot_id = s.id and a.status <> 'cancelled')",
+      ),
 
     async stop() {
       await Promise.all(processes.map((server) => server.stop()));

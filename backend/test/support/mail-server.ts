@@ -3,7 +3,12 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
 const fromQuotedPrintable = (raw) =>
-  decodeURIComponent(raw.replace(/=\r\n/g, '').replace(/%/g, '%25').replace(/=([0-9A-F]{2})/g, '%$1'));
+  decodeURIComponent(
+    raw
+      .replace(/=\r\n/g, '')
+      .replace(/%/g, '%25')
+      .replace(/=([0-9A-F]{2})/g, '%$1'),
+  );
 
 export async function startMailServer(port = 0) {
   const received = [];

@@ -50,7 +50,11 @@ export function useServer({ start = START, env = {} } = {}) {
     server.mail = await startMailServer();
     server.relay = await startRelay();
     const database = inject('postgres') ? { DATABASE_URL: (await createDatabase(inject('postgres'))).url } : {};
-    const addresses = { PUBLIC_URL: 'https://termine.example.org', SMTP_URL: server.mail.url, PUSH_RELAY_URL: server.relay.url };
+    const addresses = {
+      PUBLIC_URL: 'https://termine.example.org',
+      SMTP_URL: server.mail.url,
+      PUSH_RELAY_URL: server.relay.url,
+    };
     settings = { ...SECRETS, ...addresses, ...database, PORT: '0', DATA_DIR: dataDir, ...env };
     await boot();
   });
@@ -65,14 +69,18 @@ export function useServer({ start = START, env = {} } = {}) {
 
   server.query = async (text) => (await sql.raw(text).execute(server.db.withoutPlugins())).rows;
   server.tables = async () =>
-    (await server.query("select tablename from pg_tables where schemaname = 'public' and tablename not like 'kysely%' order by 1")).map(
-      ({ tablename }) => tablename,
-    );
+    (
+      await server.query(
+        "select tablename from pg_tables where schemaname = 'public' and tablename not like 'kysely%' order by 1",
+      )
+    ).map(({ tablename }) => tablename);
   /** Every row of every table, as text. */
   server.dump = async () => {
     const dump = {};
     for (const table of await server.tables()) {
-      dump[table] = (await server.query(`select to_jsonb(t)::text as row from ${table} t order by 1`)).map(({ row }) => row);
+      dump[table] = (await server.query(`select to_jsonb(t)::text as row from ${table} t order by 1`)).map(
+        ({ row }) => row,
+      );
     }
     return dump;
   };

@@ -8,7 +8,8 @@ import { print, showTime } from '../output';
 const POLL_MS = 1000;
 
 function describe(change: ParticipantChange) {
-  const { number, changedAt, participantRef, appointmentRef, startsAt, previousStartsAt, slotRef, cancelReason } = change;
+  const { number, changedAt, participantRef, appointmentRef, startsAt, previousStartsAt, slotRef, cancelReason } =
+    change;
   const what = previousStartsAt
     ? `moved ${appointmentRef} from ${showTime(previousStartsAt)} to ${showTime(startsAt)} (${slotRef})`
     : `cancelled ${appointmentRef} on ${showTime(startsAt)}${cancelReason ? ` (${cancelReason.replace('_', ' ')})` : ''}`;
@@ -23,7 +24,7 @@ async function readAll(after: string): Promise<ChangesPage> {
 }
 
 async function follow(command: Command, first: ChangesPage) {
-  for (let page = first, reachable = true; ; ) {
+  for (let page = first, reachable = true; ;) {
     for (const change of page.changes) print(command, change, [describe(change)]);
     await sleep(POLL_MS);
     try {

@@ -10,13 +10,18 @@ export function addCodeCommands(facility: Command) {
   issue.action(async (participantRef: string) => {
     const issued = await call<IssuedCode>('POST', '/facility/codes', { participantRef });
     const grouped = `${issued.code.slice(0, 4)}-${issued.code.slice(4)}`;
-    print(issue, issued, [`App code for ${participantRef}, shown only this once: ${grouped}`, `Its id, for revoking: ${issued.id}`]);
+    print(issue, issued, [
+      `App code for ${participantRef}, shown only this once: ${grouped}`,
+      `Its id, for revoking: ${issued.id}`,
+    ]);
   });
 
   const list = codes.command('list').description('list the codes and their status');
   list.action(async () => {
     const reply = await call<{ codes: ListedCode[] }>('GET', '/facility/codes');
-    const lines = reply.codes.map((code) => `${code.id}  ${showTime(code.issuedAt)}  ${code.status.padEnd(8)}  ${code.participantRef}`);
+    const lines = reply.codes.map(
+      (code) => `${code.id}  ${showTime(code.issuedAt)}  ${code.status.padEnd(8)}  ${code.participantRef}`,
+    );
     print(list, reply, lines.length > 0 ? lines : ['No codes yet.']);
   });
 

@@ -13,9 +13,14 @@ async function find<Kind extends RecordKind>(kind: Kind, ref: string) {
   return record;
 }
 
-async function edit<Kind extends RecordKind>(kind: Kind, { ref, version }: { ref: string; version: number }, fields: object) {
+async function edit<Kind extends RecordKind>(
+  kind: Kind,
+  { ref, version }: { ref: string; version: number },
+  fields: object,
+) {
   const { kept } = await call<RecordsOutcome>('PUT', '/facility/records', { [kind]: [{ ref, version, ...fields }] });
-  if (kept.length > 0) throw new Failure('appointment_changed', `${ref} changed at this very moment. Look at it and try again.`);
+  if (kept.length > 0)
+    throw new Failure('appointment_changed', `${ref} changed at this very moment. Look at it and try again.`);
   return find(kind, ref);
 }
 
@@ -40,7 +45,9 @@ export function addDeskCommands(facility: Command) {
     print(cancel, cancelled, [`${ref} on ${showTime(cancelled.startsAt)} is cancelled.`]);
   });
 
-  const cancelSlot = facility.command('cancel-slot <slot>').description('cancel a whole group session, with its appointments');
+  const cancelSlot = facility
+    .command('cancel-slot <slot>')
+    .description('cancel a whole group session, with its appointments');
   cancelSlot.action(async (ref: string) => {
     const cancelled = await edit('slots', await find('slots', ref), { cancelled: true });
     print(cancelSlot, cancelled, [`${ref} on ${showTime(cancelled.startsAt)} is cancelled, with its appointments.`]);

@@ -19,6 +19,7 @@ export function addFacilityCommands(program: Command) {
     .option('--json', 'print the result, or the error, as JSON')
     .configureHelp({ showGlobalOptions: true })
     .addHelpText('after', HELP);
-  for (const add of [addSettingsCommands, addSheetCommands, addCodeCommands, addChangeCommands, addDeskCommands]) add(facility);
+  for (const add of [addSettingsCommands, addSheetCommands, addCodeCommands, addChangeCommands, addDeskCommands])
+    add(facility);
   return facility;
 }

@@ -26,7 +26,8 @@ const withRuleOptions = (command: Command) =>
 
 const DEFAULT_RULES = { allowsCancel: true, cancelDeadlineHours: 24, rescheduleDeadlineHours: 24 };
 
-const asBody = (options: Partial<Facility>) => (options.phonePublic === '' ? { ...options, phonePublic: null } : options);
+const asBody = (options: Partial<Facility>) =>
+  options.phonePublic === '' ? { ...options, phonePublic: null } : options;
 
 const describe = (facility: Facility) => [
   `${facility.name}, ${facility.address}`,
@@ -49,7 +50,11 @@ export function addSettingsCommands(facility: Command) {
     printKey(create, await call('POST', '/operator/facilities', { ...DEFAULT_RULES, ...asBody(options) })),
   );
 
-  const set = facility.command('set').description('change the details or rules, and show them').option('--name <name>').option('--address <address>');
+  const set = facility
+    .command('set')
+    .description('change the details or rules, and show them')
+    .option('--name <name>')
+    .option('--address <address>');
   withRuleOptions(set).action(async (options: Partial<Facility>) => {
     const changed = await call<Facility>('PATCH', '/facility', asBody(options));
     print(set, changed, describe(changed));
@@ -66,12 +71,19 @@ export function addSettingsCommands(facility: Command) {
     .description('make a new key; the old one stops working')
     .option('--id <facility>', 'for a lost key, with the operator key');
   replaceKey.action(async ({ id }: { id?: string }) =>
-    printKey(replaceKey, await call('POST', id ? `/operator/facilities/${encodeURIComponent(id)}/key` : '/facility/key')),
+    printKey(
+      replaceKey,
+      await call('POST', id ? `/operator/facilities/${encodeURIComponent(id)}/key` : '/facility/key'),
+    ),
   );
 
   const list = facility.command('list').description('list all facilities, with the operator key');
   list.action(async () => {
     const reply = await call<{ facilities: Facility[] }>('GET', '/operator/facilities');
-    print(list, reply, reply.facilities.map(({ id, name }) => `${id}  ${name}`));
+    print(
+      list,
+      reply,
+      reply.facilities.map(({ id, name }) => `${id}  ${name}`),
+    );
   });
 }

@@ -20,12 +20,18 @@ function describe({ created, updated, unchanged, keptRows, preview, unlisted, ig
       ...section(`New ${kind}`, preview?.created[kind] ?? []),
       ...section(`Changed ${kind}`, preview?.updated[kind] ?? []),
     ]),
-    ...section('Kept as stored, because the row is older than a change made since', keptRows.map(({ file, row, ref }) => `${ref} (${file}, row ${row})`)),
+    ...section(
+      'Kept as stored, because the row is older than a change made since',
+      keptRows.map(({ file, row, ref }) => `${ref} (${file}, row ${row})`),
+    ),
     ...section(
       'Future appointments that are not in the file. They still stand; cancel them if they should not',
       unlisted.map(({ ref, participantRef, startsAt }) => `${ref} (${participantRef}, ${showTime(startsAt)})`),
     ),
-    ...section('Columns that were not read', ignoredColumns.map(({ file, column }) => `${JSON.stringify(column)} (${file})`)),
+    ...section(
+      'Columns that were not read',
+      ignoredColumns.map(({ file, column }) => `${JSON.stringify(column)} (${file})`),
+    ),
   ];
 }
 
@@ -48,6 +54,10 @@ export function addSheetCommands(facility: Command) {
   exporting.action(async (folder: string | undefined, options: { language: Language; force?: boolean }) => {
     const { exportFiles } = await import('../sheets/export-files');
     const files = await exportFiles(folder ?? '.', options);
-    print(exporting, { files }, files.map(({ file, rows }) => `${file}: ${rows} rows`));
+    print(
+      exporting,
+      { files },
+      files.map(({ file, rows }) => `${file}: ${rows} rows`),
+    );
   });
 }

@@ -35,7 +35,9 @@ export const YES_NO_WORDS: Words<'true' | 'false'> = {
 
 export function wordReader<Value extends string>(words: Words<Value>) {
   const entries = Object.entries(words) as [Value, Words<Value>[Value]][];
-  const values = new Map(entries.flatMap(([value, spellings]) => spellings.map((word) => [wordKey(word), value] as const)));
+  const values = new Map(
+    entries.flatMap(([value, spellings]) => spellings.map((word) => [wordKey(word), value] as const)),
+  );
   const expected = entries.map(([, [en, de]]) => `${de} (${en})`).join(', ');
   return (text: string) => {
     const value = values.get(wordKey(text));

@@ -1,6 +1,15 @@
 import type { Language } from '@rehab-sport/contract';
 import type { RecordKind } from '@rehab-sport/contract/schemas';
-import { readCount, readText, readYesNo, STATUS_WORDS, TYPE_WORDS, wordReader, type Words, YES_NO_WORDS } from './cells';
+import {
+  readCount,
+  readText,
+  readYesNo,
+  STATUS_WORDS,
+  TYPE_WORDS,
+  wordReader,
+  type Words,
+  YES_NO_WORDS,
+} from './cells';
 import { readDate } from './times';
 
 export interface Column {
@@ -18,13 +27,20 @@ export const inLanguage = ([en, de]: Column['headers'], language: Language) => (
 
 const text: Format = { read: readText, write: (value) => value };
 const count: Format = { ...text, read: readCount };
-const date: Format = { read: readDate, write: (value, language) => (language === 'de' ? value.split('-').reverse().join('.') : value) };
+const date: Format = {
+  read: readDate,
+  write: (value, language) => (language === 'de' ? value.split('-').reverse().join('.') : value),
+};
 const oneOf = <Value extends string>(words: Words<Value>): Format => ({
   read: wordReader(words),
   write: (value, language) => inLanguage(words[value as Value], language),
 });
 
-const column = (field: string, format: Format, ...headers: Column['headers']): Column => ({ field, headers, ...format });
+const column = (field: string, format: Format, ...headers: Column['headers']): Column => ({
+  field,
+  headers,
+  ...format,
+});
 
 const PROGRAMME = ['Programme', 'Verordnung', 'Program', 'Programm', 'Prescription'] as const;
 const SLOT = ['Slot', 'Stunde', 'Gruppenstunde', 'Session'] as const;

@@ -25,7 +25,11 @@ const wallClock = remembering((instant) => {
 /** Date, start and end as a desk writes them, unless that would not say exactly when. */
 function timeCells({ startsAt, endsAt }: { startsAt: string; endsAt: string }) {
   const [start, end] = [wallClock(startsAt), wallClock(endsAt)];
-  return { day: start.day, startsAt: start.clock ?? start.exact, endsAt: (end.day === start.day && end.clock) || end.exact };
+  return {
+    day: start.day,
+    startsAt: start.clock ?? start.exact,
+    endsAt: (end.day === start.day && end.clock) || end.exact,
+  };
 }
 
 const AS_ROW: { [Kind in RecordKind]: (record: Listed[Kind]) => Record<string, unknown> } = {
@@ -42,11 +46,18 @@ async function asCsv<Kind extends RecordKind>(kind: Kind, language: Language) {
   const columns = COLUMNS[kind];
   const rows = (await listAll(kind)).map((record) => {
     const row = AS_ROW[kind](record);
-    return columns.map(({ field, write }) => ((row[field] ?? null) === null ? '' : guardFormula(write(String(row[field]), language))));
+    return columns.map(({ field, write }) =>
+      (row[field] ?? null) === null ? '' : guardFormula(write(String(row[field]), language)),
+    );
   });
   const header = columns.map(({ headers }) => inLanguage(headers, language));
   // Quoted at either separator: a spreadsheet that splits at the other one must not find a formula mid-cell.
-  const format = { bom: true, delimiter: language === 'de' ? ';' : ',', record_delimiter: 'windows', quoted_match: /[,;]/ };
+  const format = {
+    bom: true,
+    delimiter: language === 'de' ? ';' : ',',
+    record_delimiter: 'windows',
+    quoted_match: /[,;]/,
+  };
   return { rows: rows.length, csv: stringify([header, ...rows], format) };
 }
 

@@ -31,11 +31,18 @@ export function headerFaults({ kind, names, columns }: Header) {
   const absent = COLUMNS[kind].filter((column) => !columns.includes(column));
   const faults = names.flatMap((name, position) => {
     const column = columns[position];
-    if (column) return columns.indexOf(column) < position ? [{ column: name, cause: 'is a second column for the same thing' }] : [];
+    if (column)
+      return columns.indexOf(column) < position
+        ? [{ column: name, cause: 'is a second column for the same thing' }]
+        : [];
     const key = wordKey(name);
-    const meant = absent.find((candidate) => keysOf(candidate).some((known) => known.length > 4 && distance(known, key) <= known.length / 5));
+    const meant = absent.find((candidate) =>
+      keysOf(candidate).some((known) => known.length > 4 && distance(known, key) <= known.length / 5),
+    );
     return meant ? [{ column: name, cause: `is not known; is it "${meant.headers[1]}" ("${meant.headers[0]}")?` }] : [];
   });
   const ref = absent.find(({ field }) => field === 'ref');
-  return ref ? [...faults, { column: ref.headers[1], cause: `is missing: it names each of the ${kind} ("${ref.headers[0]}")` }] : faults;
+  return ref
+    ? [...faults, { column: ref.headers[1], cause: `is missing: it names each of the ${kind} ("${ref.headers[0]}")` }]
+    : faults;
 }

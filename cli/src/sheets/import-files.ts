@@ -33,8 +33,15 @@ function refuse(problems: SheetProblem[]) {
   problems.sort((a, b) => a.file.localeCompare(b.file) || (a.row ?? 0) - (b.row ?? 0));
   const lines = problems
     .slice(0, PROBLEMS_SHOWN)
-    .map(({ file, row, column, cause }) => `${[file, row && `row ${row}`, column && `column ${column}`].filter(Boolean).join(', ')}: ${cause}`);
-  return new Failure('invalid_input', [...lines, `Nothing was stored. Problems: ${problems.length}.`].join('\n'), problems);
+    .map(
+      ({ file, row, column, cause }) =>
+        `${[file, row && `row ${row}`, column && `column ${column}`].filter(Boolean).join(', ')}: ${cause}`,
+    );
+  return new Failure(
+    'invalid_input',
+    [...lines, `Nothing was stored. Problems: ${problems.length}.`].join('\n'),
+    problems,
+  );
 }
 
 async function readFiles(files: string[], progress: (text: string) => void) {
@@ -61,7 +68,9 @@ async function readFiles(files: string[], progress: (text: string) => void) {
     total += rows.length;
     if (total > MAX_RECORDS) throw refuse([{ file, cause: `brings the import to more than ${MAX_RECORDS} rows` }]);
     progress(`Reading ${file}: ${rows.length} ${header.kind}`);
-    ignoredColumns.push(...header.names.filter((name, position) => name && !header.columns[position]).map((column) => ({ file, column })));
+    ignoredColumns.push(
+      ...header.names.filter((name, position) => name && !header.columns[position]).map((column) => ({ file, column })),
+    );
     for (const { row, cells } of rows) {
       const { fields, faults: rowFaults } = readRecord(header, cells);
       const entry = { file, row, header, fields };
@@ -81,16 +90,18 @@ export async function importFiles(files: string[], dryRun: boolean, progress: (t
   const onlyChecking = dryRun || problems.length > 0;
   progress(`${onlyChecking ? 'Checking' : 'Storing'} ${total} rows`);
   const records = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, entries[kind].map(({ fields }) => fields)]));
-  const outcome = await call<RecordsOutcome>('PUT', `/facility/records?dryRun=${onlyChecking}`, records).catch((failure: unknown) => {
-    if (!(failure instanceof Failure && failure.problems)) throw failure;
-    for (const { path, message } of failure.problems as Problem[]) {
-      const [kind, index, field = ''] = path;
-      const entry = entries[kind as RecordKind]?.[Number(index)];
-      if (!entry) throw failure;
-      const namesFaultyRow = (field === 'slotRef' || field === 'programmeRef') && faultyRefs.has(entry.fields[field]);
-      if (!namesFaultyRow) problems.push(locate(entry, { field, cause: message }));
-    }
-  });
+  const outcome = await call<RecordsOutcome>('PUT', `/facility/records?dryRun=${onlyChecking}`, records).catch(
+    (failure: unknown) => {
+      if (!(failure instanceof Failure && failure.problems)) throw failure;
+      for (const { path, message } of failure.problems as Problem[]) {
+        const [kind, index, field = ''] = path;
+        const entry = entries[kind as RecordKind]?.[Number(index)];
+        if (!entry) throw failure;
+        const namesFaultyRow = (field === 'slotRef' || field === 'programmeRef') && faultyRefs.has(entry.fields[field]);
+        if (!namesFaultyRow) problems.push(locate(entry, { field, cause: message }));
+      }
+    },
+  );
   if (!outcome || problems.length > 0) throw refuse(problems);
 
   const kept = new Set<unknown>(outcome.kept);

@@ -28,7 +28,10 @@ export function readRecord({ kind, names, columns }: Header, cells: string[]) {
     const column = columns[position];
     if (text && column) attempt(column.field, text, () => column.read(text));
     if (text && !names[position]) {
-      faults.push({ field: `no. ${position + 1}`, cause: `${JSON.stringify(text)} has no header; is a separator in a cell not quoted?` });
+      faults.push({
+        field: `no. ${position + 1}`,
+        cause: `${JSON.stringify(text)} has no header; is a separator in a cell not quoted?`,
+      });
     }
   });
 

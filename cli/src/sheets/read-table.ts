@@ -17,10 +17,21 @@ export class FileFault extends Error {
   }
 }
 
-const tidy = (cell: string) => cell.replace(/[\u200B\uFEFF]/g, '').replace(/\s*[\r\n]\s*|\u00A0/g, ' ').trim();
+const tidy = (cell: string) =>
+  cell
+    .replace(/[\u200B\uFEFF]/g, '')
+    .replace(/\s*[\r\n]\s*|\u00A0/g, ' ')
+    .trim();
 
 const split = (text: string, delimiter: string, options: { to?: number; skip_records_with_error?: boolean }) =>
-  parse(text, { delimiter, record_delimiter: ['\r\n', '\n', '\r'], relax_column_count: true, relax_quotes: true, trim: true, ...options });
+  parse(text, {
+    delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    trim: true,
+    ...options,
+  });
 
 /** The header says how the file is split: only the right delimiter yields column names that we know. */
 function findHeader(text: string) {
@@ -54,7 +65,9 @@ export async function readTable(file: string): Promise<Table> {
   const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252').normalize('NFC');
   const found = findHeader(text);
   if (!found) {
-    throw new FileFault('has no header row that names programmes, slots or appointments. Save it as CSV, with the columns of docs/facilities.md');
+    throw new FileFault(
+      'has no header row that names programmes, slots or appointments. Save it as CSV, with the columns of docs/facilities.md',
+    );
   }
 
   const { header, delimiter, index } = found;
@@ -67,7 +80,10 @@ export async function readTable(file: string): Promise<Table> {
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new FileFault('has a quotation mark that is never closed, or is closed in the middle of a cell', Number(error.records) + 1);
+    throw new FileFault(
+      'has a quotation mark that is never closed, or is closed in the middle of a cell',
+      Number(error.records) + 1,
+    );
   }
   if (rows.length > MAX_RECORDS) throw new FileFault(`has more than ${MAX_RECORDS} rows`);
   return { header, headerRow: index + 1, rows };

@@ -37,7 +37,8 @@ function dateParts(text: string): number[] | undefined {
 
 /** As YYYY-MM-DD. A spreadsheet may add a weekday before, or midnight after. */
 export const readDate = remembering((text) => {
-  const [year = NaN, month = NaN, day = NaN] = dateParts(text.replace(WEEKDAY, '').replace(/[ T]0?0:00(:00(\.0+)?)?Z?$/, '')) ?? [];
+  const [year = NaN, month = NaN, day = NaN] =
+    dateParts(text.replace(WEEKDAY, '').replace(/[ T]0?0:00(:00(\.0+)?)?Z?$/, '')) ?? [];
   const date = Number.isNaN(year) ? null : DateTime.utc(year < 100 ? 2000 + year : year, month, day).toISODate();
   if (!date) throw new CellFault('is not a date such as 31.12.2027 or 2027-12-31');
   return date;
@@ -48,7 +49,8 @@ export const isClockTime = (text: string) => CLOCK.test(text);
 function readClock(text: string) {
   const [, hours = '', minutes = '00', seconds = '00', fraction = '', half] = CLOCK.exec(text) ?? [];
   const hour = half ? (Number(hours) % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : Number(hours);
-  if (!hours || Number(hours) > 23 || minutes > '59' || seconds > '59') throw new CellFault('is not a time such as 9:30');
+  if (!hours || Number(hours) > 23 || minutes > '59' || seconds > '59')
+    throw new CellFault('is not a time such as 9:30');
   return `${String(hour).padStart(2, '0')}:${minutes}:${seconds}.${fraction.padEnd(3, '0')}`;
 }
 
@@ -58,9 +60,12 @@ export const readInstant = remembering((text) => {
   if (!day || !clock) throw new CellFault('is not a time such as 9:30, or a date and time such as 31.12.2027 9:30');
   const local = `${readDate(day)}T${readClock(clock)}`;
   const moment = DateTime.fromISO(local + (zone ?? '').replace(/utc|z/i, 'Z'), { zone: GERMAN_ZONE });
-  if (!zone && moment.toISO({ includeOffset: false }) !== local) throw new CellFault('does not exist on that day: the clocks skip this hour');
+  if (!zone && moment.toISO({ includeOffset: false }) !== local)
+    throw new CellFault('does not exist on that day: the clocks skip this hour');
   if (!zone && moment.getPossibleOffsets().length > 1) {
-    throw new CellFault('occurs twice on that day, as the clocks go back; add +02:00 for the first or +01:00 for the second');
+    throw new CellFault(
+      'occurs twice on that day, as the clocks go back; add +02:00 for the first or +01:00 for the second',
+    );
   }
   return moment.toJSDate().toISOString();
 });

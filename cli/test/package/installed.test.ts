@@ -12,22 +12,33 @@ import { FIXTURES, runCommand } from '../run-command';
 test('the packed package takes a facility from its spreadsheets to a cancellation', async () => {
   const folder = mkdtempSync(join(tmpdir(), 'rehab-package-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
-  const packed = String(execFileSync('npm', ['pack', '--silent', '--pack-destination', folder])).trim().split('\n').at(-1);
+  const packed = String(execFileSync('npm', ['pack', '--silent', '--pack-destination', folder]))
+    .trim()
+    .split('\n')
+    .at(-1);
   writeFileSync(join(folder, 'package.json'), '{}');
   execFileSync('npm', ['install', '--prefer-offline', `./${packed}`], { cwd: folder });
   expect(existsSync(join(folder, 'node_modules/expo'))).toBe(false);
 
   const command = join(folder, 'node_modules/.bin/rehab-sport');
   const mail = await startMailServer();
-  const settings = { DATABASE_URL: (await createDatabase(inject('postgres'))).url, SMTP_URL: mail.url, PUBLIC_URL: 'https://termine.example.org' };
+  const settings = {
+    DATABASE_URL: (await createDatabase(inject('postgres'))).url,
+    SMTP_URL: mail.url,
+    PUBLIC_URL: 'https://termine.example.org',
+  };
   const server = await startServerProcess(settings, command);
   onTestFinished(() => Promise.all([server.stop(), mail.stop()]));
 
   const script = /src="([^"]+)"/.exec(await (await fetch(`${server.url}/sign-in`)).text())[1];
   const { headers } = await fetch(server.url + script, { headers: { 'accept-encoding': 'br' } });
-  expect([headers.get('content-encoding'), headers.get('cache-control')]).toEqual(['br', 'public, max-age=31536000, immutable']);
+  expect([headers.get('content-encoding'), headers.get('cache-control')]).toEqual([
+    'br',
+    'public, max-age=31536000, immutable',
+  ]);
 
-  const desk = async (REHAB_KEY, ...args) => JSON.parse((await runCommand(command, [...args, '--json'], { REHAB_URL: server.url, REHAB_KEY })).out);
+  const desk = async (REHAB_KEY, ...args) =>
+    JSON.parse((await runCommand(command, [...args, '--json'], { REHAB_URL: server.url, REHAB_KEY })).out);
   const { key } = await desk(OPERATOR_KEY, 'create', '--name', 'Reha', '--address', 'Weg 1');
   expect((await desk(key, 'import', ...FIXTURES)).created).toBe(6);
   const { code } = await desk(key, 'codes', 'issue', '00052');

@@ -62,7 +62,12 @@ const listedAppointment = appointmentReply.omit({ actions: true }).extend({
 export type ListedAppointment = z.infer<typeof listedAppointment>;
 export const appointmentPage = z.object({ appointments: z.array(listedAppointment), next });
 
-export const changesQuery = z.object({ after: z.string().regex(/^\d{1,9}$/, 'must be a `next` value').optional() });
+export const changesQuery = z.object({
+  after: z
+    .string()
+    .regex(/^\d{1,9}$/, 'must be a `next` value')
+    .optional(),
+});
 const participantChange = z.object({
   number: z.int(),
   kind: z.enum(['rescheduled', 'cancelled']),

@@ -33,7 +33,13 @@ function find<Row extends FacilityRecord>(tally: Tally<Row>, ref: string, field:
 export function followSlot(row: AppointmentRow, change: SlotChange | undefined): AppointmentRow {
   if (!change || !isOpen(row.status)) return row;
   const { before, after } = change;
-  const followed = { ...row, ...pick(after, SESSION_FIELDS.filter((field) => after[field] !== before[field])) };
+  const followed = {
+    ...row,
+    ...pick(
+      after,
+      SESSION_FIELDS.filter((field) => after[field] !== before[field]),
+    ),
+  };
   return after.cancelled ? { ...followed, status: 'cancelled' } : followed;
 }
 
@@ -101,9 +107,17 @@ export function appointmentRules(
 
     check(given, stored) {
       const ownDetails = SESSION_FIELDS.filter((field) => given[field] !== undefined);
-      if (given.slotRef && ownDetails.length > 0) throw new RecordFault(ownDetails, 'must be left out where a slot is named');
-      if (stored && given.programmeRef && find(programmes, given.programmeRef, 'programmeRef').id !== stored.programmeId) {
-        throw new RecordFault(['programmeRef'], 'differs from the stored one: an appointment never changes its programme');
+      if (given.slotRef && ownDetails.length > 0)
+        throw new RecordFault(ownDetails, 'must be left out where a slot is named');
+      if (
+        stored &&
+        given.programmeRef &&
+        find(programmes, given.programmeRef, 'programmeRef').id !== stored.programmeId
+      ) {
+        throw new RecordFault(
+          ['programmeRef'],
+          'differs from the stored one: an appointment never changes its programme',
+        );
       }
     },
 

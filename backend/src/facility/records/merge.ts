@@ -4,7 +4,14 @@ import type { RecordKind } from '@rehab-sport/contract/schemas';
 import { randomUUID } from 'node:crypto';
 import type { FacilityRecord } from '../../db/tables';
 
-export const SESSION_FIELDS = ['startsAt', 'endsAt', 'title', 'trainerName', 'locationName', 'locationAddress'] as const;
+export const SESSION_FIELDS = [
+  'startsAt',
+  'endsAt',
+  'title',
+  'trainerName',
+  'locationName',
+  'locationAddress',
+] as const;
 
 export const pick = <T extends object, Key extends keyof T>(source: T, keys: readonly Key[]) =>
   Object.fromEntries(keys.map((key) => [key, source[key]])) as Pick<T, Key>;
@@ -144,7 +151,9 @@ export function mergeRecords<Sent extends SentRecord, Row extends FacilityRecord
     } catch (fault) {
       if (!(fault instanceof RecordFault)) throw fault;
       tally.faulty.add(record.ref);
-      tally.problems.push(...fault.fields.map((field) => ({ path: [kind, String(index), field], message: fault.message })));
+      tally.problems.push(
+        ...fault.fields.map((field) => ({ path: [kind, String(index), field], message: fault.message })),
+      );
     }
   });
   return tally;

@@ -2,12 +2,25 @@ import type { ProgrammeRecord } from '@rehab-sport/contract/schemas';
 import type { ProgrammeRow } from '../../db/tables';
 import { type FieldsOf, type MergeRules, RecordFault, required } from './merge';
 
-const NEEDED = ['participantRef', 'type', 'prescriptionNo', 'issuedOn', 'validFrom', 'validUntil', 'costBearer', 'perWeek'] as const;
+const NEEDED = [
+  'participantRef',
+  'type',
+  'prescriptionNo',
+  'issuedOn',
+  'validFrom',
+  'validUntil',
+  'costBearer',
+  'perWeek',
+] as const;
 
-export function programmeRules(participantIds: Map<string, string>, now: string): MergeRules<ProgrammeRecord, ProgrammeRow> {
+export function programmeRules(
+  participantIds: Map<string, string>,
+  now: string,
+): MergeRules<ProgrammeRecord, ProgrammeRow> {
   function apply(row: ProgrammeRow, { participantRef: _owner, unitsDone, ...fields }: FieldsOf<ProgrammeRecord>) {
     const next = { ...row, ...fields };
-    if (next.validUntil < next.validFrom) throw new RecordFault(['validUntil'], 'must not be before the first valid day');
+    if (next.validUntil < next.validFrom)
+      throw new RecordFault(['validUntil'], 'must not be before the first valid day');
     if (unitsDone === undefined || unitsDone === row.unitsReported) return next;
     return { ...next, unitsReported: unitsDone, unitsReportedAt: now };
   }
@@ -17,7 +30,10 @@ export function programmeRules(participantIds: Map<string, string>, now: string)
 
     check({ participantRef }, stored) {
       if (stored && participantRef && participantIds.get(participantRef) !== stored.participantId) {
-        throw new RecordFault(['participantRef'], 'differs from the stored one: a programme never changes its participant');
+        throw new RecordFault(
+          ['participantRef'],
+          'differs from the stored one: a programme never changes its participant',
+        );
       }
     },
 

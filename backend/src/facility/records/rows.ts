@@ -1,5 +1,12 @@
 import { sql } from 'kysely';
-import { anyOf, type AppointmentRow, type Db, type FacilityRecord, type ProgrammeRow, type SlotRow } from '../../db/tables';
+import {
+  anyOf,
+  type AppointmentRow,
+  type Db,
+  type FacilityRecord,
+  type ProgrammeRow,
+  type SlotRow,
+} from '../../db/tables';
 
 const ROWS_A_STATEMENT = 5000;
 

@@ -24,10 +24,21 @@ export async function storePlan(tx: Db, facilityId: string, plan: Plan, now: str
   if (pushed.length > 0) await sql`select queue_change_pushes(${pushed}, ${now})`.execute(tx);
 
   const announcements = [
-    ...programmes.changed().map(({ id, participantId }): Announcement => ({ topic: `participant:${participantId}`, type: 'programme.changed', id })),
-    ...changed.map(({ id, participantId }): Announcement => ({ topic: `participant:${participantId}`, type: 'appointment.changed', id })),
+    ...programmes
+      .changed()
+      .map(({ id, participantId }): Announcement => ({
+        topic: `participant:${participantId}`,
+        type: 'programme.changed',
+        id,
+      })),
+    ...changed.map(({ id, participantId }): Announcement => ({
+      topic: `participant:${participantId}`,
+      type: 'appointment.changed',
+      id,
+    })),
   ];
   if (changed[0]) announcements.push({ topic: `desk:${facilityId}`, type: 'appointment.changed', id: changed[0].id });
-  if (changed[0] || slots.changed()[0]) announcements.push({ topic: `members:${facilityId}`, type: 'slots.changed', id: facilityId });
+  if (changed[0] || slots.changed()[0])
+    announcements.push({ topic: `members:${facilityId}`, type: 'slots.changed', id: facilityId });
   await publish(tx, announcements);
 }

@@ -1,0 +1,29 @@
+import { router, Tabs } from 'expo-router';
+import { useEffect } from 'react';
+import { TAB_NAMES, TabBar } from '@/components/tab-bar';
+import { useIsLoaded, useSynced } from '@/stores/synced';
+import { showThisWeekFromTop } from '@/stores/view';
+
+export default function TabsLayout() {
+  const loaded = useIsLoaded();
+  useEffect(() => {
+    if (!loaded || useSynced.getState().data?.links.length) return;
+    // The navigator above finishes mounting after this effect.
+    const timer = setTimeout(() => router.navigate('/add-code'));
+    return () => clearTimeout(timer);
+  }, [loaded]);
+
+  return (
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenListeners={({ navigation, route }) => ({
+        tabPress: () => route.name === 'index' && navigation.isFocused() && showThisWeekFromTop(),
+      })}
+    >
+      {TAB_NAMES.map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

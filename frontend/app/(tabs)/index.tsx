@@ -1,0 +1,36 @@
+import { useFocusEffect } from 'expo-router';
+import { dismissReport, Report, UnseenChanges } from '@/components/appointments/list-notices';
+import { NextCard } from '@/components/appointments/next-card';
+import { WeekList } from '@/components/appointments/week-list';
+import { TabScreen } from '@/components/screen';
+import { AddCodeButton } from '@/components/settings/add-code-button';
+import { MissingCard, StateCard } from '@/components/state-card';
+import { useScrollToDay } from '@/hooks/use-scroll-to-day';
+import { t } from '@/i18n';
+import { useIsLoaded, useLinks } from '@/stores/synced';
+
+const dismissReportOnLeaving = () => dismissReport;
+
+export default function Appointments() {
+  const [loaded, links] = [useIsLoaded(), useLinks()];
+  const { scrollRef, onDayView } = useScrollToDay();
+  useFocusEffect(dismissReportOnLeaving);
+
+  return (
+    <TabScreen title={t('tabs.index')} pinned={<Report />} scrollRef={scrollRef}>
+      {!loaded && <MissingCard />}
+      {loaded && links.length === 0 && (
+        <StateCard icon="key-outline" title={t('code.none')} text={t('code.text')}>
+          <AddCodeButton />
+        </StateCard>
+      )}
+      {links.length > 0 && (
+        <>
+          <NextCard />
+          <UnseenChanges />
+          <WeekList onDayView={onDayView} />
+        </>
+      )}
+    </TabScreen>
+  );
+}

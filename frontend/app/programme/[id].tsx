@@ -1,0 +1,15 @@
+import { ProgrammeDetail } from '@/components/programmes/programme-detail';
+import { Screen } from '@/components/screen';
+import { MissingCard } from '@/components/state-card';
+import { useProgramme } from '@/hooks/use-programmes';
+import { useRouteId } from '@/hooks/use-route-id';
+import { t } from '@/i18n';
+
+export default function ProgrammePage() {
+  const programme = useProgramme(useRouteId());
+  return (
+    <Screen title={t('programme.title')}>
+      {programme ? <ProgrammeDetail programme={programme} /> : <MissingCard />}
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+// Metro turns an imported asset into its id.
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.woff2' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native';
+import { t } from '@/i18n';
+import { useSynced } from '@/stores/synced';
+import { colours, radius, space } from '@/theme';
+import { germanClock } from '@/utils/calendar';
+import { openAppointment } from '@/utils/navigation';
+import { isRunning, isUnseenChange } from '@/utils/schedule';
+import type { WeekEntry } from '@/utils/week-plan';
+import { joined, shortMoment } from '@/utils/wording';
+import { StatusChip } from '../chip';
+import { Remark } from '../lines';
+import { Text } from '../text';
+import { Touchable } from '../touchable';
+import { SessionRow } from './session-row';
+
+export function WeekEntryRow({ entry: { kind, at, booking, overlaps }, now }: { entry: WeekEntry; now: number }) {
+  const { id, start, end, title, status, link } = booking;
+  const unseen = useSynced(({ seenVersions }) => isUnseenChange(booking, seenVersions, now));
+  const open = () => openAppointment(id);
+
+  if (kind === 'pointer') {
+    return (
+      <Touchable onPress={open} style={styles.pointer}>
+        <Text>{joined([germanClock(at), title])}</Text>
+        <Remark icon="arrow-redo" text={t('week.movedTo', { when: shortMoment(start, now) })} />
+      </Touchable>
+    );
+  }
+
+  const running = isRunning(booking, now) && t('next.now');
+  const changed = unseen && t('week.changed');
+  const overlapping = overlaps && t('week.overlaps');
+  return (
+    <SessionRow
+      {...{ start, end, now, title }}
+      subtitle={link.title}
+      spoken={[t(`status.${status}`), running, changed, overlapping]}
+      struck={status === 'cancelled'}
+      highlighted={unseen}
+      onPress={open}
+    >
+      <StatusChip status={status} />
+      {running && <Remark icon="play" colour="green" text={running} />}
+      {changed && <Remark icon="notifications" text={changed} />}
+      {overlapping && <Remark icon="warning" colour="red" text={overlapping} />}
+    </SessionRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  pointer: {
+    justifyContent: 'center',
+    paddingHorizontal: space.card,
+    paddingVertical: space.small,
+    borderRadius: radius.card,
+    backgroundColor: colours.tealWash,
+  },
+});

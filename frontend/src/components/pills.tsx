@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { colours, radius, shadow, space } from '@/theme';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface Props<Value> {
+  label: string;
+  options: { value: Value; label: string }[];
+  chosen: Value;
+  onChoose(value: Value): void;
+  /** On the gradient rather than in a card. */
+  onGround?: boolean;
+  disabled?: boolean;
+}
+
+export function Pills<Value>({ label, options, chosen, onChoose, onGround, disabled }: Props<Value>) {
+  const [plainLook, chosenLook] = onGround
+    ? [styles.onGround, styles.chosenOnGround]
+    : [styles.inCard, styles.chosenInCard];
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.pills}>
+      {options.map((option) => {
+        const checked = option.value === chosen;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={checked}
+            disabled={disabled}
+            onPress={() => onChoose(option.value)}
+            style={[styles.pill, checked ? chosenLook : plainLook]}
+          >
+            <Text variant={onGround ? 'pill' : 'strong'} colour={checked ? 'paper' : 'ink'} centred>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small - space.hair },
+  pill: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: space.small,
+    paddingVertical: space.tight,
+    borderRadius: radius.control,
+  },
+  onGround: { backgroundColor: colours.tealWash },
+  chosenOnGround: { backgroundColor: colours.ink, ...shadow },
+  inCard: { backgroundColor: colours.well },
+  chosenInCard: { backgroundColor: colours.ink },
+});

@@ -1,0 +1,49 @@
+import { daysBetween } from '@rehab-sport/contract';
+import { StyleSheet, View } from 'react-native';
+import type { ShownProgramme } from '@/hooks/use-programmes';
+import { t } from '@/i18n';
+import { BarFill } from '@/platform/bar-fill';
+import { colours, radius, size, space, statusColours } from '@/theme';
+import { progressText } from '@/utils/programme-texts';
+import { Chip } from '../chip';
+import { Text } from '../text';
+
+export function badgeOf({ state, expiryWarning }: ShownProgramme) {
+  if (state === 'completed')
+    return { icon: 'checkmark-done', label: t('programme.completed'), ...statusColours.attended } as const;
+  if (state === 'expired')
+    return { icon: 'hourglass', label: t('programme.expired'), ...statusColours.missed } as const;
+  return expiryWarning
+    ? ({ icon: 'warning', label: t('programme.expiring'), ...statusColours.rescheduled } as const)
+    : undefined;
+}
+
+/** A prescription without a unit count goes by its dates. */
+function shareDone({ unitsApproved, unitsDone, validFrom, validUntil, daysLeft }: ShownProgramme) {
+  const share =
+    unitsApproved === null ? 1 - daysLeft / (daysBetween(validFrom, validUntil) + 1) : unitsDone / unitsApproved;
+  return Math.min(Math.max(share, 0), 1);
+}
+
+export function ProgrammeSummary({ programme }: { programme: ShownProgramme }) {
+  const badge = badgeOf(programme);
+  return (
+    <View style={styles.summary}>
+      <View>
+        <Text variant="heading">{t(`programme.${programme.type}`)}</Text>
+        <Text colour="muted">{programme.link.title}</Text>
+      </View>
+      <View aria-hidden style={styles.track}>
+        <BarFill percent={100 * shareDone(programme)} style={styles.fill} />
+      </View>
+      <Text variant="strong">{progressText(programme)}</Text>
+      {badge && <Chip {...badge} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.small },
+  track: { height: size.bar, borderRadius: radius.bar, backgroundColor: colours.well },
+  fill: { height: size.bar, borderRadius: radius.bar, backgroundColor: colours.deepTeal },
+});

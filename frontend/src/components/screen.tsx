@@ -1,0 +1,105 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
+import { type PropsWithChildren, type ReactNode, type Ref, use } from 'react';
+import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '@/hooks/use-layout';
+import { useTask } from '@/hooks/use-task';
+import { t } from '@/i18n';
+import { FormScrollView } from '@/platform/form-scroll-view';
+import { catchUp } from '@/services/stay-in-sync';
+import { colours, gradients, space } from '@/theme';
+import { goBack } from '@/utils/navigation';
+import { ConnectionBanner, PushBanner } from './banners';
+import { RoundButton } from './button';
+import { Text } from './text';
+
+export function Ground({ children }: PropsWithChildren) {
+  return (
+    <LinearGradient
+      colors={gradients.ground}
+      locations={[0, 0.35, 1]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 0.9, y: 1 }}
+      style={styles.fill}
+    >
+      <View role="main" style={styles.fill}>
+        <ConnectionBanner />
+        <PushBanner />
+        {children}
+      </View>
+    </LinearGradient>
+  );
+}
+
+/** One centred column, clear of the home bar. */
+export function useColumnStyle() {
+  const { columnWidth, gutter } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  return [
+    styles.column,
+    { width: columnWidth, paddingHorizontal: gutter, paddingBottom: space.section + (aboveTabBar ? 0 : bottom) },
+  ];
+}
+
+export function Header({ title, back = true, children }: PropsWithChildren<{ title: string; back?: boolean }>) {
+  return (
+    <View style={styles.header}>
+      {back && <RoundButton icon="arrow-back" label={t('app.back')} onPress={goBack} />}
+      <Text variant={back ? 'subtitle' : 'title'} level={1} style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+export function Screen({ title, back, children }: PropsWithChildren<{ title: string; back?: boolean }>) {
+  return (
+    <Ground>
+      <FormScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useColumnStyle()}>
+        <Header title={title} back={back} />
+        {children}
+      </FormScrollView>
+    </Ground>
+  );
+}
+
+type TabScreenProps = PropsWithChildren<{ title: string; pinned?: ReactNode; scrollRef?: Ref<ScrollView> }>;
+
+/** A tab's list, refreshed by pulling. A browser cannot pull, so it gets a button. */
+export function TabScreen({ title, pinned, scrollRef, children }: TabScreenProps) {
+  const { busy, run } = useTask();
+  const refresh = () => void run(() => catchUp());
+  const pull = <RefreshControl refreshing={busy} onRefresh={refresh} tintColor={colours.ink} colors={[colours.ink]} />;
+  return (
+    <Ground>
+      {pinned}
+      <ScrollView
+        ref={scrollRef}
+        refreshControl={Platform.OS === 'web' ? undefined : pull}
+        contentContainerStyle={useColumnStyle()}
+      >
+        <Header title={title} back={false}>
+          {Platform.OS === 'web' && (
+            <RoundButton
+              icon={busy ? 'hourglass-outline' : 'refresh'}
+              fill="tealWash"
+              label={t('app.refresh')}
+              onPress={refresh}
+            />
+          )}
+        </Header>
+        {children}
+      </ScrollView>
+    </Ground>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { alignSelf: 'center', gap: space.gap, paddingTop: space.gap },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.gap, rowGap: space.tight },
+  title: { flexGrow: 1 },
+});

@@ -1,0 +1,20 @@
+import { type Programme, type ProgrammeStanding, programmeStanding } from '@rehab-sport/contract';
+import { useNow } from '@/stores/clock';
+import { useLinks, useSynced } from '@/stores/synced';
+import { germanDay } from '@/utils/calendar';
+import { linkOf, type NamedLink } from '@/utils/schedule';
+
+export type ShownProgramme = Programme & ProgrammeStanding & { link: NamedLink };
+
+/** Their standing is worked out for today, since the cache may be days old. */
+export function useProgrammes(): ShownProgramme[] {
+  const programmes = useSynced(({ data }) => data?.programmes) ?? [];
+  const links = useLinks();
+  const today = germanDay(useNow());
+  return programmes.flatMap((programme) => {
+    const link = linkOf(links, programme);
+    return link ? [{ ...programme, ...programmeStanding(programme, link.facility.expiryWarnDays, today), link }] : [];
+  });
+}
+
+export const useProgramme = (id: string) => useProgrammes().find((programme) => programme.id === id);

@@ -1,0 +1,5 @@
+export const sendsCrashReports = false;
+
+export function reportCrash(error: Error) {
+  console.error(error);
+}

@@ -1,0 +1,1 @@
+export { ScrollView as FormScrollView } from 'react-native';

@@ -1,0 +1,12 @@
+import type { PropsWithChildren } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { language } from '@/i18n';
+
+// Hides inactive tabs from the keyboard and from screen readers.
+enableScreens();
+document.documentElement.lang = language;
+
+// Keeps the app's own files, so that it opens without a network as the phone app does.
+addEventListener('load', () => void navigator.serviceWorker?.register('/offline-worker.js').catch(() => undefined));
+
+export const Shell = ({ children }: PropsWithChildren) => children;

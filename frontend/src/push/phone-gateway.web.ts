@@ -1,0 +1,3 @@
+import type { PushGateway } from './gateway';
+
+export const phoneGateway: PushGateway | undefined = undefined;

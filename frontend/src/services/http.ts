@@ -1,0 +1,41 @@
+import type { ErrorReply } from '@rehab-sport/contract';
+import { type AxiosError, create } from 'axios';
+import { language } from '@/i18n';
+import { serverAddress } from '@/platform/server-address';
+import { useConnection } from '@/stores/connection';
+import { endSession, useSession } from '@/stores/session';
+import { RequestFailure } from './failure';
+
+const TIMEOUT_MS = 10_000;
+
+export const bearer = (token: string | undefined) => `Bearer ${token}`;
+
+export const http = create({
+  baseURL: `${serverAddress}/api`,
+  timeout: TIMEOUT_MS,
+  headers: { 'Accept-Language': language },
+});
+
+http.interceptors.request.use((request) => {
+  if (!useConnection.getState().hasNetwork) throw new RequestFailure('offline');
+  const { token } = useSession.getState();
+  if (token) request.headers.Authorization ??= bearer(token);
+  return request;
+});
+
+http.interceptors.response.use(
+  (response) => {
+    // A hotel's Wi-Fi sign-in page is no answer from our server.
+    if (typeof response.data === 'string' && response.data !== '') throw new RequestFailure('no_reply');
+    return response;
+  },
+  (error: AxiosError<Partial<ErrorReply> | undefined> | RequestFailure) => {
+    if (error instanceof RequestFailure) throw error;
+    const { code, retryAfterSeconds } = error.response?.data ?? {};
+    if (!code || code === 'unavailable') throw new RequestFailure('no_reply');
+    // Only our server's own word about the current token ends a sign-in.
+    if (code === 'session_expired' && error.config?.headers.Authorization === bearer(useSession.getState().token))
+      endSession('expired');
+    throw new RequestFailure(code, retryAfterSeconds);
+  },
+);

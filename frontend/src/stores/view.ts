@@ -1,0 +1,33 @@
+// What the participant is looking at. None of it outlives the sign-in.
+import type { PushPayload, Slot } from '@rehab-sport/contract';
+import { create } from 'zustand';
+import type { Tone } from '@/theme';
+import { germanDay, weekOf } from '@/utils/calendar';
+import { currentZone } from './clock';
+import { useSession } from './session';
+
+interface View {
+  /** Absent while the list follows the current week. */
+  week?: string;
+  linkFilter?: string;
+  /** A new object for each request, so that the same day can be asked for twice. */
+  scrollTo?: { day?: string };
+  report?: { tone: Tone; text: string };
+  chosenSlot?: Slot;
+  /** The appointment whose chosen slot was taken by someone else. */
+  slotLostFor?: string;
+  push?: PushPayload;
+}
+
+export const useView = create<View>(() => ({}));
+
+useSession.subscribe(({ epoch }, before) => epoch !== before.epoch && useView.setState({}, true));
+
+export const showWeek = (week: string | undefined) => useView.setState({ week });
+
+export const showThisWeekFromTop = () => useView.setState({ week: undefined, scrollTo: {} });
+
+export const showAppointmentAt = (start: number) =>
+  useView.setState({ week: weekOf(start, currentZone()), linkFilter: undefined, scrollTo: { day: germanDay(start) } });
+
+export const report = (tone: Tone, text: string) => useView.setState({ report: { tone, text } });
