@@ -1,0 +1,77 @@
+import pg from 'pg';
+import { expect, inject, onTestFinished, test } from 'vitest';
+import { createDatabase, runSql } from '../../../testing/postgres-cluster';
+import { seed } from '../../../testing/seed';
+import { SECRETS } from '../../../testing/server-process';
+import { createSessionTokens } from '../../src/accounts/session-tokens';
+import { addRoutes, createApp } from '../../src/app';
+import { isoTypes } from '../../src/db/engine';
+import { migrate } from '../../src/db/migrate';
+import { createQueryBuilder } from '../../src/db/query-builder';
+import { Hub } from '../../src/events/hub';
+import { DAY, iso } from '../support/client';
+
+const GROWING = ['appointment', 'slot', 'programme', 'participant', 'link', 'session', 'account', 'message'];
+const REPORT_PLANS = ['log_min_duration=0', 'log_nested_statements=on', 'log_level=notice', 'log_format=json'];
+
+const stepsOf = (plan) => [plan, ...(plan.Plans ?? []).flatMap(stepsOf)];
+
+/** The real routes, on a connection that reports the plan of each statement, also within functions and triggers. */
+async function explainedApp(adminUrl, steps) {
+  const options = ['session_preload_libraries=auto_explain', ...REPORT_PLANS.map((name) => `auto_explain.${name}`)];
+  const pool = new pg.Pool({
+    connectionString: adminUrl,
+    max: 1,
+    types: isoTypes,
+    options: options.map((option) => `-c ${option}`).join(' '),
+  });
+  pool.on('connect', (client) =>
+    client.on('notice', ({ message }) => {
+      const explained = JSON.parse(message.slice(message.indexOf('{')));
+      steps.push(...stepsOf(explained.Plan).map((step) => ({ ...step, query: explained['Query Text'] })));
+    }),
+  );
+  onTestFinished(() => pool.end());
+  const app = createApp({}, process.stderr);
+  const tokens = createSessionTokens(SECRETS.SECRET, Date.now);
+  const settings = { publicUrl: 'https://termine.example.org' };
+  await addRoutes(app, { db: createQueryBuilder(pool), settings, tokens, now: Date.now, log: app.log }, new Hub());
+  onTestFinished(() => app.close());
+  return { app, tokens };
+}
+
+test("an account's requests reach every growing table through an index condition", async () => {
+  const { url, adminUrl } = await createDatabase(inject('postgres'));
+  const db = createQueryBuilder(new pg.Pool({ connectionString: url }));
+  await migrate(db);
+  await db.destroy();
+  const accounts = await seed(adminUrl, { facilities: 200, participants: 50, sessions: 10 });
+  expect(await runSql(url, 'select count(*)::int from appointment')).toEqual([{ count: 100_000 }]);
+
+  const steps = [];
+  const { app, tokens } = await explainedApp(adminUrl, steps);
+  // More than five, after which PostgreSQL may go over to a statement's generic plan.
+  for (const { sessionId } of accounts.slice(0, 8)) {
+    async function call(method, path, body?) {
+      const headers = { authorization: `Bearer ${tokens.issue(sessionId, Date.now() + DAY)}` };
+      const reply = await app.inject({ method, url: `/api${path}`, headers, body });
+      expect(reply.statusCode, reply.body).toBe(200);
+      return reply.json();
+    }
+    for (const path of ['/account', '/links', '/programmes', '/messages', '/appointments']) await call('GET', path);
+    const { appointments } = await call('GET', `/appointments?from=${iso(Date.now() + 2 * DAY)}`);
+    const one = `/appointments/${appointments[0].id}`;
+    await call('GET', one);
+    const { slots } = await call('GET', `${one}/slots`);
+    await call('POST', `${one}/reschedule`, { slotId: slots.findLast(({ freePlaces }) => freePlaces > 0).id });
+    await call('POST', `${one}/cancel`);
+  }
+
+  const scans = steps.filter((step) => GROWING.includes(step['Relation Name']) && /Scan/.test(step['Node Type']));
+  expect(new Set(scans.map((scan) => scan['Relation Name']))).toEqual(new Set(GROWING));
+  // A condition on the time alone would walk through the appointments of every facility.
+  const unbounded = scans.filter((scan) => !/id = /.test(scan['Index Cond'] ?? scan['Recheck Cond'] ?? ''));
+  expect([
+    ...new Set(unbounded.map((scan) => `${scan['Node Type']} on ${scan['Relation Name']}: ${scan.query}`)),
+  ]).toEqual([]);
+});
