@@ -1,1 +1,2 @@
-module.exports = { presets: ['babel-preset-expo'] };
+// zustand's middleware reads `import.meta`, which a bundle that is no module does not have.
+module.exports = { presets: [['babel-preset-expo', { unstable_transformImportMeta: true }]] };

@@ -1,0 +1,129 @@
+import { readFile } from 'node:fs/promises';
+import { expect, test } from './support/app';
+import { appointment, dateIn, inWeek, mailedLink, newAccount, newFacility, programme } from './support/world';
+
+test('a reset through its page ends the sign-in, and clears the data', async ({ app, browser }) => {
+  const { account } = await app.start();
+  const other = await browser.newPage({ locale: 'en-GB' });
+  await other.goto(`${process.env.SERVER_URL}/auth/forgot-password`);
+  await other.getByLabel('E-mail').fill(account.email);
+  await other.getByRole('button', { name: 'Send link' }).click();
+  await other.goto(await mailedLink(account.email, 'reset'));
+  for (const field of await other.getByLabel('password').all()) await field.fill('new password');
+  await other.getByRole('button').click();
+  await expect(other.getByRole('heading')).toHaveText('Password saved');
+  await other.close();
+
+  await expect(app.text('Your sign-in has ended. Please sign in again.')).toBeVisible();
+  expect(await app.stored()).not.toContain('Lindenau');
+  await app.fillSignIn({ ...account, password: 'new password' });
+  await expect(app.nextCard).toBeVisible();
+});
+
+test('after signing out offline, the next account sees nothing, and the server is told later', async ({
+  app,
+  context,
+}) => {
+  const { account } = await app.start();
+  const signIns = async () => (await account.call('GET', '/account/export')).signIns.length;
+  await context.setOffline(true);
+  await app.tab('Settings').click();
+  await app.tap('Sign out');
+  await app.sheet.getByRole('button', { name: 'Sign out' }).click();
+  await app.tap('Sign in');
+  expect(await app.stored()).not.toContain('Lindenau');
+  const next = await newAccount(await newFacility({ name: 'Bad am Park' }));
+  await app.fillSignIn(next);
+  await expect(app.text(/^You are offline/)).toBeVisible();
+  expect(await signIns()).toBe(2);
+
+  await context.setOffline(false);
+  await expect.poll(signIns).toBe(1);
+  await app.tap('Sign in');
+  await expect(app.nextCard).toContainText('Bad am Park');
+});
+
+test('a revoked code and a removed facility leave the screen and the cache', async ({ app, page }) => {
+  const [reha, pool] = [await newFacility(), await newFacility({ name: 'Bad am Park' })];
+  const account = await newAccount(reha, pool);
+  await app.signIn(account);
+  await reha.call('DELETE', `/facility/codes/${account.codes[0].id}`);
+  await expect(page.getByRole('radio')).toHaveCount(0);
+  expect(await app.stored()).not.toContain('Lindenau');
+
+  await app.tab('Settings').click();
+  await app.tap(/Facilities/);
+  await app.tap('Remove');
+  await expect(app.sheet).toContainText('stay booked');
+  await app.tap('Remove');
+  await expect.poll(app.stored).not.toContain('Back training');
+  await app.tap('Back');
+  await app.tab('Appointments').click();
+  await expect(app.text('No facility yet')).toBeVisible();
+});
+
+test('the sixth wrong code says how long to wait', async ({ app }) => {
+  await app.signIn(await newAccount());
+  await app.field('App code').fill('ABC');
+  await app.tap('Add code');
+  await expect(app.text('The code has 8 letters and digits.')).toBeVisible();
+  await app.field('App code').fill('ZZZZZZZZ');
+  for (let wrong = 0; wrong < 5; wrong++) {
+    await app.tap('Add code');
+    await expect(app.text(/^This code is not valid/)).toBeVisible();
+  }
+  await app.tap('Add code');
+  await expect(app.text('Too many attempts. Please wait 15 minutes.')).toBeVisible();
+});
+
+test('messages arrive live, newest first, and stay text', async ({ app }) => {
+  const { facility } = await app.start();
+  await app.tab('Messages').click();
+  await expect(app.text('No messages')).toBeVisible();
+  await facility.message('First');
+  await facility.message('<b>Second</b>', '<img src=x> {{when}}');
+  await expect(app.button(/^New,/)).toHaveText([/<b>Second<\/b>/, /First/]);
+  await app.tap(/Second/);
+  await expect(app.text('<img src=x> {{when}}')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.tab('Messages, 1 unread')).toBeVisible();
+});
+
+test('programmes are current or past, with or without units, and list attendance', async ({ app }) => {
+  await app.start(
+    {},
+    {
+      programmes: [
+        programme('V', 'P', { unitsDone: 47 }),
+        programme('W', 'P', {
+          type: 'functional_training',
+          unitsApproved: null,
+          unitsDone: null,
+          validFrom: dateIn(-95),
+        }),
+        programme('X', 'P', { validUntil: dateIn(-1) }),
+      ],
+      appointments: [
+        appointment('A', inWeek(-1, 2), { status: 'attended' }),
+        appointment('B', inWeek(-2, 2), { status: 'missed' }),
+      ],
+    },
+  );
+  await app.tab('Programmes').click();
+  await expect(app.button(/ done/)).toHaveText([/47 of 50 done · 3 left/, /0 done · valid until/, /Expired/]);
+  await expect(app.heading('Past')).toBeVisible();
+  await app.tap(/47 of 50/);
+  for (const text of [/^Only 3 units are left/, '56-0417', 'Musterkasse', 'Attended', 'Missed'])
+    await expect(app.text(text)).toBeVisible();
+});
+
+test('settings show the support address and give a copy of my data', async ({ app, page }) => {
+  const { account } = await app.start();
+  await app.tab('Settings').click();
+  await expect(app.text('support@example.org')).toBeVisible();
+  const [download] = await Promise.all([page.waitForEvent('download'), app.tap(/copy of my data/)]);
+  expect(JSON.parse(await readFile(await download.path(), 'utf8'))).toMatchObject({
+    account: { email: account.email },
+    appointments: [{ title: 'Back training' }],
+  });
+});
