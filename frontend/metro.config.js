@@ -1,6 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+// Metro's cache does not notice a change of Babel's settings by itself.
+config.cacheVersion = JSON.stringify(require('./babel.config'));
 config.resolver.assetExts.push('woff2');
 
 // expo-router's native tabs, which this app does not use, would add 17 MB of symbol fonts.

@@ -127,7 +127,7 @@ export const de: typeof en = {
     both: 'Verschieben oder absagen bis {{when}}',
     reschedule: 'Verschieben bis {{when}}',
     cancel: 'Absagen bis {{when}}',
-    locked: 'In der App nicht zu verschieben oder abzusagen',
+    locked: 'In der App nicht änderbar',
     cancelledBefore: 'Von der Einrichtung abgesagt: {{when}}',
     movedBefore: 'Von der Einrichtung verschoben: nicht {{when}}',
     more: 'und {{count}} weitere',
@@ -148,7 +148,7 @@ export const de: typeof en = {
     changed: 'Von der Einrichtung geändert',
     overlaps: 'Überschneidet sich mit einem anderen Termin',
     unseen_one: 'Ihre Einrichtung hat einen Termin geändert: {{when}}',
-    unseen_other: 'Ihre Einrichtung hat {{count}} Termine geändert, zuerst: {{when}}',
+    unseen_other: 'Ihre Einrichtung hat {{count}} Termine geändert',
     participantNumber: 'Nr. {{ref}}',
   },
   detail: {

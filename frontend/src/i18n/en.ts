@@ -123,7 +123,7 @@ export const en = {
     both: 'Move or cancel until {{when}}',
     reschedule: 'Move until {{when}}',
     cancel: 'Cancel until {{when}}',
-    locked: 'Cannot be moved or cancelled in the app',
+    locked: 'Cannot be changed in the app',
     cancelledBefore: 'Cancelled by the facility: {{when}}',
     movedBefore: 'Moved by the facility: not {{when}}',
     more: 'and {{count}} more',
@@ -144,7 +144,7 @@ export const en = {
     changed: 'Changed by the facility',
     overlaps: 'Overlaps another appointment',
     unseen_one: 'Your facility changed an appointment: {{when}}',
-    unseen_other: 'Your facility changed {{count}} appointments, first: {{when}}',
+    unseen_other: 'Your facility changed {{count}} appointments',
     participantNumber: 'No. {{ref}}',
   },
   detail: {

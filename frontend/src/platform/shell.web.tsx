@@ -7,6 +7,6 @@ enableScreens();
 document.documentElement.lang = language;
 
 // Keeps the app's own files, so that it opens without a network as the phone app does.
-addEventListener('load', () => void navigator.serviceWorker?.register('/offline-worker.js').catch(() => undefined));
+navigator.serviceWorker?.register('/offline-worker.js').catch(() => undefined);
 
 export const Shell = ({ children }: PropsWithChildren) => children;
