@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import { de } from '../frontend/src/i18n/de';
-import { en } from '../frontend/src/i18n/en';
+import { transformSync } from 'esbuild';
+import { readFileSync } from 'node:fs';
 import { expect, test } from './support/app';
 import {
   appointment,
@@ -15,6 +15,13 @@ import {
   programme,
 } from './support/world';
 
+/** The app is a CommonJS package to Node, so Playwright cannot import its modules directly. */
+function loadTexts(language) {
+  const source = readFileSync(new URL(`../frontend/src/i18n/${language}.ts`, import.meta.url), 'utf8');
+  return import(`data:text/javascript,${encodeURIComponent(transformSync(source, { loader: 'ts' }).code)}`);
+}
+const [english, german] = await Promise.all(['en', 'de'].map(loadTexts));
+
 /** Text that leaves its box or the screen, and targets under 48. */
 function layoutFaults() {
   const scope = document.querySelector('[role=dialog]') ?? document.body;
@@ -23,13 +30,13 @@ function layoutFaults() {
       (node) => node.checkVisibility() && !node.closest('[aria-hidden=true]'),
     );
   const clipped = shown('[dir=auto]:not(input)').filter((node) => {
-    const range = document.createRange();
-    range.selectNodeContents(node);
-    const [text, box] = [range.getBoundingClientRect(), node.parentElement.getBoundingClientRect()];
+    const [text, box] = [node.getBoundingClientRect(), node.parentElement.getBoundingClientRect()];
+    const overflows = node.scrollWidth > node.clientWidth + 1 || node.scrollHeight > node.clientHeight + 4;
     return (
+      overflows ||
       text.left < Math.max(box.left, 0) - 1 ||
       text.right > Math.min(box.right, innerWidth) + 1 ||
-      text.bottom > box.bottom + 4
+      text.bottom > box.bottom + 1
     );
   });
   const small = shown('button, input, [role=tab], [role=radio], [role=switch], [role=checkbox]').filter((node) => {
@@ -116,8 +123,8 @@ async function visitEveryScreen({ app, page, context }, texts, check) {
 }
 
 for (const [locale, texts] of [
-  ['en-GB', en],
-  ['de-DE', de],
+  ['en-GB', english.en],
+  ['de-DE', german.de],
 ]) {
   test.describe(locale, () => {
     test.use({ locale });

@@ -13,6 +13,13 @@ import {
   WEDNESDAY,
 } from './support/world';
 
+async function swipe(page, weeks) {
+  const strip = page.getByTestId('week-strip');
+  await expect(strip.getByRole('button').first()).toBeInViewport({ ratio: 0.9 });
+  await strip.hover();
+  await page.mouse.wheel(weeks * 350, 0);
+}
+
 const weekLabel = (start) => new RegExp(`Week ${start.weekNumber}$`);
 
 test('the next appointment is drawn from the cache before any request returns', async ({ app, page }) => {
@@ -44,6 +51,7 @@ test('the card moves on by itself, marks a running session, and says when nothin
   await expect(app.button(/^Now, until/)).toBeVisible();
   await expect(app.text('No upcoming appointments')).toBeVisible();
   await page.clock.fastForward(48 * HOUR);
+  await app.tap('Refresh');
   await expect(app.button(/^Now, until/)).toBeHidden();
   await expect(app.text(/^Offline · updated \w{3} \d+ \w+.*, \d\d:\d\d$/)).toBeVisible();
 });
@@ -62,8 +70,7 @@ test('weeks switch by button, swipe and tab', async ({ app, page }) => {
   await expect(app.button(/, today, no appointment$/)).toBeInViewport();
   await app.tap('Next week');
   await expect(app.text(weekLabel(inWeek(1, 1)))).toBeVisible();
-  await page.getByTestId('week-strip').hover();
-  await page.mouse.wheel(350, 0);
+  await swipe(page, 1);
   await expect(app.text(weekLabel(TUESDAY))).toBeVisible();
   await expect(app.button(/^Tuesday .*, with appointment$/)).toBeInViewport({ ratio: 0.9 });
 
@@ -73,8 +80,7 @@ test('weeks switch by button, swipe and tab', async ({ app, page }) => {
   }
   await app.tap('This week');
   await expect(app.button(/, today,/)).toBeInViewport({ ratio: 0.9 });
-  await page.getByTestId('week-strip').hover();
-  await page.mouse.wheel(-350, 0);
+  await swipe(page, -1);
   await expect(app.text(weekLabel(inWeek(-1, 1)))).toBeVisible();
   await app.tab('Appointments').click();
   await expect(app.text(/^This week · Week/)).toBeVisible();
@@ -108,7 +114,8 @@ test("a facility's move shows untouched, leaves a pointer, and stands out until 
   await app.tap(/^Wednesday .*Rescheduled, Changed by the facility$/);
   await app.tap('Back');
   await expect(app.button(/^Wednesday .*Rescheduled$/)).toBeVisible();
-  await facility.edit('slots', 'S2', { locationName: 'Hall 1' });
+  await facility.write({ appointments: [appointment('B', inWeek(5, 2))] });
+  await facility.edit('appointments', 'B', { locationName: 'Hall 1' });
   await expect(app.text(/^Your facility changed an appointment/)).toBeVisible();
 });
 

@@ -18,6 +18,10 @@
       #root {
         display: flex;
       }
+      body {
+        hyphens: auto;
+        hyphenate-limit-chars: 15;
+      }
     </style>
   </head>
   <body>

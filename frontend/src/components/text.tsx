@@ -30,6 +30,8 @@ const CAPITALS: TextVariant[] = ['title', 'subtitle', 'caps'];
 const fonts = styleFor(textStyles, (variant) => ({
   ...fontStyle(variant),
   flexShrink: 1,
+  minWidth: 0,
+  maxWidth: '100%',
   textTransform: CAPITALS.includes(variant) ? 'uppercase' : 'none',
 }));
 const inks = styleFor(colours, (colour) => ({ color: colours[colour] }));

@@ -6,19 +6,36 @@ import { joined, longDay, shortWeekday } from '@/utils/wording';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 
+export interface WeekDaysProps {
+  week: string;
+  now: number;
+  marked: Set<string>;
+  onDay(day: string): void;
+}
+
 interface Props {
   day: string;
   now: number;
   marked: boolean;
-  /** Absent for a week that is only sliding by. */
-  onPress?(day: string): void;
+  /** From screen readers and the keyboard: it is covered, or only sliding by. */
+  hidden: boolean;
+  onPress(day: string): void;
 }
 
-export function DayCell({ day, now, marked, onPress }: Props) {
+export function DayCell({ day, now, marked, hidden, onPress }: Props) {
   const isToday = day === germanDay(now);
-  const look = [styles.cell, isToday && styles.today];
-  const face = (
-    <>
+  const label = joined(
+    [longDay(day, now), isToday && t('time.today'), t(marked ? 'week.dayWithSession' : 'week.dayWithout')],
+    ', ',
+  );
+  return (
+    <Touchable
+      aria-label={label}
+      aria-hidden={hidden}
+      tabIndex={hidden ? -1 : 0}
+      onPress={() => onPress(day)}
+      style={[styles.cell, isToday && styles.today]}
+    >
       <Text variant="small" colour={isToday ? 'paper' : 'muted'}>
         {shortWeekday(day)}
       </Text>
@@ -26,28 +43,12 @@ export function DayCell({ day, now, marked, onPress }: Props) {
         {Number(day.slice(8))}
       </Text>
       <View style={[styles.dot, marked && { backgroundColor: isToday ? colours.amber : colours.deepTeal }]} />
-    </>
-  );
-  if (!onPress) {
-    return (
-      <View aria-hidden style={look}>
-        {face}
-      </View>
-    );
-  }
-  const label = joined(
-    [longDay(day, now), isToday && t('time.today'), t(marked ? 'week.dayWithSession' : 'week.dayWithout')],
-    ', ',
-  );
-  return (
-    <Touchable aria-label={label} onPress={() => onPress(day)} style={look}>
-      {face}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { alignSelf: 'stretch', alignItems: 'center', paddingVertical: space.tight, borderRadius: radius.control },
+  cell: { alignItems: 'center', paddingVertical: space.tight, borderRadius: radius.control },
   today: { backgroundColor: colours.ink },
   dot: { width: size.dot, height: size.dot, borderRadius: radius.round },
 });

@@ -1,36 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useLayout } from '@/hooks/use-layout';
 import { t } from '@/i18n';
 import { showWeek } from '@/stores/view';
-import { size, space } from '@/theme';
-import { addDays, daysOfWeek, weekNumber } from '@/utils/calendar';
+import { space } from '@/theme';
+import { addDays, weekNumber } from '@/utils/calendar';
 import { joined, weekRange } from '@/utils/wording';
 import { Button, RoundButton } from '../button';
 import { Card } from '../card';
 import { Text } from '../text';
-import { DayCell } from './day-cell';
-import SwipeStrip, { type StripProps } from './swipe-strip';
+import type { WeekDaysProps } from './day-cell';
+import { WeekDays } from './week-days';
 
-/** What a weekday's short name needs at normal text size. */
-const DAY_NAME_WIDTH = 34;
-
-function DayGrid({ week, now, marked, onDay }: StripProps) {
-  return (
-    <View style={styles.grid}>
-      {daysOfWeek(week).map((day) => (
-        <View key={day} style={styles.quarter}>
-          <DayCell day={day} now={now} marked={marked.has(day)} onPress={onDay} />
-        </View>
-      ))}
-    </View>
-  );
-}
-
-export function WeekSwitcher({ isThisWeek, ...strip }: StripProps & { isThisWeek: boolean }) {
+export function WeekSwitcher({ isThisWeek, ...strip }: WeekDaysProps & { isThisWeek: boolean }) {
   const { week, now } = strip;
-  const { contentWidth, textScale } = useLayout();
-  const fitsOneRow = contentWidth / 7 >= Math.max(size.touch, DAY_NAME_WIDTH * textScale);
   const range = weekRange(week, now);
   useAnnouncement(isThisWeek ? undefined : range);
 
@@ -58,7 +40,7 @@ export function WeekSwitcher({ isThisWeek, ...strip }: StripProps & { isThisWeek
           onPress={() => showWeek(addDays(week, 7))}
         />
       </View>
-      {fitsOneRow ? <SwipeStrip {...strip} width={contentWidth} onWeek={showWeek} /> : <DayGrid {...strip} />}
+      <WeekDays {...strip} />
       {!isThisWeek && (
         <View style={styles.inset}>
           <Button kind="outline" icon="today-outline" label={t('week.this')} onPress={() => showWeek(undefined)} />
@@ -73,6 +55,4 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.small },
   range: { flex: 1 },
   inset: { paddingHorizontal: space.small },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.tight },
-  quarter: { width: '25%' },
 });

@@ -1,0 +1,3 @@
+import { SwipeStrip } from '@/components/appointments/swipe-strip';
+
+export const loadSwipeStrip = async () => ({ SwipeStrip });
