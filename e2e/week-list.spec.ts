@@ -215,6 +215,7 @@ test('2,000 appointments switch weeks with no request', async ({ app, page, cont
     appointment(`A${n}`, inWeek(Math.floor(n / 5) - 200, 1 + (n % 5))),
   );
   await app.start({}, { appointments });
+  await page.getByTestId('week-strip').waitFor();
   await context.setOffline(true);
   await expect(app.text(/^Offline/)).toBeVisible();
   const requests = [];
