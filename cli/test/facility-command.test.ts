@@ -51,6 +51,7 @@ describe('import', () => {
       'stray spaces and rows',
       'sep=;\nPlan, Stand "heute"\n\n stunde ; plaetze ; Ort \n\n K-01\u00a0; 12,0 ; "Saal 1; Südflügel" \n;;\n',
     ],
+    ['a pasted tab', 'Stunde;Ort\nK-01;"Saal 1;\tSüdflügel"'],
     ["the API's names", 'ref,startsAt,capacity\nK-01,2088-09-07T07:15:00Z,12'],
   ])('reads the same row from %s', async (_form, content) => {
     await run('import', ...FIXTURES);
@@ -59,6 +60,14 @@ describe('import', () => {
       updated: 0,
       unchanged: 1,
       ignoredColumns: [],
+    });
+  });
+
+  test('passes over a remark beside an empty row', async () => {
+    await run('import', ...FIXTURES);
+    expect(await json('import', file('Stunde;Plätze;Bemerkung\nK-01;12;\n;;Ferien'))).toMatchObject({
+      unchanged: 1,
+      ignoredColumns: [{ column: 'Bemerkung' }],
     });
   });
 

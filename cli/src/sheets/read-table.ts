@@ -20,7 +20,7 @@ export class FileFault extends Error {
 const tidy = (cell: string) =>
   cell
     .replace(/[\u200B\uFEFF]/g, '')
-    .replace(/\s*[\r\n]\s*|\u00A0/g, ' ')
+    .replace(/\s*[\r\n\t]\s*|\u00A0/g, ' ')
     .trim();
 
 const split = (text: string, delimiter: string, options: { to?: number; skip_records_with_error?: boolean }) =>
@@ -76,7 +76,9 @@ export async function readTable(file: string): Promise<Table> {
     split(text, delimiter, {}).forEach((raw, position) => {
       const cells = raw.map(tidy);
       const repeatsHeader = header.names.every((name, column) => name === (cells[column] ?? ''));
-      if (position > index && cells.some(Boolean) && !repeatsHeader) rows.push({ row: position + 1, cells });
+      // A remark beside an empty row is no record.
+      const holdsData = cells.some((cell, column) => cell && (header.columns[column] || !header.names[column]));
+      if (position > index && holdsData && !repeatsHeader) rows.push({ row: position + 1, cells });
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
