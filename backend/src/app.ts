@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -17,6 +16,7 @@ import { operatorRoutes } from './facility/operator-routes';
 import type { Api } from './http/api';
 import { requireFacility, requireOperator, requireParticipant } from './http/credentials';
 import { sendError } from './http/error-handler';
+import { addSecurityHeaders } from './http/security-headers';
 import { statusRoutes } from './http/status-routes';
 import { linkRoutes } from './links/routes';
 import { withoutContent } from './log';
@@ -81,17 +81,7 @@ async function apiRoutes(api: Api, services: Services, hub: Hub) {
 }
 
 export async function addRoutes(app: FastifyInstance, services: Services, hub: Hub) {
-  const secure = services.settings.publicUrl.startsWith('https:');
-  await app.register(helmet, {
-    hsts: secure,
-    contentSecurityPolicy: {
-      directives: {
-        fontSrc: ["'self'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        upgradeInsecureRequests: secure ? [] : null,
-      },
-    },
-  });
+  await addSecurityHeaders(app, { secure: services.settings.publicUrl.startsWith('https:') });
   await app.register(rateLimit, { global: false, errorResponseBuilder: (_request, { ttl }) => tooManyAttempts(ttl) });
   await app.register(websocket, {
     options: { maxPayload: FRAME_LIMIT_BYTES },

@@ -8,13 +8,16 @@ const CONNECT_TIMEOUT_MS = 10_000;
 const RELISTEN_AFTER_MS = 500;
 const LISTEN_CHECK_MS = 15_000;
 
+/** JIT compiling takes longer than any query here, and the default page cost is that of a spinning disk. */
+export const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
+
 export function openPostgres(connectionString: string, log: Log): Engine {
   const connection = {
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
-    // JIT compiling takes longer than any query here. The default search path would change with the role.
-    options: '-c jit=off -c datestyle=ISO -c search_path=public',
+    // The default search path would change with the role.
+    options: `${PLANNER_OPTIONS} -c datestyle=ISO -c search_path=public`,
   };
   const pool = new pg.Pool({ ...connection, max: POOL_SIZE, idleTimeoutMillis: 300_000, types: isoTypes });
   // A lost connection also fails its query, which is where it is handled. Unheard, it would end the process.

@@ -1,5 +1,6 @@
 import type { PushTarget } from '@rehab-sport/contract';
 import { sql } from 'kysely';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { iso } from '../db/tables';
 import { claimDue, type Claimed, retryLater } from '../jobs/outbox';
 import type { Services } from '../services';
@@ -39,18 +40,24 @@ export async function sendDuePushes(services: Services, kind: PushTarget['kind']
   const deadDevices: string[] = [];
   const failed: Claimed[] = [];
   let lastFailure: unknown;
-  await Promise.all(
-    pushes.map(async (push) => {
-      const payload = { kind, id: push.subjectId, ...pushText(kind, push.language, push.startsAt) };
-      try {
-        if (push.due && (await send({ ...push, payload })) === 'token_dead') deadDevices.push(push.deviceId);
-        finished.push(push.id);
-      } catch (error) {
-        lastFailure = error;
-        failed.push(push);
-      }
-    }),
-  );
+  async function sendOne(push: (typeof pushes)[number]) {
+    const payload = { kind, id: push.subjectId, ...pushText(kind, push.language, push.startsAt) };
+    try {
+      if (push.due && (await send({ ...push, payload })) === 'token_dead') deadDevices.push(push.deviceId);
+      finished.push(push.id);
+    } catch (error) {
+      lastFailure = error;
+      failed.push(push);
+    }
+  }
+
+  const sendings = [];
+  for (const push of pushes) {
+    sendings.push(sendOne(push));
+    // Starting a whole batch in one turn of the event loop would make requests wait for it.
+    await nextTurn();
+  }
+  await Promise.all(sendings);
 
   await sql`delete from push where id = any(${finished})`.execute(db);
   if (deadDevices.length > 0) await sql`delete from device_token where id = any(${deadDevices})`.execute(db);

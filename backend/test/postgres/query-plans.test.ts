@@ -7,6 +7,7 @@ import { createSessionTokens } from '../../src/accounts/session-tokens';
 import { addRoutes, createApp } from '../../src/app';
 import { isoTypes } from '../../src/db/engine';
 import { migrate } from '../../src/db/migrate';
+import { PLANNER_OPTIONS } from '../../src/db/postgres';
 import { createQueryBuilder } from '../../src/db/query-builder';
 import { Hub } from '../../src/events/hub';
 import { DAY, iso } from '../support/client';
@@ -23,7 +24,7 @@ async function explainedApp(adminUrl, steps) {
     connectionString: adminUrl,
     max: 1,
     types: isoTypes,
-    options: options.map((option) => `-c ${option}`).join(' '),
+    options: [PLANNER_OPTIONS, ...options].join(' -c '),
   });
   pool.on('connect', (client) =>
     client.on('notice', ({ message }) => {

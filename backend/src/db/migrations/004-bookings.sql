@@ -8,24 +8,32 @@ $$;
 create function qualifying_slots(appointment_id uuid, programme_id uuid, held_slot_id uuid, at timestamptz)
 returns setof slot language sql stable as $$
   select s.*
-  from programme p
+  from (
+    select facility_id, lower("group") as "group",
+      valid_from::timestamp at time zone 'Europe/Berlin' as opens,
+      (valid_until + 1)::timestamp at time zone 'Europe/Berlin' as closes,
+      (
+        select coalesce(range_agg(tstzrange(other.starts_at, other.ends_at)), '{}')
+        from appointment other
+        where other.participant_id = programme.participant_id
+          and other.id <> appointment_id
+          and other.status <> 'cancelled'
+          and other.ends_at > at
+      ) as busy
+    from programme
+    where id = programme_id
+    -- Keeps the planner from merging this into the join, where it would be worked out for every slot.
+    offset 0
+  ) p
   join slot s on s.facility_id = p.facility_id
-  where p.id = programme_id
-    and s.starts_at > at
-    and s.starts_at >= p.valid_from::timestamp at time zone 'Europe/Berlin'
-    and s.starts_at < (p.valid_until + 1)::timestamp at time zone 'Europe/Berlin'
+  where s.starts_at > at
+    and s.starts_at >= p.opens
+    and s.starts_at < p.closes
     and not s.cancelled
     and s.held + s.booked_elsewhere < s.capacity
     and s.id is distinct from held_slot_id
-    and (s."group" is null or p."group" is null or lower(s."group") = lower(p."group"))
-    and not exists (
-      select from appointment other
-      where other.participant_id = p.participant_id
-        and other.id <> appointment_id
-        and other.status <> 'cancelled'
-        and other.starts_at < s.ends_at
-        and other.ends_at > s.starts_at
-    )
+    and (s."group" is null or p."group" is null or lower(s."group") = p."group")
+    and not tstzrange(s.starts_at, s.ends_at) && p.busy
 $$;
 
 create function iso(instant timestamptz) returns text language sql stable

@@ -43,8 +43,8 @@ export async function planRecords(tx: Db, facilityId: string, records: Records, 
 
   // Appointments follow their slot also when this write leaves them out, or is too old to touch them.
   const before = new Map(appointments.stored);
-  for (const stored of await loadOpenAppointmentsIn(tx, valuesOf(slots.changed(), 'id'))) {
-    if (appointments.written.has(stored.ref)) continue;
+  const written = [...appointments.written.keys()];
+  for (const stored of await loadOpenAppointmentsIn(tx, valuesOf(slots.changed(), 'id'), written)) {
     const followed = asFacilityChange(stored, followSlot(stored, slotChanges.get(stored.slotId ?? '')), now);
     if (followed === stored) continue;
     before.set(stored.ref, stored);

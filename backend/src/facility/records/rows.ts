@@ -8,7 +8,7 @@ import {
   type SlotRow,
 } from '../../db/tables';
 
-const ROWS_A_STATEMENT = 5000;
+const ROWS_A_STATEMENT = 1000;
 
 export const loadProgrammes = (tx: Db, refs: string[]): Promise<ProgrammeRow[]> =>
   tx.selectFrom('programme').selectAll().where('ref', '=', anyOf(refs)).execute();
@@ -16,12 +16,13 @@ export const loadProgrammes = (tx: Db, refs: string[]): Promise<ProgrammeRow[]> 
 export const loadAppointments = (tx: Db, refs: string[]): Promise<AppointmentRow[]> =>
   tx.selectFrom('appointment').selectAll().where('ref', '=', anyOf(refs)).execute();
 
-export const loadOpenAppointmentsIn = (tx: Db, slotIds: string[]): Promise<AppointmentRow[]> =>
+export const loadOpenAppointmentsIn = (tx: Db, slotIds: string[], exceptRefs: string[]): Promise<AppointmentRow[]> =>
   tx
     .selectFrom('appointment')
     .selectAll()
     .where('slotId', '=', anyOf(slotIds))
     .where('status', 'in', ['confirmed', 'rescheduled'])
+    .where(sql<boolean>`ref not in (select unnest(${exceptRefs}::text[]))`)
     .execute();
 
 /** Without `held`, which only the database counts. */
@@ -34,7 +35,7 @@ export async function loadSlots(tx: Db, refs: string[], ids: string[]): Promise<
   return rows.map(({ held: _held, ...row }) => row);
 }
 
-/** Inserts or replaces whole rows, thousands to a statement. */
+/** Inserts or replaces whole rows, a thousand to a statement. */
 export async function writeRows(tx: Db, table: 'programme' | 'slot' | 'appointment', rows: FacilityRecord[]) {
   const fields = Object.keys(rows[0] ?? {}).sort();
   const columns = fields.map((field) => field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`));

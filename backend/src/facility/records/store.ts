@@ -24,13 +24,11 @@ export async function storePlan(tx: Db, facilityId: string, plan: Plan, now: str
   if (pushed.length > 0) await sql`select queue_change_pushes(${pushed}, ${now})`.execute(tx);
 
   const announcements = [
-    ...programmes
-      .changed()
-      .map(({ id, participantId }): Announcement => ({
-        topic: `participant:${participantId}`,
-        type: 'programme.changed',
-        id,
-      })),
+    ...programmes.changed().map(({ id, participantId }): Announcement => ({
+      topic: `participant:${participantId}`,
+      type: 'programme.changed',
+      id,
+    })),
     ...changed.map(({ id, participantId }): Announcement => ({
       topic: `participant:${participantId}`,
       type: 'appointment.changed',
