@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import '@/platform/crash-reports';
 import { Shell } from '@/platform/shell';
 import { useFontsReady } from '@/platform/typography';
 import { listenToPushes, useOpenTappedPush } from '@/push/taps';

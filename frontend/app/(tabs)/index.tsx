@@ -1,4 +1,5 @@
 import { useFocusEffect } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { dismissReport, Report, UnseenChanges } from '@/components/appointments/list-notices';
 import { NextCard } from '@/components/appointments/next-card';
 import { WeekList } from '@/components/appointments/week-list';
@@ -14,6 +15,8 @@ const dismissReportOnLeaving = () => dismissReport;
 export default function Appointments() {
   const [loaded, links] = [useIsLoaded(), useLinks()];
   const { scrollRef, onDayView } = useScrollToDay();
+  // The next appointment is painted without waiting for the week below it.
+  const pastFirstPaint = useDeferredValue(true, false);
   useFocusEffect(dismissReportOnLeaving);
 
   return (
@@ -28,7 +31,7 @@ export default function Appointments() {
         <>
           <NextCard />
           <UnseenChanges />
-          <WeekList onDayView={onDayView} />
+          {pastFirstPaint && <WeekList onDayView={onDayView} />}
         </>
       )}
     </TabScreen>
