@@ -15,6 +15,7 @@ export function SheetFrame({ onClose, children }: SheetFrameProps) {
   const dragged = useSharedValue(0);
   const following = useAnimatedStyle(() => ({ transform: [{ translateY: dragged.get() }] }));
   const drag = Gesture.Pan()
+    .withTestId('sheet-drag')
     .onUpdate(({ translationY }) => dragged.set(Math.max(translationY, 0)))
     .onEnd(({ translationY }) => {
       if (translationY > CLOSE_AFTER_DRAG) scheduleOnRN(onClose);

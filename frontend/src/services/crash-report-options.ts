@@ -1,4 +1,5 @@
 import type { ErrorEvent, ReactNativeOptions } from '@sentry/react-native';
+import Constants from 'expo-constants';
 
 /** Built anew from a few harmless fields, so that whatever a later SDK adds stays out too. */
 function withoutUserContent({
@@ -41,6 +42,8 @@ function withoutUserContent({
 export const reportingOptions = {
   // The native SDKs send their own events, which would not pass through `beforeSend`.
   enableNative: false,
+  // They would also have named the version, without which a stack cannot be read.
+  release: Constants.expoConfig?.version,
   enableAutoSessionTracking: false,
   enableAutoPerformanceTracing: false,
   sendClientReports: false,

@@ -1,0 +1,58 @@
+// Starts the real routes from nothing, as a phone does, and works them as a person does.
+import { dirname } from 'node:path';
+import { CACHE_FILE, disk } from './disk';
+import { phone } from './phone';
+import { tokenLasting } from './records';
+import { PASSWORD, server } from './server';
+
+// The library is loaded anew inside each test, where it may not add hooks.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+
+let library;
+let running;
+
+/** The testing library's queries, for the app that is running now. */
+export const screen = new Proxy({}, { get: (_, name) => running[name] });
+
+export const storedToken = () => JSON.parse(phone.keychain.get('session')).state.token;
+
+/** Leaves what an earlier sign-in and sync would have left on the phone. */
+export function signedInBefore({ token = tokenLasting(90), cache } = {}) {
+  const synced = { data: server.data, syncedAt: Date.now(), clockOffset: 0, seenVersions: {}, unsentReadMarks: [] };
+  phone.keychain.set('session', JSON.stringify({ version: 1, state: { token, owedSignOuts: [] } }));
+  disk.files.set(CACHE_FILE, cache ?? JSON.stringify({ version: 1, synced }));
+}
+
+export const wait = (ms) => library.act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Lets the app take in `event`. It takes several rounds, since effects that set timers run only as each one ends. */
+export async function happen(event) {
+  await library.act(async () => void event?.());
+  for (let round = 0; round < 3; round++) await wait(20);
+}
+
+export function quit() {
+  running?.unmount();
+  running = undefined;
+  jest.clearAllTimers();
+}
+
+export async function launch(initialUrl = '/') {
+  quit();
+  jest.resetModules();
+  library = require('expo-router/testing-library');
+  running = library.renderRouter(dirname(require.resolve('../../app/_layout')), { initialUrl });
+  await happen();
+}
+
+export const press = (name, role = 'button') => happen(() => library.fireEvent.press(screen.getByRole(role, { name })));
+
+export const fire = (element, event, ...values) => happen(() => library.fireEvent(element, event, ...values));
+
+export async function signInOnScreen() {
+  await fire(screen.getByLabelText('E-mail'), 'changeText', server.data.account.email);
+  await fire(screen.getByLabelText('Password'), 'changeText', PASSWORD);
+  await press('Sign in');
+}
+
+afterEach(quit);
