@@ -1,5 +1,5 @@
 import versionOne from './fixtures/cache-v1.json';
-import { happen, launch, press, screen, signedInBefore, wait } from './support/app';
+import { fire, happen, launch, press, screen, signedInBefore, wait } from './support/app';
 import { CACHE_FILE, disk } from './support/disk';
 import { phone } from './support/phone';
 import { server } from './support/server';
@@ -37,6 +37,20 @@ test('weeks switch with no request', async () => {
   await press('Previous week');
   expect(screen.getByText('31 May – 6 June')).toBeOnTheScreen();
   expect(server.calls).toEqual([]);
+});
+
+test('swiping the strip changes the week', async () => {
+  signedInBefore();
+  await launch();
+  await wait(1000);
+  const strip = screen.getByTestId('week-strip.list');
+  const { data, getItemLayout, initialScrollIndex } = strip.props;
+  const { length: width, offset } = getItemLayout(data, initialScrollIndex + 1);
+  const layoutMeasurement = { width, height: 80 };
+  const contentSize = { width: width * data.length, height: 80 };
+
+  await fire(strip, 'scroll', { nativeEvent: { contentOffset: { x: offset, y: 0 }, layoutMeasurement, contentSize } });
+  expect(screen.getByText('14 – 20 June')).toBeOnTheScreen();
 });
 
 test('without a network, what the last run saved is shown read-only until the network returns', async () => {
