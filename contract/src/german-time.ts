@@ -1,7 +1,8 @@
 import { DateTime } from 'luxon';
 
 export const GERMAN_ZONE = 'Europe/Berlin';
-export const HOUR_MS = 3_600_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 export const inGermany = (instant: number) => DateTime.fromMillis(instant, { zone: GERMAN_ZONE });

@@ -10,10 +10,9 @@ interface Props<Value> {
   onChoose(value: Value): void;
   /** On the gradient rather than in a card. */
   onGround?: boolean;
-  disabled?: boolean;
 }
 
-export function Pills<Value>({ label, options, chosen, onChoose, onGround, disabled }: Props<Value>) {
+export function Pills<Value>({ label, options, chosen, onChoose, onGround }: Props<Value>) {
   const [plainLook, chosenLook] = onGround
     ? [styles.onGround, styles.chosenOnGround]
     : [styles.inCard, styles.chosenInCard];
@@ -26,7 +25,6 @@ export function Pills<Value>({ label, options, chosen, onChoose, onGround, disab
             key={String(option.value)}
             role="radio"
             aria-checked={checked}
-            disabled={disabled}
             onPress={() => onChoose(option.value)}
             style={[styles.pill, checked ? chosenLook : plainLook]}
           >

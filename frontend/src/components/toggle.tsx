@@ -9,13 +9,12 @@ interface Props {
   label: string;
   on: boolean;
   onChange(on: boolean): void;
-  disabled?: boolean;
 }
 
 /** The whole row is the control. */
-export function Toggle({ role, label, on, onChange, disabled }: Props) {
+export function Toggle({ role, label, on, onChange }: Props) {
   return (
-    <Touchable role={role} aria-checked={on} disabled={disabled} onPress={() => onChange(!on)} style={styles.row}>
+    <Touchable role={role} aria-checked={on} onPress={() => onChange(!on)} style={styles.row}>
       {role === 'checkbox' && (
         <Icon name={on ? 'checkbox' : 'square-outline'} colour={on ? 'deepTeal' : 'muted'} scale="large" />
       )}

@@ -1,10 +1,8 @@
-import { GERMAN_ZONE } from '@rehab-sport/contract';
+import { GERMAN_ZONE, MINUTE_MS } from '@rehab-sport/contract';
 import { getCalendars } from 'expo-localization';
 import { create } from 'zustand';
 import { nextTurningPoint } from '@/utils/schedule';
 import { scheduleOf, useSynced } from './synced';
-
-const MINUTE_MS = 60_000;
 
 /** The phone's clock, corrected by what the server last said. */
 export const serverNow = () => Date.now() + useSynced.getState().clockOffset;

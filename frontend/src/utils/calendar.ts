@@ -1,8 +1,6 @@
 // A day is a YYYY-MM-DD string, and a week is its Monday. Only `weekOf` and `weekBounds` depend on the device's zone.
-import { DAY_MS, inGermany } from '@rehab-sport/contract';
+import { DAY_MS, inGermany, MINUTE_MS } from '@rehab-sport/contract';
 import { DateTime } from 'luxon';
-
-const MINUTE_MS = 60_000;
 
 export const addDays = (day: string, days: number) =>
   new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);

@@ -1,9 +1,8 @@
 // Dates as people say them, always in German time. Names come from the translations, since Hermes's Intl is partial.
-import { daysBetween, HOUR_MS } from '@rehab-sport/contract';
+import { daysBetween, HOUR_MS, MINUTE_MS } from '@rehab-sport/contract';
 import { t } from '@/i18n';
 import { addDays, germanClock, germanDay, weekdayIndex } from './calendar';
 
-const MINUTE_MS = 60_000;
 const COUNTDOWN_FROM_MS = 12 * HOUR_MS;
 
 const [WEEKDAYS, SHORT_WEEKDAYS, MONTHS] = [
