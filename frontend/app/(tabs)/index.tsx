@@ -1,11 +1,11 @@
 import { useFocusEffect } from 'expo-router';
-import { useDeferredValue } from 'react';
 import { dismissReport, Report, UnseenChanges } from '@/components/appointments/list-notices';
 import { NextCard } from '@/components/appointments/next-card';
 import { WeekList } from '@/components/appointments/week-list';
 import { TabScreen } from '@/components/screen';
 import { AddCodeButton } from '@/components/settings/add-code-button';
 import { MissingCard, StateCard } from '@/components/state-card';
+import { usePainted } from '@/hooks/use-painted';
 import { useScrollToDay } from '@/hooks/use-scroll-to-day';
 import { t } from '@/i18n';
 import { useIsLoaded, useLinks } from '@/stores/synced';
@@ -16,7 +16,7 @@ export default function Appointments() {
   const [loaded, links] = [useIsLoaded(), useLinks()];
   const { scrollRef, onDayView } = useScrollToDay();
   // The next appointment is painted without waiting for the week below it.
-  const pastFirstPaint = useDeferredValue(true, false);
+  const painted = usePainted();
   useFocusEffect(dismissReportOnLeaving);
 
   return (
@@ -31,7 +31,7 @@ export default function Appointments() {
         <>
           <NextCard />
           <UnseenChanges />
-          {pastFirstPaint && <WeekList onDayView={onDayView} />}
+          {painted && <WeekList onDayView={onDayView} />}
         </>
       )}
     </TabScreen>

@@ -1,6 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { language } from '@/i18n';
+import { loadForms } from './form-screen.web';
+
+const FORMS_AFTER_MS = 3000;
 
 // Hides inactive tabs from the keyboard and from screen readers.
 enableScreens();
@@ -8,5 +11,8 @@ document.documentElement.lang = language;
 
 // Keeps the app's own files, so that it opens without a network as the phone app does.
 navigator.serviceWorker?.register('/offline-worker.js').catch(() => undefined);
+
+// Fetched ahead, since a new release removes this one's files while a tab may still be open.
+setTimeout(loadForms, FORMS_AFTER_MS);
 
 export const Shell = ({ children }: PropsWithChildren) => children;

@@ -12,10 +12,18 @@ import type {
   ServerConfig,
   Slot,
 } from '@rehab-sport/contract';
-import { bearer, http } from './http';
+import type { AxiosRequestConfig } from 'axios';
+import { loadHttp } from '@/platform/later-parts';
+import { bearer } from '@/stores/session';
+import { RequestFailure } from './failure';
 
-const get = async <Reply>(path: string, params?: object) => (await http.get<Reply>(path, { params })).data;
-const post = async <Reply = void>(path: string, body: object = {}) => (await http.post<Reply>(path, body)).data;
+async function send<Reply = void>(method: string, url: string, request?: AxiosRequestConfig) {
+  const { http } = await loadHttp().catch(() => Promise.reject(new RequestFailure('offline')));
+  return (await http.request<Reply>({ method, url, ...request })).data;
+}
+
+const get = <Reply>(path: string, params?: object) => send<Reply>('get', path, { params });
+const post = <Reply = void>(path: string, data: object = {}) => send<Reply>('post', path, { data });
 const one = (kind: string, id: string) => `/${kind}/${encodeURIComponent(id)}`;
 
 const signIn = async (email: string, password: string) =>
@@ -30,7 +38,7 @@ export const accounts = {
   requestReset: (email: string) => post('/auth/request-reset', { email }),
   renew: async () => (await post<{ token: string }>('/auth/renew')).token,
   signOut: async (token: string) =>
-    void (await http.post('/auth/sign-out', {}, { headers: { Authorization: bearer(token) } })),
+    void (await send('post', '/auth/sign-out', { data: {}, headers: { Authorization: bearer(token) } })),
   getAccount: () => get<Account>('/account'),
   exportData: () => get<object>('/account/export'),
   deleteAccount: (password: string) => post('/account/delete', { password }),
@@ -40,8 +48,8 @@ export const accounts = {
 export const facilities = {
   redeemCode: (code: string) => post<Redemption>('/links', { code }),
   listLinks: async () => (await get<{ links: Link[] }>('/links')).links,
-  nameLink: async (id: string, label: string | null) => void (await http.patch(one('links', id), { label })),
-  removeLink: async (id: string) => void (await http.delete(one('links', id))),
+  nameLink: (id: string, label: string | null) => send('patch', one('links', id), { data: { label } }),
+  removeLink: (id: string) => send('delete', one('links', id)),
   listProgrammes: async () => (await get<{ programmes: Programme[] }>('/programmes')).programmes,
   listMessages: async () => (await get<{ messages: Message[] }>('/messages')).messages,
   markRead: (id: string) => post(`${one('messages', id)}/read`),
@@ -59,6 +67,6 @@ export const schedule = {
 
 export const notifications = {
   getPrefs: () => get<Prefs>('/prefs'),
-  setPrefs: async (prefs: Prefs) => (await http.put<Prefs>('/prefs', prefs)).data,
+  setPrefs: (prefs: Prefs) => send<Prefs>('put', '/prefs', { data: prefs }),
   registerDevice: (token: string, platform: (typeof PLATFORMS)[number]) => post('/devices', { token, platform }),
 };

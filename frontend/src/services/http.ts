@@ -3,12 +3,10 @@ import { type AxiosError, create } from 'axios';
 import { language } from '@/i18n';
 import { serverAddress } from '@/platform/server-address';
 import { useConnection } from '@/stores/connection';
-import { endSession, useSession } from '@/stores/session';
+import { bearer, endSession, useSession } from '@/stores/session';
 import { RequestFailure } from './failure';
 
 const TIMEOUT_MS = 10_000;
-
-export const bearer = (token: string | undefined) => `Bearer ${token}`;
 
 export const http = create({
   baseURL: `${serverAddress}/api`,

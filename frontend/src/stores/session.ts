@@ -30,6 +30,8 @@ export const useSession = create<Session>()(
   }),
 );
 
+export const bearer = (token: string | undefined) => `Bearer ${token}`;
+
 const NOTHING_PENDING = { pendingEmail: undefined, pendingPassword: undefined, mailSentAt: undefined };
 
 export const dropPendingAccount = () => useSession.setState(NOTHING_PENDING);

@@ -2,14 +2,16 @@
 import type { PushPayload, Slot } from '@rehab-sport/contract';
 import { create } from 'zustand';
 import type { Tone } from '@/theme';
-import { germanDay, weekOf } from '@/utils/calendar';
-import { currentZone } from './clock';
+import { addDays, germanDay, weekOf } from '@/utils/calendar';
+import { currentWeek, currentZone } from './clock';
 import { useSession } from './session';
 
 interface View {
   /** Absent while the list follows the current week. */
   week?: string;
   linkFilter?: string;
+  /** Which of the swipeable strip's pages is in view, once it has found its place. */
+  stripPage?: number;
   /** A new object for each request, so that the same day can be asked for twice. */
   scrollTo?: { day?: string };
   report?: { tone: Tone; text: string };
@@ -24,6 +26,8 @@ export const useView = create<View>(() => ({}));
 useSession.subscribe(({ epoch }, before) => epoch !== before.epoch && useView.setState({}, true));
 
 export const showWeek = (week: string | undefined) => useView.setState({ week });
+
+export const stepWeek = (weeks: number) => showWeek(addDays(useView.getState().week ?? currentWeek(), 7 * weeks));
 
 export const showThisWeekFromTop = () => useView.setState({ week: undefined, scrollTo: {} });
 

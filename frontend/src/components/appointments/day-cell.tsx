@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
+import { useView } from '@/stores/view';
 import { colours, radius, size, space } from '@/theme';
 import { germanDay } from '@/utils/calendar';
 import { joined, longDay, shortWeekday } from '@/utils/wording';
@@ -10,19 +12,17 @@ export interface WeekDaysProps {
   week: string;
   now: number;
   marked: Set<string>;
-  onDay(day: string): void;
 }
 
 interface Props {
   day: string;
   now: number;
   marked: boolean;
-  /** From screen readers and the keyboard: it is covered, or only sliding by. */
-  hidden: boolean;
-  onPress(day: string): void;
+  /** From screen readers and the keyboard: it is only sliding by. */
+  hidden?: boolean;
 }
 
-export function DayCell({ day, now, marked, hidden, onPress }: Props) {
+export const DayCell = memo(function DayCell({ day, now, marked, hidden }: Props) {
   const isToday = day === germanDay(now);
   const label = joined(
     [longDay(day, now), isToday && t('time.today'), t(marked ? 'week.dayWithSession' : 'week.dayWithout')],
@@ -33,7 +33,7 @@ export function DayCell({ day, now, marked, hidden, onPress }: Props) {
       aria-label={label}
       aria-hidden={hidden}
       tabIndex={hidden ? -1 : 0}
-      onPress={() => onPress(day)}
+      onPress={() => useView.setState({ scrollTo: { day } })}
       style={[styles.cell, isToday && styles.today]}
     >
       <Text variant="small" colour={isToday ? 'paper' : 'muted'}>
@@ -45,7 +45,7 @@ export function DayCell({ day, now, marked, hidden, onPress }: Props) {
       <View style={[styles.dot, marked && { backgroundColor: isToday ? colours.amber : colours.deepTeal }]} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: { alignItems: 'center', paddingVertical: space.tight, borderRadius: radius.control },

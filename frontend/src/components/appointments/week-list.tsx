@@ -54,11 +54,7 @@ export function WeekList({ onDayView }: { onDayView(day: string, view: View | nu
           onChoose={(linkFilter) => useView.setState({ linkFilter })}
         />
       )}
-      <WeekSwitcher
-        {...{ week, now, marked }}
-        isThisWeek={week === thisWeek}
-        onDay={(day) => useView.setState({ scrollTo: { day } })}
-      />
+      <WeekSwitcher {...{ week, now, marked }} isThisWeek={week === thisWeek} />
       {entries.some(({ at }) => differsFromGermanTime(at, zone)) && (
         <Remark icon="globe-outline" text={t('time.allGerman')} />
       )}

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { t } from '@/i18n';
-import { showWeek } from '@/stores/view';
+import { showWeek, stepWeek } from '@/stores/view';
 import { space } from '@/theme';
-import { addDays, weekNumber } from '@/utils/calendar';
+import { weekNumber } from '@/utils/calendar';
 import { joined, weekRange } from '@/utils/wording';
 import { Button, RoundButton } from '../button';
 import { Card } from '../card';
@@ -19,12 +19,7 @@ export function WeekSwitcher({ isThisWeek, ...strip }: WeekDaysProps & { isThisW
   return (
     <Card style={styles.card}>
       <View style={styles.head}>
-        <RoundButton
-          icon="chevron-back"
-          fill="well"
-          label={t('week.previous')}
-          onPress={() => showWeek(addDays(week, -7))}
-        />
+        <RoundButton icon="chevron-back" fill="well" label={t('week.previous')} onPress={() => stepWeek(-1)} />
         <View aria-live="polite" style={styles.range}>
           <Text variant="cardTitle" level={2} centred>
             {range}
@@ -33,12 +28,7 @@ export function WeekSwitcher({ isThisWeek, ...strip }: WeekDaysProps & { isThisW
             {joined([isThisWeek && t('week.this'), t('week.number', { number: weekNumber(week) })])}
           </Text>
         </View>
-        <RoundButton
-          icon="chevron-forward"
-          fill="well"
-          label={t('week.next')}
-          onPress={() => showWeek(addDays(week, 7))}
-        />
+        <RoundButton icon="chevron-forward" fill="well" label={t('week.next')} onPress={() => stepWeek(1)} />
       </View>
       <WeekDays {...strip} />
       {!isThisWeek && (

@@ -1,0 +1,3 @@
+import * as forms from '@/forms';
+
+export const formScreen = (name: keyof typeof forms) => forms[name];
