@@ -57,7 +57,8 @@ const config: ExpoConfig = {
     './plugins/no-push-before-consent.js',
   ],
   experiments: { typedRoutes: true },
-  extra: { serverUrl: process.env.REHAB_URL },
+  // The app has a not-found screen of its own.
+  extra: { serverUrl: process.env.REHAB_URL, router: { notFound: false } },
 };
 
 export default config;
