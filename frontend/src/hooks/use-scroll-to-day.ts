@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { useView } from '@/stores/view';
 import { space } from '@/theme';
@@ -28,7 +28,9 @@ export function useScrollToDay() {
     return () => cancelAnimationFrame(frame);
   }, [request, focused]);
 
-  const onDayView = (day: string, view: View | null) =>
-    void (view ? dayViews.current.set(day, view) : dayViews.current.delete(day));
+  const onDayView = useCallback(
+    (day: string, view: View | null) => void (view ? dayViews.current.set(day, view) : dayViews.current.delete(day)),
+    [],
+  );
   return { scrollRef, onDayView };
 }

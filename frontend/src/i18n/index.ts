@@ -1,6 +1,7 @@
 import { type Language, LANGUAGES } from '@rehab-sport/contract';
 import { createInstance } from 'i18next';
 import { preferredLanguages } from '@/platform/preferred-languages';
+import { remembered } from '@/utils/remembered';
 import { de } from './de';
 import { en } from './en';
 
@@ -23,4 +24,5 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const { t } = i18n;
+// The language is fixed at launch, and a list asks for the same few texts in every row.
+export const t = remembered(i18n.t) as typeof i18n.t;

@@ -1,6 +1,7 @@
 // A day is a YYYY-MM-DD string, and a week is its Monday. Only `weekOf` and `weekBounds` depend on the device's zone.
-import { DAY_MS, inGermany, MINUTE_MS } from '@rehab-sport/contract';
+import { DAY_MS, GERMAN_ZONE, MINUTE_MS } from '@rehab-sport/contract';
 import { DateTime } from 'luxon';
+import { remembered } from './remembered';
 
 export const addDays = (day: string, days: number) =>
   new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
@@ -12,32 +13,25 @@ export const mondayOf = (day: string) => addDays(day, -weekdayIndex(day));
 
 export const daysOfWeek = (week: string) => [0, 1, 2, 3, 4, 5, 6].map((days) => addDays(week, days));
 
+// Asking a zone is slow on a phone, and every row and week asks the same several times.
+const offsetAt = remembered((instant: number, zone: string) => DateTime.fromMillis(instant, { zone }).offset);
+const startOfDay = remembered((day: string, zone: string) => DateTime.fromISO(day, { zone }).toMillis());
+
 export const weekNumber = (week: string) => DateTime.fromISO(week, { zone: 'utc' }).weekNumber;
 
-const wallClock = (instant: number, offsetMinutes: number) =>
-  new Date(instant + offsetMinutes * MINUTE_MS).toISOString();
+const wallClock = (instant: number, zone: string) =>
+  new Date(instant + offsetAt(instant, zone) * MINUTE_MS).toISOString();
 
-export function weekOf(instant: number, zone: string) {
-  return mondayOf(wallClock(instant, DateTime.fromMillis(instant, { zone }).offset).slice(0, 10));
-}
+export const weekOf = (instant: number, zone: string) => mondayOf(wallClock(instant, zone).slice(0, 10));
 
-export function weekBounds(week: string, zone: string) {
-  const startOf = (day: string) => DateTime.fromISO(day, { zone }).toMillis();
-  return { from: startOf(week), to: startOf(addDays(week, 7)) };
-}
+export const weekBounds = (week: string, zone: string) => ({
+  from: startOfDay(week, zone),
+  to: startOfDay(addDays(week, 7), zone),
+});
 
-const germanOffsets = new Map<number, number>();
+export const germanDay = (instant: number) => wallClock(instant, GERMAN_ZONE).slice(0, 10);
 
-/** Asking the zone is slow on a phone, and every row asks several times. */
-function germanOffset(instant: number) {
-  const offset = germanOffsets.get(instant) ?? inGermany(instant).offset;
-  germanOffsets.set(instant, offset);
-  return offset;
-}
-
-export const germanDay = (instant: number) => wallClock(instant, germanOffset(instant)).slice(0, 10);
-
-export const germanClock = (instant: number) => wallClock(instant, germanOffset(instant)).slice(11, 16);
+export const germanClock = (instant: number) => wallClock(instant, GERMAN_ZONE).slice(11, 16);
 
 export const differsFromGermanTime = (instant: number, zone: string) =>
-  DateTime.fromMillis(instant, { zone }).offset !== germanOffset(instant);
+  offsetAt(instant, zone) !== offsetAt(instant, GERMAN_ZONE);

@@ -48,7 +48,7 @@ export const DayCell = memo(function DayCell({ day, now, marked, hidden }: Props
 });
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', paddingVertical: space.tight, borderRadius: radius.control },
+  cell: { alignSelf: 'stretch', alignItems: 'center', paddingVertical: space.tight, borderRadius: radius.control },
   today: { backgroundColor: colours.ink },
   dot: { width: size.dot, height: size.dot, borderRadius: radius.round },
 });

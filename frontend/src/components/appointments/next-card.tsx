@@ -48,8 +48,8 @@ function Upcoming({ booking, now }: { booking: Booking; now: number }) {
       <Label />
       <Text variant="hero" colour="paper">
         {when}
-        {zoneNote && <Text colour="paper">{` (${zoneNote})`}</Text>}
       </Text>
+      {zoneNote && <Remark icon="globe-outline" colour="paper" text={zoneNote} />}
       <Text colour="paper">
         <Text variant="cardTitle" colour="paper">
           {title}

@@ -1,16 +1,18 @@
 // The library is slow to mount and loses its place when told to jump, so it is mounted once and never told anything.
 // Its dates only number the pages: the page in view shows the chosen week, and a swipe goes on from there.
 import { daysBetween } from '@rehab-sport/contract';
-import { createContext, memo, use, useDeferredValue, useLayoutEffect, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useLayoutEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { UpdateSources } from 'react-native-calendars/src/expandableCalendar/commons';
 import CalendarContext from 'react-native-calendars/src/expandableCalendar/Context';
 import WeekCalendar from 'react-native-calendars/src/expandableCalendar/WeekCalendar';
 import type { DateData } from 'react-native-calendars/src/types';
+import { create } from 'zustand';
 import { stepWeek, useView } from '@/stores/view';
 import { addDays } from '@/utils/calendar';
 import { DayCell, type WeekDaysProps } from './day-cell';
 
+const NEIGHBOURS_AFTER_MS = 100;
 const FIRST_PAGE = '2001-01-01';
 const pageOf = (date: string) => Math.floor(daysBetween(FIRST_PAGE, date) / 7);
 
@@ -31,22 +33,21 @@ const CALENDAR = {
   setDate: onPageInView,
 };
 
-type Contents = WeekDaysProps & { page: number | undefined };
-const PageContents = createContext<{ inView?: Contents; beside?: Contents }>({});
+type Contents = WeekDaysProps & { page: number };
 
-/** The library keeps 13 pages ready. Only the neighbours can come into view, so only they are drawn. */
-function Day({ date }: { date?: DateData }) {
-  const { inView, beside } = use(PageContents);
-  if (!date) return null;
-  const page = pageOf(date.dateString);
-  const contents = page === inView?.page ? inView : beside;
-  if (contents?.page === undefined || Math.abs(page - contents.page) > 1) return null;
-  const day = addDays(contents.week, daysBetween(FIRST_PAGE, date.dateString) - 7 * contents.page);
-  return (
-    <View style={styles.day}>
-      <DayCell day={day} now={contents.now} marked={contents.marked.has(day)} hidden={page !== inView?.page} />
-    </View>
+// Not a context, with which React would go through all of the library's 91 days at each change.
+const usePages = create<{ inView?: Contents; beside?: Contents }>(() => ({}));
+
+/** Of the library's 13 pages, only the neighbours can come into view, so only they are drawn. */
+function Day({ date: { dateString } = { dateString: FIRST_PAGE } }: { date?: Pick<DateData, 'dateString'> }) {
+  const page = pageOf(dateString);
+  const isInView = usePages(({ inView }) => page === inView?.page);
+  const contents = usePages(({ inView, beside }) =>
+    page === inView?.page ? inView : beside && Math.abs(page - beside.page) <= 1 ? beside : undefined,
   );
+  if (!contents) return null;
+  const day = addDays(contents.week, daysBetween(FIRST_PAGE, dateString) - 7 * contents.page);
+  return <DayCell day={day} now={contents.now} marked={contents.marked.has(day)} hidden={!isInView} />;
 }
 
 const THEME = { calendarBackground: 'transparent' };
@@ -71,17 +72,20 @@ const Pager = memo(function Pager({ width }: { width: number }) {
 
 export function SwipeStrip({ width, week, now, marked }: WeekDaysProps & { width: number }) {
   const page = useView(({ stripPage }) => stripPage);
-  useLayoutEffect(() => () => useView.setState({ stripPage: undefined }), []);
-  const inView = useMemo(() => ({ page, week, now, marked }), [page, week, now, marked]);
-  const beside = useDeferredValue(inView);
-  return (
-    <PageContents value={{ inView, beside }}>
-      <Pager width={width} />
-    </PageContents>
+  useLayoutEffect(() => {
+    const contents = page === undefined ? undefined : { page, week, now, marked };
+    usePages.setState({ inView: contents });
+    const timer = setTimeout(() => usePages.setState({ beside: contents }), NEIGHBOURS_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [page, week, now, marked]);
+  useLayoutEffect(
+    () => () => {
+      useView.setState({ stripPage: undefined });
+      usePages.setState({}, true);
+    },
+    [],
   );
+  return <Pager width={width} />;
 }
 
-const styles = StyleSheet.create({
-  week: { marginTop: 0, marginBottom: 0, paddingLeft: 0, paddingRight: 0 },
-  day: { alignSelf: 'stretch' },
-});
+const styles = StyleSheet.create({ week: { marginTop: 0, marginBottom: 0, paddingLeft: 0, paddingRight: 0 } });

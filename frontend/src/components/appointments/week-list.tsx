@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { useNow, useZone } from '@/stores/clock';
@@ -6,6 +6,7 @@ import { useBookings, useLinks } from '@/stores/synced';
 import { showWeek, useView } from '@/stores/view';
 import { space } from '@/theme';
 import { differsFromGermanTime, weekOf } from '@/utils/calendar';
+import type { NamedLink } from '@/utils/schedule';
 import { daysWithSessions, nextWeekWithAppointment, throughLink, weekPlan } from '@/utils/week-plan';
 import { capitalised, joined, longDay, nearDay, weekRange } from '@/utils/wording';
 import { Button } from '../button';
@@ -26,10 +27,25 @@ function EmptyWeek({ laterWeek, now }: { laterWeek: string | undefined; now: num
   );
 }
 
+const LinkFilter = memo(function LinkFilter({ links, chosen }: { links: NamedLink[]; chosen: string | undefined }) {
+  return (
+    <Pills
+      onGround
+      label={t('week.filter')}
+      options={[
+        { value: undefined, label: t('week.all') },
+        ...links.map(({ id, shortTitle }) => ({ value: id, label: shortTitle })),
+      ]}
+      chosen={chosen}
+      onChoose={(linkFilter) => useView.setState({ linkFilter })}
+    />
+  );
+});
+
 /** Drawn from the store alone, so switching weeks needs no request. */
-export function WeekList({ onDayView }: { onDayView(day: string, view: View | null): void }) {
+export const WeekList = memo(function WeekList({ onDayView }: { onDayView(day: string, view: View | null): void }) {
   const [now, zone, bookings, links] = [useNow(), useZone(), useBookings(), useLinks()];
-  const thisWeek = useMemo(() => weekOf(now, zone), [now, zone]);
+  const thisWeek = weekOf(now, zone);
   const week = useView((view) => view.week) ?? thisWeek;
   const linkId = useView(({ linkFilter }) => links.find(({ id }) => id === linkFilter)?.id);
 
@@ -42,18 +58,7 @@ export function WeekList({ onDayView }: { onDayView(day: string, view: View | nu
 
   return (
     <>
-      {links.length > 1 && (
-        <Pills
-          onGround
-          label={t('week.filter')}
-          options={[
-            { value: undefined, label: t('week.all') },
-            ...links.map(({ id, shortTitle }) => ({ value: id, label: shortTitle })),
-          ]}
-          chosen={linkId}
-          onChoose={(linkFilter) => useView.setState({ linkFilter })}
-        />
-      )}
+      {links.length > 1 && <LinkFilter links={links} chosen={linkId} />}
       <WeekSwitcher {...{ week, now, marked }} isThisWeek={week === thisWeek} />
       {entries.some(({ at }) => differsFromGermanTime(at, zone)) && (
         <Remark icon="globe-outline" text={t('time.allGerman')} />
@@ -74,6 +79,6 @@ export function WeekList({ onDayView }: { onDayView(day: string, view: View | nu
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ day: { gap: space.small } });
