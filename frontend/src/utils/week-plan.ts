@@ -1,5 +1,5 @@
 import { isOpen } from '@rehab-sport/contract';
-import { addDays, germanDay, weekBounds, weekOf } from './calendar';
+import { addDays, germanDay, weekBounds, weekOf, withNeighbours } from './calendar';
 import { type Booking, overlap } from './schedule';
 
 export interface WeekEntry {
@@ -51,7 +51,7 @@ export function weekPlan(bookings: Booking[], week: string, zone: string, linkId
 /** The days of this week and its neighbours that get a dot. Abroad, a German date outside its week marks that week's edge. */
 export function daysWithSessions(bookings: Booking[], week: string, zone: string) {
   const marked = new Set<string>();
-  for (const monday of [addDays(week, -7), week, addDays(week, 7)]) {
+  for (const monday of withNeighbours(week)) {
     const { from, to } = weekBounds(monday, zone);
     const sunday = addDays(monday, 6);
     for (const { start, status } of bookings) {

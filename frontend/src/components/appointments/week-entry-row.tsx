@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { t } from '@/i18n';
-import { useSynced } from '@/stores/synced';
 import { colours, radius, space } from '@/theme';
 import { germanClock } from '@/utils/calendar';
 import { openAppointment } from '@/utils/navigation';
-import { isRunning, isUnseenChange } from '@/utils/schedule';
+import { isRunning } from '@/utils/schedule';
 import type { WeekEntry } from '@/utils/week-plan';
 import { joined, shortMoment } from '@/utils/wording';
 import { StatusChip } from '../chip';
@@ -13,9 +12,15 @@ import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { SessionRow } from './session-row';
 
-export function WeekEntryRow({ entry: { kind, at, booking, overlaps }, now }: { entry: WeekEntry; now: number }) {
+interface Props {
+  entry: WeekEntry;
+  now: number;
+  /** The facility has changed it since it was last opened. */
+  unseen: boolean;
+}
+
+export function WeekEntryRow({ entry: { kind, at, booking, overlaps }, now, unseen }: Props) {
   const { id, start, end, title, status, link } = booking;
-  const unseen = useSynced(({ seenVersions }) => isUnseenChange(booking, seenVersions, now));
   const open = () => openAppointment(id);
 
   if (kind === 'pointer') {
