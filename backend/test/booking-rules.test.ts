@@ -112,6 +112,16 @@ describe('a move', () => {
     expect((await booking.shown()).actions.reschedule).toMatchObject({ allowed: false, reason: 'no_alternative' });
     expect((await booking.move('S2')).code).toBe('slot_unavailable');
   });
+
+  test('into its own time is open to that appointment alone', async () => {
+    const { facility, participant } = await newBooking(server, TUESDAY, {}, { bookedElsewhere: 15 });
+    await facility.write({
+      slots: [slot('half an hour later', TUESDAY + 0.5 * HOUR)],
+      appointments: [{ ref: 'B', programmeRef: 'V', ...details(TUESDAY + 7 * DAY) }],
+    });
+    const { appointments } = await ok(participant.get('/appointments'));
+    expect(appointments.map(({ actions }) => actions.reschedule.reason)).toEqual([undefined, 'no_alternative']);
+  });
 });
 
 test('only qualifying slots are offered, and only those can be taken', async () => {
