@@ -86,6 +86,40 @@ test('weeks switch by button, swipe and tab', async ({ app, page }) => {
   await expect(app.text(/^This week · Week/)).toBeVisible();
 });
 
+test('the strip swipes on past its prepared weeks, and after it was hidden', async ({ app, page }) => {
+  async function expectWeek(week) {
+    await expect(app.text(weekLabel(inWeek(week, 1)))).toBeVisible();
+    await expect(app.button(new RegExp(`^${inWeek(week, 1).toFormat('cccc d MMMM')}`))).toBeInViewport({ ratio: 0.99 });
+  }
+  async function leaveAndReturn() {
+    await app.tab('Programmes').click();
+    await app.tab('Appointments').click();
+    await app.nextCard.click();
+    await app.tap('Back');
+  }
+  await app.start();
+  await expect(page.getByTestId('week-strip').getByRole('button')).toHaveCount(7);
+  await leaveAndReturn();
+  await expectWeek(0);
+  for (let week = 1; week <= 8; week++) {
+    await swipe(page, 1);
+    await expectWeek(week);
+  }
+  await leaveAndReturn();
+  await expectWeek(8);
+  await swipe(page, -1);
+  await expectWeek(7);
+});
+
+test('a week that was drawn ahead shows a change made meanwhile', async ({ app }) => {
+  const { facility } = await app.start();
+  await app.tap('Next week');
+  await facility.edit('appointments', 'A', { status: 'cancelled' });
+  await expect(app.text(/^Cancelled by the facility/)).toBeVisible();
+  await app.tap('Next week');
+  await expect(app.rows).toHaveAccessibleName(/Cancelled, Changed/);
+});
+
 test('a tap on a day goes to it, and the place survives the detail and a refresh', async ({ app }) => {
   const busyWeek = [1, 2, 3, 4, 5, 6, 7].flatMap((day) =>
     [9, 12].map((hour) => appointment(`A${day}${hour}`, inWeek(2, day, hour))),

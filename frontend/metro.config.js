@@ -3,7 +3,10 @@ const { readFileSync } = require('node:fs');
 
 const config = getDefaultConfig(__dirname);
 // Metro's cache does not notice a change of these by itself.
-config.cacheVersion = JSON.stringify([readFileSync(require.resolve('./babel.config'), 'utf8'), process.env.EXPO_PUBLIC_SENTRY_DSN]);
+config.cacheVersion = JSON.stringify([
+  readFileSync(require.resolve('./babel.config'), 'utf8'),
+  process.env.EXPO_PUBLIC_SENTRY_DSN,
+]);
 config.resolver.assetExts.push('woff2');
 
 // A module is run when it is first used, so launching does not pay for screens and libraries that come later.

@@ -46,7 +46,7 @@ const measures = [
   { name: 'iOS, whole export', bytes: ios.whole },
   { name: `Android, ${code}`, bytes: android.code, budget: withBytecode ? ANDROID_BUDGET.code : undefined },
   { name: 'Android, whole export', bytes: android.whole, budget: withBytecode ? ANDROID_BUDGET.whole : undefined },
-  { name: 'Web, scripts of the first screen, gzip', bytes: web, budget: 460_000 },
+  { name: 'Web, scripts of the first screen, gzip', bytes: web, budget: 400_000 },
 ];
 
 /** @param {number} bytes */

@@ -36,7 +36,16 @@ const server = () =>
     },
   );
 
-const APP_SOURCES = ['app', 'src', 'assets', 'public', 'entry.web.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js'];
+const APP_SOURCES = [
+  'app',
+  'src',
+  'assets',
+  'public',
+  'entry.web.ts',
+  'app.config.ts',
+  'babel.config.js',
+  'metro.config.js',
+];
 
 const web = () =>
   whenStale(

@@ -1,8 +1,9 @@
-// Keeps the web app's own files, never its data. The build puts their list in front, as FILES, and its name, as BUILD.
+// Keeps the web app's own files, never its data, so that a launch waits for no network. A new release is fetched in the
+// background, and shows from the next launch. The build puts the files' list in front, as FILES, and its name, as BUILD.
 /* global FILES, BUILD */
 const PAGE = '/index.html';
 const SERVER_PAGES = /^\/(api|verify|reset|mailbox)(\/|$)/;
-const PAGE_WITHIN_MS = 1500;
+const HASHED_FILES = /^\/(_expo|assets)\//;
 
 self.addEventListener('install', (event) => {
   event.waitUntil(
@@ -13,21 +14,20 @@ self.addEventListener('install', (event) => {
   );
 });
 
-self.addEventListener('activate', (event) => {
-  const removeOld = (names) => Promise.all(names.filter((name) => name !== BUILD).map((name) => caches.delete(name)));
-  event.waitUntil(caches.keys().then(removeOld));
-});
-
-/** The network comes first, so that a new release shows at once. */
-async function page(request) {
-  const fresh = await fetch(request.url, { signal: AbortSignal.timeout(PAGE_WITHIN_MS) }).catch(() => undefined);
-  return fresh?.ok ? fresh : ((await caches.match(PAGE, { ignoreVary: true })) ?? fetch(request));
+/** The release before stays: an open tab still runs it, and the server no longer has its files. */
+async function removeOldReleases() {
+  const others = (await caches.keys()).filter((name) => name !== BUILD);
+  await Promise.all(others.slice(0, -1).map((name) => caches.delete(name)));
 }
+
+self.addEventListener('activate', (event) => event.waitUntil(removeOldReleases()));
 
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { pathname } = new URL(request.url);
-  if (request.mode === 'navigate' && !SERVER_PAGES.test(pathname)) event.respondWith(page(request));
-  else if (FILES.includes(pathname))
-    event.respondWith(caches.match(pathname, { ignoreVary: true }).then((kept) => kept ?? fetch(request)));
+  const answerWith = (path, cacheName) =>
+    event.respondWith(caches.match(path, { cacheName, ignoreVary: true }).then((kept) => kept ?? fetch(request)));
+
+  if (request.mode === 'navigate' && !SERVER_PAGES.test(pathname)) answerWith(PAGE, BUILD);
+  else if (HASHED_FILES.test(pathname)) answerWith(pathname);
 });

@@ -45,11 +45,16 @@ test('swiping the strip changes the week', async () => {
   await wait(1000);
   const strip = screen.getByTestId('week-strip.list');
   const { data, getItemLayout, initialScrollIndex } = strip.props;
-  const { length: width, offset } = getItemLayout(data, initialScrollIndex + 1);
-  const layoutMeasurement = { width, height: 80 };
-  const contentSize = { width: width * data.length, height: 80 };
+  const { length: width } = getItemLayout(data, 0);
+  const sizes = { layoutMeasurement: { width, height: 80 }, contentSize: { width: width * data.length, height: 80 } };
+  const scrollTo = (index) =>
+    fire(strip, 'scroll', { nativeEvent: { contentOffset: { x: index * width, y: 0 }, ...sizes } });
 
-  await fire(strip, 'scroll', { nativeEvent: { contentOffset: { x: offset, y: 0 }, layoutMeasurement, contentSize } });
+  // A phone reports the list's own jump to its first page, too.
+  await scrollTo(initialScrollIndex);
+  expect(screen.getByText('7 – 13 June')).toBeOnTheScreen();
+  await scrollTo(initialScrollIndex + 1);
+  expect(screen.getByRole('button', { name: /^Monday 14 June/ })).toBeOnTheScreen();
   expect(screen.getByText('14 – 20 June')).toBeOnTheScreen();
 });
 

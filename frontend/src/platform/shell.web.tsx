@@ -12,7 +12,7 @@ document.documentElement.lang = language;
 // Keeps the app's own files, so that it opens without a network as the phone app does.
 navigator.serviceWorker?.register('/offline-worker.js').catch(() => undefined);
 
-// Fetched ahead, since a new release removes this one's files while a tab may still be open.
+// Fetched ahead, so that a form opens at once.
 setTimeout(loadForms, FORMS_AFTER_MS);
 
 export const Shell = ({ children }: PropsWithChildren) => children;

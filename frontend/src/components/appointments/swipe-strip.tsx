@@ -73,8 +73,9 @@ const Pager = memo(function Pager({ width }: { width: number }) {
 export function SwipeStrip({ width, week, now, marked }: WeekDaysProps & { width: number }) {
   const page = useView(({ stripPage }) => stripPage);
   useLayoutEffect(() => {
-    const contents = page === undefined ? undefined : { page, week, now, marked };
-    usePages.setState({ inView: contents });
+    // Pages are drawn before one is in view too, since a list without height would not scroll to its first page.
+    const contents = { page: page ?? 0, week, now, marked };
+    if (page !== undefined) usePages.setState({ inView: contents });
     const timer = setTimeout(() => usePages.setState({ beside: contents }), NEIGHBOURS_AFTER_MS);
     return () => clearTimeout(timer);
   }, [page, week, now, marked]);

@@ -46,7 +46,7 @@ export function WeekDays(props: WeekDaysProps) {
         </View>
       )}
       {strip && (
-        <View style={!inPlace && styles.behind}>
+        <View style={!inPlace && styles.unseen}>
           <strip.SwipeStrip {...props} width={width} />
         </View>
       )}
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
   seventh: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.tight },
   quarter: { width: '25%' },
-  behind: { ...StyleSheet.absoluteFillObject, zIndex: -1 },
+  unseen: { ...StyleSheet.absoluteFillObject, opacity: 0, zIndex: -1 },
 });
