@@ -10,7 +10,8 @@ import { migrate } from '../../src/db/migrate';
 import { PLANNER_OPTIONS } from '../../src/db/postgres';
 import { createQueryBuilder } from '../../src/db/query-builder';
 import { Hub } from '../../src/events/hub';
-import { DAY, iso } from '../support/client';
+import { DAY, HOUR, iso, newFacility, programme, slot } from '../support/client';
+import { deploy } from '../support/deployment';
 
 const GROWING = ['appointment', 'slot', 'programme', 'participant', 'link', 'session', 'account', 'message'];
 const REPORT_PLANS = ['log_min_duration=0', 'log_nested_statements=on', 'log_level=notice', 'log_format=json'];
@@ -75,4 +76,21 @@ test("an account's requests reach every growing table through an index condition
   expect([
     ...new Set(unbounded.map((scan) => `${scan['Node Type']} on ${scan['Relation Name']}: ${scan.query}`)),
   ]).toEqual([]);
+});
+
+test('an import that outgrows the tables renews their statistics, and a small one does not', async () => {
+  const { on, query, stop } = await deploy(inject('postgres'), 1);
+  onTestFinished(stop);
+  for (const table of ['slot', 'appointment']) await query(`alter table ${table} set (autovacuum_enabled = off)`);
+
+  async function knownRowsAfterImporting(count) {
+    const facility = await newFacility(on(0).url);
+    const slots = Array.from({ length: count }, (_, n) => slot(`S${n}`, Date.now() + (n + 1) * HOUR));
+    const appointments = slots.map(({ ref }) => ({ ref, programmeRef: 'V', slotRef: ref }));
+    await facility.write({ programmes: [programme('V', 'P')], slots, appointments });
+    const known = await query(`select reltuples from pg_class where relname in ('slot', 'appointment')`);
+    return known.map(({ reltuples }) => Math.max(reltuples, 0));
+  }
+  expect(await knownRowsAfterImporting(10)).toEqual([0, 0]);
+  expect(await knownRowsAfterImporting(1000)).toEqual([1010, 1010]);
 });

@@ -15,9 +15,14 @@ function deservesPush(before: AppointmentRow | undefined, after: AppointmentRow,
 
 export async function storePlan(tx: Db, facilityId: string, plan: Plan, now: string) {
   const { programmes, slots, appointments, appointmentsBefore } = plan;
+  const newRows = programmes.created.length + slots.created.length + appointments.created.length;
+  const analyse = () => sql`select analyse_after_growth(${newRows})`.execute(tx);
   await writeRows(tx, 'programme', [...programmes.written.values()]);
   await writeRows(tx, 'slot', [...slots.written.values()]);
+  // Once for each appointment's own lookups, and once for whoever reads them next.
+  await analyse();
   await writeRows(tx, 'appointment', [...appointments.written.values()]);
+  await analyse();
 
   const changed = appointments.changed();
   const pushed = changed.filter((row) => deservesPush(appointmentsBefore.get(row.ref), row, now)).map(({ id }) => id);
