@@ -16,7 +16,9 @@ function deservesPush(before: AppointmentRow | undefined, after: AppointmentRow,
 export async function storePlan(tx: Db, facilityId: string, plan: Plan, now: string) {
   const { programmes, slots, appointments, appointmentsBefore } = plan;
   const newRows = programmes.created.length + slots.created.length + appointments.created.length;
-  const analyse = () => sql`select analyse_after_growth(${newRows})`.execute(tx);
+  async function analyse() {
+    if (newRows > 0) await sql`select analyse_after_growth(${newRows})`.execute(tx);
+  }
   await writeRows(tx, 'programme', [...programmes.written.values()]);
   await writeRows(tx, 'slot', [...slots.written.values()]);
   // Once for each appointment's own lookups, and once for whoever reads them next.
