@@ -106,3 +106,16 @@ test('a version-1 cache opens whole', async () => {
   await press('Settings', 'tab');
   expect(screen.getByText('erika@example.org')).toBeOnTheScreen();
 });
+
+test('a touched tab is mounted out of sight, and opens when the finger lifts', async () => {
+  signedInBefore();
+  await launch();
+  expect(screen.queryByText(/ done · /, { includeHiddenElements: true })).toBeNull();
+
+  await fire(screen.getByRole('tab', { name: 'Programmes' }), 'touchStart');
+  expect(screen.getByText(/ done · /, { includeHiddenElements: true })).not.toBeVisible();
+  expect(screen.getByRole('button', NEXT_CARD)).toBeVisible();
+
+  await press('Programmes', 'tab');
+  expect(screen.getByText(/ done · /)).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { router, Tabs } from 'expo-router';
 import { useEffect } from 'react';
 import { TAB_NAMES, TabBar } from '@/components/tab-bar';
+import { inactiveTabStyle } from '@/platform/inactive-tab';
 import { useIsLoaded, useSynced } from '@/stores/synced';
 import { showThisWeekFromTop } from '@/stores/view';
 
@@ -16,7 +17,10 @@ export default function TabsLayout() {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ navigation, route }) => {
+        const { routes, index } = navigation.getState();
+        return { headerShown: false, sceneStyle: routes[index]?.key !== route.key && inactiveTabStyle };
+      }}
       screenListeners={({ navigation, route }) => ({
         tabPress: () => route.name === 'index' && navigation.isFocused() && showThisWeekFromTop(),
       })}

@@ -1,12 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { language } from '@/i18n';
 import { loadForms } from './form-screen.web';
 
 const FORMS_AFTER_MS = 3000;
 
-// Hides inactive tabs from the keyboard and from screen readers.
-enableScreens();
 document.documentElement.lang = language;
 
 // Keeps the app's own files, so that it opens without a network as the phone app does.
