@@ -32,7 +32,8 @@ const server = () =>
         format: 'esm',
         external: Object.keys(dependencies),
       });
-      cpSync(join(ROOT, 'backend/src/db/migrations'), join(outdir, 'migrations'), { recursive: true });
+      for (const folder of ['migrations', 'routines'])
+        cpSync(join(ROOT, 'backend/src/db', folder), join(outdir, folder), { recursive: true });
     },
   );
 

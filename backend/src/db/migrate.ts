@@ -1,9 +1,8 @@
 import { Migrator, sql } from 'kysely';
 import { readdir, readFile } from 'node:fs/promises';
 import { StartError } from '../errors';
+import { plainHash } from '../secrets';
 import type { Db } from './tables';
-
-const FOLDER = new URL('./migrations/', import.meta.url);
 
 // Roles belong to the cluster and are missing from a database dump, so this runs at every start.
 const ENSURE_ROLES = `
@@ -35,15 +34,40 @@ begin
   end loop;
 end $$`;
 
-async function getMigrations() {
-  const entries = (await readdir(FOLDER)).map((file) => {
-    const up = async (db: Db) => void (await sql.raw(await readFile(new URL(file, FOLDER), 'utf8')).execute(db));
-    return [file, { up }] as const;
-  });
-  return Object.fromEntries(entries);
+interface SqlFile {
+  name: string;
+  text: string;
 }
 
-/** Safe when several processes start at once: the migrator holds a lock and one transaction. */
+async function readSqlFiles(folderName: string): Promise<SqlFile[]> {
+  const folder = new URL(`./${folderName}/`, import.meta.url);
+  const names = (await readdir(folder)).sort();
+  return Promise.all(names.map(async (name) => ({ name, text: await readFile(new URL(name, folder), 'utf8') })));
+}
+
+async function applyMigrations(db: Db, files: SqlFile[]) {
+  const migrations = Object.fromEntries(
+    files.map(({ name, text }) => [name, { up: async (tx: Db) => void (await sql.raw(text).execute(tx)) }]),
+  );
+  const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
+  if (error) throw error;
+}
+
+/** All together, since they call each other, and after every new migration too, which may have dropped one. */
+function applyRoutines(db: Db, routines: SqlFile[], migrations: SqlFile[]) {
+  const digest = plainHash(JSON.stringify([routines, migrations.length]));
+  return db.transaction().execute(async (tx) => {
+    // A second process waits for this row, and then finds nothing to do.
+    const { numAffectedRows } =
+      await sql`update applied_routines set digest = ${digest} where digest <> ${digest}`.execute(tx);
+    if (!numAffectedRows) return;
+    // A function may call one from a later file.
+    await sql`set local check_function_bodies = off`.execute(tx);
+    for (const { text } of routines) await sql.raw(text).execute(tx);
+  });
+}
+
+/** Safe when several processes start at once: each step holds a lock and is one transaction. */
 export async function migrate(db: Db) {
   try {
     await sql.raw(ENSURE_ROLES).execute(db);
@@ -51,6 +75,7 @@ export async function migrate(db: Db) {
     const reason = cause instanceof Error ? cause.message || String(Reflect.get(cause, 'code')) : cause;
     throw new StartError(`DATABASE_URL: cannot use the database and its two roles (${reason}). See docs/operators.md.`);
   }
-  const { error } = await new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } }).migrateToLatest();
-  if (error) throw error;
+  const migrations = await readSqlFiles('migrations');
+  await applyMigrations(db.withoutPlugins(), migrations);
+  await applyRoutines(db, await readSqlFiles('routines'), migrations);
 }
