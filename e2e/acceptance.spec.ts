@@ -5,7 +5,7 @@ import {
   FRIDAY,
   fromNow,
   HOUR,
-  mailedLink,
+  mailedUrl,
   newAccount,
   newEmail,
   newFacility,
@@ -49,7 +49,7 @@ test('the main job: sign up, verify, add a code, move one appointment and cancel
   await expect(app.button(/^Resend in \d+ s$/)).toBeDisabled();
 
   const mail = await context.newPage();
-  await mail.goto(await mailedLink(email, 'verify'));
+  await mail.goto(await mailedUrl(email, 'verify'));
   await mail.getByRole('button').click();
   await expect(mail.getByRole('heading')).toHaveText('E-mail address confirmed');
   await mail.close();

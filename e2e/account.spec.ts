@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/app';
-import { appointment, dateIn, inWeek, mailedLink, newAccount, newFacility, programme } from './support/world';
+import { appointment, dateIn, inWeek, mailedUrl, newAccount, newFacility, programme } from './support/world';
 
 test('a reset through its page ends the sign-in, and clears the data', async ({ app, browser }) => {
   const { account } = await app.start();
@@ -8,7 +8,7 @@ test('a reset through its page ends the sign-in, and clears the data', async ({ 
   await other.goto(`${process.env.SERVER_URL}/auth/forgot-password`);
   await other.getByLabel('E-mail').fill(account.email);
   await other.getByRole('button', { name: 'Send link' }).click();
-  await other.goto(await mailedLink(account.email, 'reset'));
+  await other.goto(await mailedUrl(account.email, 'reset'));
   for (const field of await other.getByLabel('password').all()) await field.fill('new password');
   await other.getByRole('button').click();
   await expect(other.getByRole('heading')).toHaveText('Password saved');

@@ -6,7 +6,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './accounts/account-routes';
 import { authRoutes } from './accounts/auth-routes';
-import { mailedLinkPages } from './accounts/mailed-link-pages';
+import { mailTokenPages } from './accounts/mail-token-pages';
 import { appointmentRoutes } from './appointments/routes';
 import { tooManyAttempts } from './errors';
 import type { Hub } from './events/hub';
@@ -96,5 +96,5 @@ export async function addRoutes(app: FastifyInstance, services: Services, hub: H
     transform: jsonSchemaTransform,
   });
   await app.register((api: Api) => apiRoutes(api, services, hub), { prefix: '/api' });
-  await app.register((pages: Api) => mailedLinkPages(pages, services));
+  await app.register((pages: Api) => mailTokenPages(pages, services));
 }

@@ -81,7 +81,7 @@ export async function newFacility(settings = {}, plan = USUAL_PLAN) {
   };
 }
 
-export async function mailedLink(email, page) {
+export async function mailedUrl(email, page) {
   const find = async () =>
     (await (await fetch(`${serverUrl()}/mailbox`)).text())
       .split('<article>')
@@ -95,7 +95,7 @@ export async function mailedLink(email, page) {
 export async function newAccount(...links) {
   const credentials = { email: newEmail(), password: PASSWORD };
   await api()('POST', '/auth/sign-up', { ...credentials, consent: true });
-  await api()('POST', '/auth/verify', { token: (await mailedLink(credentials.email, 'verify')).split('token=')[1] });
+  await api()('POST', '/auth/verify', { token: (await mailedUrl(credentials.email, 'verify')).split('token=')[1] });
   const { token } = await api()('POST', '/auth/sign-in', credentials);
   const codes = [];
   for (const [facility, participantRef] of links.map((link) => [link].flat())) {

@@ -1,7 +1,7 @@
 // Each request here answers alike whether or not the address has an account: having one is health data.
 import type { Language } from '@rehab-sport/contract';
 import { iso } from '../db/tables';
-import { queueMail, useMailedLink } from '../mail/mailed-links';
+import { queueMail, spendMailToken } from '../mail/mail-tokens';
 import type { Services } from '../services';
 import { hashPassword } from './passwords';
 import { countAttempt, forgetAttempts, noteAttempt } from './throttle';
@@ -35,7 +35,7 @@ export async function requestReset(services: Services, email: string, language: 
 
 export function verifyEmail(services: Services, token: string) {
   return services.db.transaction().execute(async (tx) => {
-    const { id } = await useMailedLink(services, tx, token, 'verify');
+    const { id } = await spendMailToken(services, tx, token, 'verify');
     await tx.updateTable('account').set({ emailVerified: true }).where('id', '=', id).execute();
   });
 }
@@ -44,7 +44,7 @@ export function verifyEmail(services: Services, token: string) {
 export async function resetPassword(services: Services, token: string, password: string) {
   const passwordHash = await hashPassword(password);
   await services.db.transaction().execute(async (tx) => {
-    const { id, email } = await useMailedLink(services, tx, token, 'reset');
+    const { id, email } = await spendMailToken(services, tx, token, 'reset');
     await tx.updateTable('account').set({ passwordHash, emailVerified: true }).where('id', '=', id).execute();
     await tx.deleteFrom('session').where('accountId', '=', id).execute();
     await forgetAttempts(services, tx, email, ['password']);

@@ -19,7 +19,7 @@ export interface FacilityRecord {
   lastSent: Record<string, unknown>;
 }
 
-export interface SessionDetails {
+export interface SlotDetails {
   startsAt: string;
   endsAt: string;
   title: string;
@@ -43,14 +43,14 @@ export interface ProgrammeRow extends FacilityRecord {
   group: string | null;
 }
 
-export interface SlotRow extends FacilityRecord, SessionDetails {
+export interface SlotRow extends FacilityRecord, SlotDetails {
   capacity: number;
   bookedElsewhere: number;
   group: string | null;
   cancelled: boolean;
 }
 
-export interface AppointmentRow extends FacilityRecord, SessionDetails {
+export interface AppointmentRow extends FacilityRecord, SlotDetails {
   participantId: string;
   programmeId: string;
   slotId: string | null;

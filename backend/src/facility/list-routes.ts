@@ -14,7 +14,7 @@ import { asFacility } from '../db/access';
 import type { Api } from '../http/api';
 import { selectProgrammes, withStanding } from '../programmes/queries';
 import type { Services } from '../services';
-import { SESSION_FIELDS } from './records/merge';
+import { SLOT_DETAILS } from './records/merge';
 
 /** A programme is in a period if its validity overlaps it. */
 function periodFilters(table: 'programme' | 'slot' | 'appointment', { from, to }: PageQuery) {
@@ -67,7 +67,7 @@ export function listRoutes(api: Api, { db, now }: Services) {
       asFacility(db, facilityId, async (tx) => {
         const select = tx
           .selectFrom('slot')
-          .select(['id', 'ref', 'version', ...SESSION_FIELDS, 'capacity', 'bookedElsewhere', 'group', 'cancelled'])
+          .select(['id', 'ref', 'version', ...SLOT_DETAILS, 'capacity', 'bookedElsewhere', 'group', 'cancelled'])
           .select(sql<number>`held + booked_elsewhere`.as('booked'));
         const { rows, next } = await readPage('slot', select, query);
         return { slots: rows, next };
@@ -81,7 +81,7 @@ export function listRoutes(api: Api, { db, now }: Services) {
       asFacility(db, facilityId, async (tx) => {
         const select = tx
           .selectFrom('appointment')
-          .select(['id', 'ref', 'version', 'facilityId', 'programmeId', 'slotId', ...SESSION_FIELDS, 'status'])
+          .select(['id', 'ref', 'version', 'facilityId', 'programmeId', 'slotId', ...SLOT_DETAILS, 'status'])
           .select(['previousStartsAt', 'movedBy', 'changedBy', 'cancelReason', 'updatedAt'])
           .select([
             sql<string>`(select ref from participant where id = participant_id)`.as('participantRef'),

@@ -1,6 +1,6 @@
 import { claimDue, type Claimed, retryLater } from '../jobs/outbox';
 import type { Services } from '../services';
-import { linkToken } from './mailed-links';
+import { mailToken } from './mail-tokens';
 import { MAIL_TEXTS } from './texts';
 
 export interface Mail {
@@ -27,9 +27,9 @@ export async function sendDueMail(services: Services, send: SendMail) {
   const failed: Claimed[] = [];
   await Promise.all(
     mails.map(async (mail) => {
-      const link = `${settings.publicUrl}/${mail.purpose}?token=${linkToken(services, mail.id)}`;
+      const url = `${settings.publicUrl}/${mail.purpose}?token=${mailToken(services, mail.id)}`;
       try {
-        await send({ from: settings.mailFrom, to: mail.email, ...MAIL_TEXTS[mail.language][mail.purpose](link) });
+        await send({ from: settings.mailFrom, to: mail.email, ...MAIL_TEXTS[mail.language][mail.purpose](url) });
       } catch (err) {
         log.warn({ err }, 'A mail was not sent, and will be tried again');
         return void failed.push(mail);

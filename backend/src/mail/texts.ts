@@ -1,17 +1,17 @@
 import type { Language } from '@rehab-sport/contract';
 import type { MailPurpose } from '../db/tables';
 
-type Compose = (link: string) => { subject: string; text: string };
+type Compose = (url: string) => { subject: string; text: string };
 
 export const MAIL_TEXTS: Record<Language, Record<MailPurpose, Compose>> = {
   en: {
-    verify: (link) => ({
+    verify: (url) => ({
       subject: 'Please confirm your e-mail address',
-      text: `Hello,\n\nOpen this link to confirm your e-mail address for the Rehab Sport app:\n\n${link}\n\nIt works for 24 hours. If you did not sign up, please ignore this mail.\n`,
+      text: `Hello,\n\nOpen this link to confirm your e-mail address for the Rehab Sport app:\n\n${url}\n\nIt works for 24 hours. If you did not sign up, please ignore this mail.\n`,
     }),
-    reset: (link) => ({
+    reset: (url) => ({
       subject: 'Choose a new password',
-      text: `Hello,\n\nOpen this link to choose a new password for the Rehab Sport app:\n\n${link}\n\nIt works for 2 hours. If you did not ask for it, please ignore this mail. Your password stays as it is.\n`,
+      text: `Hello,\n\nOpen this link to choose a new password for the Rehab Sport app:\n\n${url}\n\nIt works for 2 hours. If you did not ask for it, please ignore this mail. Your password stays as it is.\n`,
     }),
     already_registered: () => ({
       subject: 'You already have an account',
@@ -19,13 +19,13 @@ export const MAIL_TEXTS: Record<Language, Record<MailPurpose, Compose>> = {
     }),
   },
   de: {
-    verify: (link) => ({
+    verify: (url) => ({
       subject: 'Bitte bestätigen Sie Ihre E-Mail-Adresse',
-      text: `Guten Tag,\n\nmit diesem Link bestätigen Sie Ihre E-Mail-Adresse für die Rehasport-App:\n\n${link}\n\nEr gilt 24 Stunden. Wenn Sie sich nicht registriert haben, beachten Sie diese E-Mail bitte nicht.\n`,
+      text: `Guten Tag,\n\nmit diesem Link bestätigen Sie Ihre E-Mail-Adresse für die Rehasport-App:\n\n${url}\n\nEr gilt 24 Stunden. Wenn Sie sich nicht registriert haben, beachten Sie diese E-Mail bitte nicht.\n`,
     }),
-    reset: (link) => ({
+    reset: (url) => ({
       subject: 'Neues Passwort wählen',
-      text: `Guten Tag,\n\nmit diesem Link wählen Sie ein neues Passwort für die Rehasport-App:\n\n${link}\n\nEr gilt 2 Stunden. Wenn Sie ihn nicht angefordert haben, beachten Sie diese E-Mail bitte nicht. Ihr Passwort bleibt dann unverändert.\n`,
+      text: `Guten Tag,\n\nmit diesem Link wählen Sie ein neues Passwort für die Rehasport-App:\n\n${url}\n\nEr gilt 2 Stunden. Wenn Sie ihn nicht angefordert haben, beachten Sie diese E-Mail bitte nicht. Ihr Passwort bleibt dann unverändert.\n`,
     }),
     already_registered: () => ({
       subject: 'Sie haben bereits ein Konto',

@@ -47,7 +47,7 @@ const SLOT = ['Slot', 'Stunde', 'Gruppenstunde', 'Session'] as const;
 const group = column('group', text, 'Group', 'Gruppe');
 const version = column('version', count, 'Version', 'Version');
 
-const sessionColumns = [
+const slotDetailColumns = [
   column('day', date, 'Date', 'Datum', 'Tag'),
   column('startsAt', text, 'Start', 'Beginn', 'Starts', 'Start time', 'Begin', 'Von', 'From', 'Uhrzeit', 'Time'),
   column('endsAt', text, 'End', 'Ende', 'Ends', 'End time', 'Bis', 'To', 'Until'),
@@ -75,7 +75,7 @@ export const COLUMNS: Record<RecordKind, Column[]> = {
   ],
   slots: [
     column('ref', text, ...SLOT, 'slotRef'),
-    ...sessionColumns,
+    ...slotDetailColumns,
     column('capacity', count, 'Places', 'Plätze', 'Kapazität'),
     column('bookedElsewhere', count, 'Booked elsewhere', 'Extern belegt'),
     group,
@@ -87,7 +87,7 @@ export const COLUMNS: Record<RecordKind, Column[]> = {
     column('programmeRef', text, ...PROGRAMME),
     column('slotRef', text, ...SLOT),
     column('status', oneOf(STATUS_WORDS), 'Status', 'Status'),
-    ...sessionColumns,
+    ...slotDetailColumns,
     version,
   ],
 };

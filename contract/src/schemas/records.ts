@@ -24,7 +24,7 @@ export const programmeRecord = z.strictObject({
 });
 export type ProgrammeRecord = z.output<typeof programmeRecord>;
 
-const groupSession = {
+const slotDetails = {
   startsAt: unlessBlank(instant),
   endsAt: unlessBlank(instant),
   title: unlessBlank(line(200)),
@@ -35,7 +35,7 @@ const groupSession = {
 
 export const slotRecord = z.strictObject({
   ...identity,
-  ...groupSession,
+  ...slotDetails,
   capacity: unlessBlank(count(0, 1000)),
   bookedElsewhere: unlessBlank(count(0, 1000)),
   group: unlessBlank(line(100)),
@@ -47,7 +47,7 @@ export const appointmentRecord = z.strictObject({
   ...identity,
   programmeRef: unlessBlank(ref),
   slotRef: unlessBlank(ref),
-  ...groupSession,
+  ...slotDetails,
   status: unlessBlank(z.enum(APPOINTMENT_STATUSES)),
 });
 export type AppointmentRecord = z.output<typeof appointmentRecord>;

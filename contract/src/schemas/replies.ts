@@ -66,7 +66,7 @@ export type Redemption = z.infer<typeof redeemReply>;
 
 const action = z.object({ allowed: z.boolean(), closesAt: instant, reason: z.enum(REFUSAL_REASONS).optional() });
 
-const groupSession = {
+const slotDetails = {
   startsAt: instant,
   endsAt: instant,
   title: z.string(),
@@ -81,7 +81,7 @@ export const appointmentReply = z.object({
   facilityId: id,
   participantRef: z.string(),
   slotId: id.nullable(),
-  ...groupSession,
+  ...slotDetails,
   status: z.enum(APPOINTMENT_STATUSES),
   previousStartsAt: instant.nullable(),
   movedBy: z.enum(ACTORS).nullable().describe('Who moved it from previousStartsAt'),
@@ -96,7 +96,7 @@ export type Appointment = z.infer<typeof appointmentReply>;
 export const appointmentsReply = z.object({ appointments: z.array(appointmentReply), serverTime: instant });
 export type AppointmentList = z.infer<typeof appointmentsReply>;
 
-export const slotReply = z.object({ id, ...groupSession, freePlaces: z.int() });
+export const slotReply = z.object({ id, ...slotDetails, freePlaces: z.int() });
 export type Slot = z.infer<typeof slotReply>;
 export const slotsReply = z.object({ slots: z.array(slotReply) });
 

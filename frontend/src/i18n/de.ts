@@ -142,7 +142,7 @@ export const de: typeof en = {
     nothingLater: 'Auch danach gibt es keine.',
     filter: 'Einrichtung',
     all: 'Alle',
-    dayWithSession: 'mit Termin',
+    dayWithAppointment: 'mit Termin',
     dayWithout: 'kein Termin',
     movedTo: 'Verschoben auf {{when}}',
     changed: 'Von der Einrichtung geändert',

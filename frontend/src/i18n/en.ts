@@ -138,7 +138,7 @@ export const en = {
     nothingLater: 'There are none after it either.',
     filter: 'Facility',
     all: 'All',
-    dayWithSession: 'with appointment',
+    dayWithAppointment: 'with appointment',
     dayWithout: 'no appointment',
     movedTo: 'Moved to {{when}}',
     changed: 'Changed by the facility',

@@ -49,7 +49,7 @@ export function weekPlan(bookings: Booking[], week: string, zone: string, linkId
 }
 
 /** The days of this week and its neighbours that get a dot. Abroad, a German date outside its week marks that week's edge. */
-export function daysWithSessions(bookings: Booking[], week: string, zone: string) {
+export function daysWithAppointments(bookings: Booking[], week: string, zone: string) {
   const marked = new Set<string>();
   for (const monday of withNeighbours(week)) {
     const { from, to } = weekBounds(monday, zone);

@@ -10,7 +10,7 @@ import {
   pick,
   RecordFault,
   required,
-  SESSION_FIELDS,
+  SLOT_DETAILS,
   type Tally,
 } from './merge';
 
@@ -37,7 +37,7 @@ export function followSlot(row: AppointmentRow, change: SlotChange | undefined):
     ...row,
     ...pick(
       after,
-      SESSION_FIELDS.filter((field) => after[field] !== before[field]),
+      SLOT_DETAILS.filter((field) => after[field] !== before[field]),
     ),
   };
   return after.cancelled ? { ...followed, status: 'cancelled' } : followed;
@@ -66,7 +66,7 @@ export function appointmentRules(
   now: string,
 ): MergeRules<AppointmentRecord, AppointmentRow> {
   const slotOf = ({ slotRef }: Fields) => (slotRef ? find(slots, slotRef, 'slotRef') : undefined);
-  const placeIn = (slot: SlotRow) => ({ slotId: slot.id, ...pick(slot, SESSION_FIELDS) });
+  const placeIn = (slot: SlotRow) => ({ slotId: slot.id, ...pick(slot, SLOT_DETAILS) });
 
   /** After a participant's change, a list may only repeat it, or say whether they came. */
   function wouldUndoParticipant(stored: AppointmentRow, given: Fields) {
@@ -106,7 +106,7 @@ export function appointmentRules(
     implied: { status: 'confirmed' },
 
     check(given, stored) {
-      const ownDetails = SESSION_FIELDS.filter((field) => given[field] !== undefined);
+      const ownDetails = SLOT_DETAILS.filter((field) => given[field] !== undefined);
       if (given.slotRef && ownDetails.length > 0)
         throw new RecordFault(ownDetails, 'must be left out where a slot is named');
       if (

@@ -4,14 +4,7 @@ import type { RecordKind } from '@rehab-sport/contract/schemas';
 import { randomUUID } from 'node:crypto';
 import type { FacilityRecord } from '../../db/tables';
 
-export const SESSION_FIELDS = [
-  'startsAt',
-  'endsAt',
-  'title',
-  'trainerName',
-  'locationName',
-  'locationAddress',
-] as const;
+export const SLOT_DETAILS = ['startsAt', 'endsAt', 'title', 'trainerName', 'locationName', 'locationAddress'] as const;
 
 export const pick = <T extends object, Key extends keyof T>(source: T, keys: readonly Key[]) =>
   Object.fromEntries(keys.map((key) => [key, source[key]])) as Pick<T, Key>;
@@ -88,7 +81,7 @@ export class Tally<Row extends FacilityRecord> {
 
 function rememberList(lastSent: Record<string, unknown>, given: Record<string, unknown>) {
   // An appointment is in a slot or has its own time. Going back to the other form must count as news.
-  const dropped: readonly string[] = given.slotRef ? SESSION_FIELDS : given.startsAt ? ['slotRef'] : [];
+  const dropped: readonly string[] = given.slotRef ? SLOT_DETAILS : given.startsAt ? ['slotRef'] : [];
   return { ...Object.fromEntries(Object.entries(lastSent).filter(([key]) => !dropped.includes(key))), ...given };
 }
 

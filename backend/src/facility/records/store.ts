@@ -2,7 +2,7 @@ import { isOpen } from '@rehab-sport/contract';
 import { sql } from 'kysely';
 import type { AppointmentRow, Db } from '../../db/tables';
 import { type Announcement, publish } from '../../events/publish';
-import { SESSION_FIELDS } from './merge';
+import { SLOT_DETAILS } from './merge';
 import type { Plan } from './plan';
 import { writeRows } from './rows';
 
@@ -10,7 +10,7 @@ import { writeRows } from './rows';
 function deservesPush(before: AppointmentRow | undefined, after: AppointmentRow, now: string) {
   if (!before || (before.startsAt <= now && after.startsAt <= now)) return false;
   if (!isOpen(after.status)) return after.status === 'cancelled' && isOpen(before.status);
-  return !isOpen(before.status) || SESSION_FIELDS.some((field) => before[field] !== after[field]);
+  return !isOpen(before.status) || SLOT_DETAILS.some((field) => before[field] !== after[field]);
 }
 
 export async function storePlan(tx: Db, facilityId: string, plan: Plan, now: string) {

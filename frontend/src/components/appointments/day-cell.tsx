@@ -25,7 +25,7 @@ interface Props {
 export const DayCell = memo(function DayCell({ day, now, marked, hidden }: Props) {
   const isToday = day === germanDay(now);
   const label = joined(
-    [longDay(day, now), isToday && t('time.today'), t(marked ? 'week.dayWithSession' : 'week.dayWithout')],
+    [longDay(day, now), isToday && t('time.today'), t(marked ? 'week.dayWithAppointment' : 'week.dayWithout')],
     ', ',
   );
   return (

@@ -10,7 +10,7 @@ import { StatusChip } from '../chip';
 import { Remark } from '../lines';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
-import { SessionRow } from './session-row';
+import { TimeRow } from './time-row';
 
 interface Props {
   entry: WeekEntry;
@@ -36,7 +36,7 @@ export function WeekEntryRow({ entry: { kind, at, booking, overlaps }, now, unse
   const changed = unseen && t('week.changed');
   const overlapping = overlaps && t('week.overlaps');
   return (
-    <SessionRow
+    <TimeRow
       {...{ start, end, now, title }}
       subtitle={link.title}
       spoken={[t(`status.${status}`), running, changed, overlapping]}
@@ -48,7 +48,7 @@ export function WeekEntryRow({ entry: { kind, at, booking, overlaps }, now, unse
       {running && <Remark icon="play" colour="green" text={running} />}
       {changed && <Remark icon="notifications" text={changed} />}
       {overlapping && <Remark icon="warning" colour="red" text={overlapping} />}
-    </SessionRow>
+    </TimeRow>
   );
 }
 

@@ -5,7 +5,7 @@ import { useBookings, useLinks, useSynced } from '@/stores/synced';
 import { useView } from '@/stores/view';
 import { weekOf, withNeighbours } from '@/utils/calendar';
 import type { NamedLink } from '@/utils/schedule';
-import { daysWithSessions, throughLink } from '@/utils/week-plan';
+import { daysWithAppointments, throughLink } from '@/utils/week-plan';
 import { Pills } from '../pills';
 import { WeekRows, type WeekRowsProps } from './week-rows';
 import { WeekSwitcher } from './week-switcher';
@@ -33,7 +33,7 @@ export const WeekList = memo(function WeekList({ onDayView }: Pick<WeekRowsProps
   const week = useView((view) => view.week) ?? thisWeek;
   const linkId = useView(({ linkFilter }) => links.find(({ id }) => id === linkFilter)?.id);
   const marked = useMemo(
-    () => daysWithSessions(throughLink(bookings, linkId), week, zone),
+    () => daysWithAppointments(throughLink(bookings, linkId), week, zone),
     [bookings, week, zone, linkId],
   );
 

@@ -11,7 +11,7 @@ import { refusalText } from '@/utils/action-texts';
 import { differsFromGermanTime, germanDay } from '@/utils/calendar';
 import { actionsAt, type Booking } from '@/utils/schedule';
 import { joined, longDay, longMoment, shortMoment } from '@/utils/wording';
-import { SessionRow } from '../appointments/session-row';
+import { TimeRow } from '../appointments/time-row';
 import { Button } from '../button';
 import { Card } from '../card';
 import { Remark } from '../lines';
@@ -51,7 +51,7 @@ function SlotRow({
           {longDay(day, now)}
         </Text>
       )}
-      <SessionRow
+      <TimeRow
         start={startOf(slot)}
         end={Date.parse(slot.endsAt)}
         now={now}
@@ -63,7 +63,7 @@ function SlotRow({
         <Text variant="strong" colour="deepTeal">
           {free}
         </Text>
-      </SessionRow>
+      </TimeRow>
     </View>
   );
 }

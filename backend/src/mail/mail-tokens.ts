@@ -8,7 +8,7 @@ import type { Services } from '../services';
 const LIFETIME_MS: Record<MailPurpose, number> = { verify: DAY_MS, reset: 2 * HOUR_MS, already_registered: DAY_MS };
 
 /** Derived from the mail's id, so that the database never holds a usable link. */
-export const linkToken = ({ settings }: Services, mailId: string) =>
+export const mailToken = ({ settings }: Services, mailId: string) =>
   `${mailId}_${keyedHash(settings.secret, 'mail', mailId)}`;
 
 /** One statement whether or not the address has an account, so that both take the same time. */
@@ -23,10 +23,10 @@ export async function queueMail({ now }: Services, tx: Db, email: string, purpos
 }
 
 /** Spends a link, and with it the account's other links. Returns the account, locked. */
-export async function useMailedLink(services: Services, tx: Db, token: string, purpose: MailPurpose) {
+export async function spendMailToken(services: Services, tx: Db, token: string, purpose: MailPurpose) {
   const dead = new ApiError('link_invalid', 'This link has been used already or is too old.');
   const mailId = token.split('_')[0] ?? '';
-  if (!sameSecret(token, linkToken(services, mailId))) throw dead;
+  if (!sameSecret(token, mailToken(services, mailId))) throw dead;
 
   const live = tx
     .selectFrom('mail')

@@ -24,18 +24,7 @@ type Props = PropsWithChildren<{
 const TIME_WIDTH = 62;
 
 /** An appointment or a slot in a list. */
-export function SessionRow({
-  start,
-  end,
-  now,
-  title,
-  subtitle,
-  spoken,
-  struck,
-  highlighted,
-  onPress,
-  children,
-}: Props) {
+export function TimeRow({ start, end, now, title, subtitle, spoken, struck, highlighted, onPress, children }: Props) {
   const { cramped, textScale } = useLayout();
   const when = t('time.fromTo', { from: longMoment(start, now), to: germanClock(end) });
   return (

@@ -36,7 +36,7 @@ function show(reply: FastifyReply, page: Page) {
   return sendPage(reply, language, ...page(PAGE_TEXTS[language]));
 }
 
-export async function mailedLinkPages(pages: Api, services: Services) {
+export async function mailTokenPages(pages: Api, services: Services) {
   await pages.register(formBody);
   pages.setErrorHandler((error, _request, reply) => {
     const dead =
