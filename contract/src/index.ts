@@ -7,4 +7,6 @@ export * from './inputs';
 export * from './next-appointment';
 export * from './programme-standing';
 export * from './vocabulary';
+export type * from './schemas/appointments';
+export type * from './schemas/facility-settings';
 export type * from './schemas/replies';

@@ -1,27 +1,14 @@
 // The operator's and the facility's routes, apart from writing records.
 import { z } from 'zod';
 import { CANCEL_REASONS } from '../vocabulary';
-import { count, line, paragraphs, ref } from './fields';
-import { appointmentReply, facilityReply, programmeReply, slotReply } from './replies';
+import { appointmentReply, slotReply } from './appointments';
+import { facilityReply } from './facility-settings';
+import { line, paragraphs, ref } from './fields';
+import { programmeReply } from './replies';
 import { periodQuery } from './requests';
 
 export const PAGE_SIZE = 2000;
 
-const deadlineHours = count(0, 24 * 90);
-
-export const facilityBody = z.strictObject({
-  name: line(200),
-  address: line(300),
-  phonePublic: line(40)
-    .regex(/^\+?[\d ()/-]*\d[\d ()/-]*$/, 'must be a phone number')
-    .nullish(),
-  allowsCancel: z.boolean(),
-  cancelDeadlineHours: deadlineHours,
-  rescheduleDeadlineHours: deadlineHours,
-  expiryWarnDays: count(0, 365).optional(),
-});
-export type FacilitySettings = z.output<typeof facilityBody>;
-export const facilityPatch = facilityBody.partial();
 export const facilityKeyReply = z.object({ id: z.uuid(), key: z.string() });
 export type FacilityKey = z.infer<typeof facilityKeyReply>;
 export const facilitiesReply = z.object({ facilities: z.array(facilityReply) });

@@ -1,4 +1,6 @@
+export * from './appointments';
 export * from './facility';
+export * from './facility-settings';
 export * from './fields';
 export * from './records';
 export * from './replies';

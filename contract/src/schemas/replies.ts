@@ -1,15 +1,8 @@
 // What the participant's app receives.
 import { z } from 'zod';
 import { ERROR_STATUS, type ErrorCode } from '../errors';
-import {
-  ACTORS,
-  APPOINTMENT_STATUSES,
-  CANCEL_REASONS,
-  PROGRAMME_STATES,
-  PROGRAMME_TYPES,
-  REFUSAL_REASONS,
-  REMINDER_HOURS,
-} from '../vocabulary';
+import { PROGRAMME_STATES, PROGRAMME_TYPES, REMINDER_HOURS } from '../vocabulary';
+import { facilityReply } from './facility-settings';
 
 const id = z.uuid();
 const instant = z.iso.datetime();
@@ -39,18 +32,6 @@ export const tokenReply = z.object({ token: z.string() });
 export const accountReply = z.object({ id, email: z.string(), emailVerified: z.boolean(), createdAt: instant });
 export type Account = z.infer<typeof accountReply>;
 
-export const facilityReply = z.object({
-  id,
-  name: z.string(),
-  address: z.string(),
-  phonePublic: z.string().nullable(),
-  allowsCancel: z.boolean(),
-  cancelDeadlineHours: z.int(),
-  rescheduleDeadlineHours: z.int(),
-  expiryWarnDays: z.int(),
-});
-export type Facility = z.infer<typeof facilityReply>;
-
 export const linkReply = z.object({
   id,
   participantRef: z.string(),
@@ -63,42 +44,6 @@ export const linksReply = z.object({ links: z.array(linkReply) });
 
 export const redeemReply = z.object({ link: linkReply, programmeCount: z.int() });
 export type Redemption = z.infer<typeof redeemReply>;
-
-const action = z.object({ allowed: z.boolean(), closesAt: instant, reason: z.enum(REFUSAL_REASONS).optional() });
-
-const slotDetails = {
-  startsAt: instant,
-  endsAt: instant,
-  title: z.string(),
-  trainerName: z.string(),
-  locationName: z.string(),
-  locationAddress: z.string(),
-};
-
-export const appointmentReply = z.object({
-  id,
-  programmeId: id,
-  facilityId: id,
-  participantRef: z.string(),
-  slotId: id.nullable(),
-  ...slotDetails,
-  status: z.enum(APPOINTMENT_STATUSES),
-  previousStartsAt: instant.nullable(),
-  movedBy: z.enum(ACTORS).nullable().describe('Who moved it from previousStartsAt'),
-  changedBy: z.enum(ACTORS).nullable().describe('Who changed it last; while it is cancelled, who cancelled it'),
-  cancelReason: z.enum(CANCEL_REASONS).nullable(),
-  updatedAt: instant,
-  version: z.int(),
-  actions: z.object({ cancel: action, reschedule: action }),
-});
-export type Appointment = z.infer<typeof appointmentReply>;
-
-export const appointmentsReply = z.object({ appointments: z.array(appointmentReply), serverTime: instant });
-export type AppointmentList = z.infer<typeof appointmentsReply>;
-
-export const slotReply = z.object({ id, ...slotDetails, freePlaces: z.int() });
-export type Slot = z.infer<typeof slotReply>;
-export const slotsReply = z.object({ slots: z.array(slotReply) });
 
 export const programmeReply = z.object({
   id,

@@ -8,8 +8,8 @@ import {
   PASSWORD_MAX_LENGTH,
   PASSWORD_MIN_LENGTH,
 } from '../inputs';
-import { CANCEL_REASONS, PLATFORMS } from '../vocabulary';
-import { instant, line, version } from './fields';
+import { PLATFORMS } from '../vocabulary';
+import { instant, line } from './fields';
 
 const email = z.string().trim().toLowerCase().refine(isEmail, 'must be an e-mail address');
 const password = z.string().min(1).max(PASSWORD_MAX_LENGTH);
@@ -30,14 +30,5 @@ export const linkLabelBody = z.object({ label: line(LINK_LABEL_MAX_LENGTH).nulla
 
 export const idParams = z.object({ id: z.guid() });
 export const periodQuery = z.object({ from: instant.optional(), to: instant.optional() });
-
-export const rescheduleBody = z.strictObject({
-  slotId: z.guid().toLowerCase(),
-  startsAt: instant.optional().describe('The start that was shown; a slot that has moved since is refused'),
-  version: version.optional(),
-});
-export const cancelBody = z
-  .strictObject({ reason: z.enum(CANCEL_REASONS).nullish(), version: version.optional() })
-  .nullish();
 
 export const deviceBody = z.object({ token: line(600), platform: z.enum(PLATFORMS) });
