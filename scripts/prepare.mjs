@@ -37,16 +37,7 @@ const server = () =>
     },
   );
 
-const APP_SOURCES = [
-  'app',
-  'src',
-  'assets',
-  'public',
-  'entry.web.ts',
-  'app.config.ts',
-  'babel.config.js',
-  'metro.config.js',
-];
+const APP_SOURCES = ['app', 'src', 'assets', 'public', 'app.config.ts', 'babel.config.js', 'metro.config.js'];
 
 const web = () =>
   whenStale(

@@ -1,6 +1,6 @@
 import type { Slot } from '@rehab-sport/contract';
 import { useEffect, useState } from 'react';
-import { schedule } from '@/services/api';
+import { changes } from '@/services/api';
 import { useConnection, useOffline } from '@/stores/connection';
 import { useView } from '@/stores/view';
 import type { Booking } from '@/utils/schedule';
@@ -15,7 +15,7 @@ export function useSlots({ id, version }: Booking) {
 
   useEffect(() => {
     let newest = true;
-    schedule.listSlots(id).then(
+    changes.listSlots(id).then(
       (slots) => setResult((shown) => (newest || !shown.slots ? { slots } : shown)),
       () => newest && setResult((shown) => ({ ...shown, failed: true })),
     );

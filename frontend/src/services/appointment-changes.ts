@@ -7,7 +7,7 @@ import { watchSession } from '@/stores/session';
 import { useSynced } from '@/stores/synced';
 import { report, showAppointmentAt } from '@/stores/view';
 import { longMoment } from '@/utils/wording';
-import { schedule } from './api';
+import { changes } from './api';
 import { codeOf, RequestFailure } from './failure';
 import { storeAppointment, sync } from './sync';
 
@@ -94,8 +94,8 @@ async function submit(change: UnansweredChange, request: () => Promise<Appointme
 
 export const moveAppointment = ({ id, version }: Appointment, slot: Slot) =>
   submit({ appointmentId: id, version, slotId: slot.id }, () =>
-    schedule.reschedule(id, slot.id, { version, startsAt: slot.startsAt }),
+    changes.reschedule(id, slot.id, { version, startsAt: slot.startsAt }),
   );
 
 export const cancelAppointment = ({ id, version }: Appointment, reason: CancelReason | undefined) =>
-  submit({ appointmentId: id, version }, () => schedule.cancel(id, reason, { version }));
+  submit({ appointmentId: id, version }, () => changes.cancel(id, reason, { version }));

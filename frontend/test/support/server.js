@@ -97,6 +97,8 @@ export const api = {
       serverTime: new Date(Date.now() + server.clockAhead).toISOString(),
     }),
     getAppointment: find,
+  }),
+  changes: calls({
     listSlots: () => server.slots,
     reschedule(id, slotId, { version }) {
       const slot = server.slots.find((offered) => offered.id === slotId) ?? refuse('slot_unavailable');

@@ -2,16 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/hooks/use-layout';
-import { loadSwipeStrip } from '@/platform/later-parts';
 import { useView } from '@/stores/view';
 import { size, space } from '@/theme';
 import { daysOfWeek } from '@/utils/calendar';
 import { DayCell, type WeekDaysProps } from './day-cell';
+import { SwipeStrip } from './swipe-strip';
 
 /** What a weekday's short name needs at normal text size. */
 const DAY_NAME_WIDTH = 34;
-
-type Swipeable = Awaited<ReturnType<typeof loadSwipeStrip>> & { width: number };
 
 /** Plain cells stand in until the swipeable strip has been mounted, in the background, and has found its place. */
 export function WeekDays(props: WeekDaysProps) {
@@ -21,16 +19,12 @@ export function WeekDays(props: WeekDaysProps) {
   const page = useView(({ stripPage }) => stripPage);
   // Away from its first page, the strip loses its place while it is hidden.
   const wanted = (useIsFocused() || page === 0) && fitsOneRow;
-  const [strip, setStrip] = useState<Swipeable>();
+  const [strip, setStrip] = useState<{ width: number }>();
   if (strip && !(wanted && strip.width === width)) setStrip(undefined);
 
   useEffect(() => {
     if (!wanted || strip) return;
-    // If it cannot be loaded, the plain cells and the arrows remain.
-    loadSwipeStrip().then(
-      ({ SwipeStrip }) => startTransition(() => setStrip({ SwipeStrip, width })),
-      () => undefined,
-    );
+    startTransition(() => setStrip({ width }));
   }, [wanted, strip, width]);
 
   const inPlace = strip && page !== undefined;
@@ -47,7 +41,7 @@ export function WeekDays(props: WeekDaysProps) {
       )}
       {strip && (
         <View style={!inPlace && styles.unseen}>
-          <strip.SwipeStrip {...props} width={width} />
+          <SwipeStrip {...props} width={width} />
         </View>
       )}
     </View>

@@ -1,8 +1,5 @@
 import type {
   Account,
-  Appointment,
-  AppointmentList,
-  CancelReason,
   Link,
   Message,
   PLATFORMS,
@@ -10,21 +7,9 @@ import type {
   Programme,
   Redemption,
   ServerConfig,
-  Slot,
 } from '@rehab-sport/contract';
-import type { AxiosRequestConfig } from 'axios';
-import { loadHttp } from '@/platform/later-parts';
 import { bearer } from '@/stores/session';
-import { RequestFailure } from './failure';
-
-async function send<Reply = void>(method: string, url: string, request?: AxiosRequestConfig) {
-  const { http } = await loadHttp().catch(() => Promise.reject(new RequestFailure('offline')));
-  return (await http.request<Reply>({ method, url, ...request })).data;
-}
-
-const get = <Reply>(path: string, params?: object) => send<Reply>('get', path, { params });
-const post = <Reply = void>(path: string, data: object = {}) => send<Reply>('post', path, { data });
-const one = (kind: string, id: string) => `/${kind}/${encodeURIComponent(id)}`;
+import { get, one, post, send } from './request';
 
 const signIn = async (email: string, password: string) =>
   (await post<{ token: string }>('/auth/sign-in', { email, password })).token;
@@ -53,16 +38,6 @@ export const facilities = {
   listProgrammes: async () => (await get<{ programmes: Programme[] }>('/programmes')).programmes,
   listMessages: async () => (await get<{ messages: Message[] }>('/messages')).messages,
   markRead: (id: string) => post(`${one('messages', id)}/read`),
-};
-
-export const schedule = {
-  listAppointments: (from?: string, to?: string) => get<AppointmentList>('/appointments', { from, to }),
-  getAppointment: (id: string) => get<Appointment>(one('appointments', id)),
-  listSlots: async (id: string) => (await get<{ slots: Slot[] }>(`${one('appointments', id)}/slots`)).slots,
-  reschedule: (id: string, slotId: string, shown: { version: number; startsAt: string }) =>
-    post<Appointment>(`${one('appointments', id)}/reschedule`, { slotId, ...shown }),
-  cancel: (id: string, reason: CancelReason | undefined, shown: { version: number }) =>
-    post<Appointment>(`${one('appointments', id)}/cancel`, { reason, ...shown }),
 };
 
 export const notifications = {
