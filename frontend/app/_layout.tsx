@@ -13,33 +13,6 @@ export { CrashScreen as ErrorBoundary } from '@/components/crash-screen';
 
 void SplashScreen.preventAutoHideAsync();
 
-const SIGNED_OUT = [
-  'auth/index',
-  'auth/welcome',
-  'auth/sign-in',
-  'auth/sign-up',
-  'auth/verify-email',
-  'auth/forgot-password',
-];
-const SIGNED_IN = [
-  '(tabs)',
-  'add-code',
-  'appointment/[id]/index',
-  'appointment/[id]/reschedule',
-  'programme/[id]',
-  'message/[id]',
-  'account/facilities',
-  'account/name-link',
-  'account/notifications',
-  'account/delete',
-];
-const SHEETS = ['appointment/[id]/confirm-move', 'appointment/[id]/cancel', 'account/remove-link', 'account/sign-out'];
-const AS_SHEET = {
-  presentation: 'transparentModal',
-  animation: 'fade',
-  contentStyle: { backgroundColor: 'transparent' },
-} as const;
-
 export default function RootLayout() {
   const signedIn = useSession(({ token }) => token !== undefined);
   const ready = useFontsReady();
@@ -57,14 +30,10 @@ export default function RootLayout() {
       <StatusBar style="dark" />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={signedIn}>
-          {[...SIGNED_IN, ...SHEETS].map((name) => (
-            <Stack.Screen key={name} name={name} options={SHEETS.includes(name) ? AS_SHEET : undefined} />
-          ))}
+          <Stack.Screen name="(signed-in)" />
         </Stack.Protected>
         <Stack.Protected guard={!signedIn}>
-          {SIGNED_OUT.map((name) => (
-            <Stack.Screen key={name} name={name} />
-          ))}
+          <Stack.Screen name="auth" />
         </Stack.Protected>
       </Stack>
     </Shell>

@@ -1,0 +1,5 @@
+import { Stack } from 'expo-router';
+
+export default function SignedOutLayout() {
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
