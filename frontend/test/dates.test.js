@@ -1,8 +1,9 @@
 import { DAY_MS, GERMAN_ZONE, HOUR_MS } from '@rehab-sport/contract';
 import * as fc from 'fast-check';
 import { addDays, daysOfWeek, germanClock, mondayOf, weekBounds, weekNumber, weekOf } from '@/utils/calendar';
-import { actionsAt, nameLinks, toBookings } from '@/utils/schedule';
-import { weekPlan } from '@/utils/week-plan';
+import { actionsAt } from '@/schedule/actions';
+import { nameLinks, toBookings } from '@/schedule/bookings';
+import { weekPlan } from '@/schedule/week-plan';
 import { longDay, longMoment, weekRange } from '@/utils/wording';
 import { appointment, LINK } from './support/records';
 

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/use-layout';
-import { SheetFrame } from '@/platform/sheet-frame';
+import { SheetFrame } from './sheet-frame';
 import { space } from '@/theme';
 import { goBack } from '@/utils/navigation';
 import { IconDisc, type IconName } from './icon';

@@ -2,7 +2,7 @@ import { type Programme, type ProgrammeStanding, programmeStanding } from '@reha
 import { useNow } from '@/stores/clock';
 import { useLinks, useSynced } from '@/stores/synced';
 import { germanDay } from '@/utils/calendar';
-import { linkOf, type NamedLink } from '@/utils/schedule';
+import { linkOf, type NamedLink } from '@/schedule/bookings';
 
 export type ShownProgramme = Programme & ProgrammeStanding & { link: NamedLink };
 

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { changes } from '@/services/api';
 import { useConnection, useOffline } from '@/stores/connection';
 import { useView } from '@/stores/view';
-import type { Booking } from '@/utils/schedule';
+import type { Booking } from '@/schedule/bookings';
 
 /** An appointment's alternatives, fetched anew whenever they may have changed. */
 export function useSlots({ id, version }: Booking) {

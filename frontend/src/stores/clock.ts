@@ -2,7 +2,7 @@ import { GERMAN_ZONE, MINUTE_MS } from '@rehab-sport/contract';
 import { getCalendars } from 'expo-localization';
 import { create } from 'zustand';
 import { weekOf } from '@/utils/calendar';
-import { nextTurningPoint } from '@/utils/schedule';
+import { nextTurningPoint } from '@/schedule/bookings';
 import { scheduleOf, useSynced } from './synced';
 
 /** The phone's clock, corrected by what the server last said. */

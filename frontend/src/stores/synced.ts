@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { cacheFile } from '@/platform/cache-file';
 import { removeDataCopy } from '@/platform/save-file';
-import { type Booking, type NamedLink, nameLinks, toBookings } from '@/utils/schedule';
+import { type Booking, type NamedLink, nameLinks, toBookings } from '@/schedule/bookings';
 import { NOTHING_SYNCED, parseCache, serialiseCache, type ServerData, type Synced } from './cache-format';
 
 /** Read before the first render, so that the first screen already has the appointments. */

@@ -6,7 +6,7 @@ import { useBookings, useSynced } from '@/stores/synced';
 import { useView } from '@/stores/view';
 import { space, toneColours } from '@/theme';
 import { openAppointment } from '@/utils/navigation';
-import { isUnseenChange, outlook } from '@/utils/schedule';
+import { isUnseenChange, outlook } from '@/schedule/bookings';
 import { spokenMoment } from '@/utils/wording';
 import { RoundButton } from '../button';
 import { Icon } from '../icon';

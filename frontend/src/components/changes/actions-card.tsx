@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { useOffline } from '@/stores/connection';
 import { space } from '@/theme';
-import { ACTION_NAMES, cutOff, refusalText } from '@/utils/action-texts';
-import { actionsAt, type Booking } from '@/utils/schedule';
+import { ACTION_NAMES, cutOff, refusalText } from '@/schedule/action-texts';
+import { actionsAt } from '@/schedule/actions';
+import { type Booking } from '@/schedule/bookings';
 import { Button } from '../button';
 import { Card } from '../card';
 import { Remark } from '../lines';
@@ -33,9 +34,9 @@ export function ActionsCard({ booking, now }: { booking: Booking; now: number })
         const open = () => router.navigate({ pathname: `/appointment/[id]/${name}`, params: { id: booking.id } });
         return (
           <View key={name} style={styles.action}>
-            <Button {...LOOKS[name]} label={t(`detail.${name}`)} disabled={offline} onPress={open} />
+            <Button {...LOOKS[name]} label={t(`actions.${name}`)} disabled={offline} onPress={open} />
             <Text colour="muted" centred>
-              {t('detail.until', { when: cutOff(actions, name, now) })}
+              {t('actions.until', { when: cutOff(actions, name, now) })}
             </Text>
           </View>
         );

@@ -17,7 +17,7 @@ export function CallFacility({ facility: { phonePublic } }: { facility: Facility
     openURL(`tel:${phonePublic.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^\d+]/g, '')}`).catch(() => undefined);
   return (
     <>
-      <Button kind="outline" icon="call" label={t('detail.call')} onPress={dial} />
+      <Button kind="outline" icon="call" label={t('actions.call')} onPress={dial} />
       <Text selectable colour="muted" centred>
         {phonePublic}
       </Text>

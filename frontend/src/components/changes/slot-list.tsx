@@ -7,9 +7,10 @@ import { t } from '@/i18n';
 import { useNow, useZone } from '@/stores/clock';
 import { useView } from '@/stores/view';
 import { space } from '@/theme';
-import { refusalText } from '@/utils/action-texts';
+import { refusalText } from '@/schedule/action-texts';
 import { differsFromGermanTime, germanDay } from '@/utils/calendar';
-import { actionsAt, type Booking } from '@/utils/schedule';
+import { actionsAt } from '@/schedule/actions';
+import { type Booking } from '@/schedule/bookings';
 import { joined, longDay, longMoment, shortMoment } from '@/utils/wording';
 import { TimeRow } from '../appointments/time-row';
 import { Button } from '../button';
@@ -126,7 +127,7 @@ export function SlotList({ booking }: { booking: Booking }) {
         ListEmptyComponent={whyEmpty()}
         ListHeaderComponent={
           <View style={styles.group}>
-            <Header title={t('detail.reschedule')} />
+            <Header title={t('actions.reschedule')} />
             <Text variant="cardTitle">{t('move.insteadOf', { when: shortMoment(booking.start, now) })}</Text>
             {differsFromGermanTime(booking.start, zone) && <Remark icon="globe-outline" text={t('time.allGerman')} />}
             {hasEarlier && !refusal && (

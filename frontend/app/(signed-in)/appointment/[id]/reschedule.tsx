@@ -12,7 +12,7 @@ export default function Reschedule() {
   useEffect(() => () => useView.setState({ slotLostFor: undefined }), []);
   if (booking) return <SlotList booking={booking} />;
   return (
-    <Screen title={t('detail.reschedule')}>
+    <Screen title={t('actions.reschedule')}>
       <MissingCard />
     </Screen>
   );

@@ -1,8 +1,8 @@
 import { allowedActions, type Programme, type Slot } from '@rehab-sport/contract';
 import { t } from '@/i18n';
 import { ACTION_NAMES, cutOff, deadlineLines } from './action-texts';
-import { germanClock, weekBounds, weekOf } from './calendar';
-import { type Booking, overlap } from './schedule';
+import { germanClock, weekBounds, weekOf } from '@/utils/calendar';
+import { type Booking, overlap } from './bookings';
 
 interface Situation {
   bookings: Booking[];

@@ -1,14 +1,6 @@
-import {
-  type Actions,
-  allowedActions,
-  type Appointment,
-  HOUR_MS,
-  isOpen,
-  type Link,
-  nextAppointment,
-} from '@rehab-sport/contract';
+import { type Appointment, HOUR_MS, isOpen, type Link, nextAppointment } from '@rehab-sport/contract';
 import { t } from '@/i18n';
-import { joined } from './wording';
+import { joined } from '@/utils/wording';
 
 export interface NamedLink extends Link {
   /** The facility, and whose link it is if the facility alone would not say. */
@@ -49,15 +41,6 @@ export function toBookings(appointments: Appointment[], links: NamedLink[]): Boo
       bookings.push({ ...appointment, start: Date.parse(startsAt), end: Date.parse(endsAt), previousStart, link });
   }
   return bookings.sort((a, b) => a.start - b.start);
-}
-
-/** The server's own rule, run again for this instant. Only whether there is a free slot is taken on trust. */
-export function actionsAt({ status, startsAt, actions, link }: Booking, now: number): Actions {
-  return allowedActions(
-    { status, startsAt, hasAlternative: actions.reschedule.reason !== 'no_alternative' },
-    link.facility,
-    now,
-  );
 }
 
 export const overlap = (a: { start: number; end: number }, b: { start: number; end: number }) =>

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { SlideInDown, useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { sheetStyles } from '@/components/sheet-styles';
+import { sheetStyles } from './sheet-styles';
 
 const CLOSE_AFTER_DRAG = 90;
 const SLIDE_MS = 200;

@@ -1,7 +1,7 @@
-import { type Actions, isOpen } from '@rehab-sport/contract';
+import type { Actions } from '@rehab-sport/contract';
 import { t } from '@/i18n';
-import type { Booking } from './schedule';
-import { atMoment, shortMoment, spokenMoment } from './wording';
+import type { Booking } from './bookings';
+import { atMoment, spokenMoment } from '@/utils/wording';
 
 export type ActionName = keyof Actions;
 export const ACTION_NAMES = ['reschedule', 'cancel'] as const;
@@ -37,19 +37,4 @@ export function refusalText({ status, link }: Booking, actions: Actions, name: A
       };
     }
   }
-}
-
-/** Who moved or cancelled it, and from when. */
-export function historyLines(booking: Booking, now: number) {
-  const { status, changedBy, movedBy, previousStart, cancelReason, updatedAt } = booking;
-  const lines: string[] = [];
-  if (status === 'cancelled' && changedBy) {
-    lines.push(t(`detail.cancelled_${changedBy}`) + (cancelReason ? ` (${t(`cancel.${cancelReason}`)})` : ''));
-  }
-  if (previousStart !== undefined && movedBy)
-    lines.push(t(`detail.moved_${movedBy}`, { when: shortMoment(previousStart, now) }));
-  if (isOpen(status) && changedBy === 'facility' && movedBy !== 'facility') {
-    lines.push(t('detail.edited', { when: atMoment(Date.parse(updatedAt), now) }));
-  }
-  return lines;
 }

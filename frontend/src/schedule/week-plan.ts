@@ -1,6 +1,6 @@
 import { isOpen } from '@rehab-sport/contract';
-import { addDays, germanDay, weekBounds, weekOf, withNeighbours } from './calendar';
-import { type Booking, overlap } from './schedule';
+import { addDays, germanDay, weekBounds, weekOf, withNeighbours } from '@/utils/calendar';
+import { type Booking, overlap } from './bookings';
 
 export interface WeekEntry {
   /** A `pointer` stands at a moved appointment's old time. */

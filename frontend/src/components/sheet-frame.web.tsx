@@ -1,5 +1,5 @@
 import { Modal, StyleSheet, View } from 'react-native';
-import { sheetStyles } from '@/components/sheet-styles';
+import { sheetStyles } from './sheet-styles';
 import type { SheetFrameProps } from './sheet-frame';
 
 /** A real dialog: it holds the focus and closes on Escape. */

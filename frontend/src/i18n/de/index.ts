@@ -1,0 +1,5 @@
+import { changes } from './changes';
+import { general } from './general';
+import { week } from './week';
+
+export const de = { ...general, ...week, ...changes };
