@@ -71,7 +71,7 @@ export function useServer({ start = START, env = {} } = {}) {
   server.tables = async () =>
     (
       await server.query(
-        "select tablename from pg_tables where schemaname = 'public' and tablename not like 'kysely%' order by 1",
+        "select tablename from pg_tables where schemaname = 'public' and tablename !~ '^(kysely|applied)_' order by 1",
       )
     ).map(({ tablename }) => tablename);
   /** Every row of every table, as text. */
