@@ -9,3 +9,14 @@ export function print(command: Command, result: unknown, lines: string[]) {
 }
 
 export const showTime = (instant: string) => inGermany(Date.parse(instant)).toFormat('dd.MM.yyyy HH:mm');
+
+export const counted = (count: number, one: string, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+
+const LISTED = 50;
+
+/** A heading with its entries below it, or nothing where there are none. */
+export function section(heading: string, entries: string[]) {
+  if (entries.length === 0) return [];
+  const rest = entries.length > LISTED ? [`  ... and ${entries.length - LISTED} more (--json lists all)`] : [];
+  return [`${heading}:`, ...entries.slice(0, LISTED).map((entry) => `  ${entry}`), ...rest];
+}

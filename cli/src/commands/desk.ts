@@ -3,9 +3,9 @@ import { RECORD_KINDS, type RecordKind, type RecordsOutcome } from '@rehab-sport
 import { Argument, type Command, Option } from 'commander';
 import { call, listAll } from '../client';
 import { Failure } from '../failure';
+import { asOption } from '../options';
 import { print, showTime } from '../output';
 import { readInstant } from '../sheets/times';
-import { asOption } from './settings';
 
 async function find<Kind extends RecordKind>(kind: Kind, ref: string) {
   const [record] = await listAll(kind, { ref });

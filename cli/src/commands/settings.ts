@@ -1,20 +1,10 @@
 import type { Facility } from '@rehab-sport/contract';
 import type { FacilityKey } from '@rehab-sport/contract/schemas';
-import { type Command, InvalidArgumentError } from 'commander';
+import type { Command } from 'commander';
 import { call } from '../client';
+import { asOption } from '../options';
 import { print } from '../output';
-import { CellFault, readCount, readYesNo } from '../sheets/cells';
-
-/** Options are typed as cells are. */
-export const asOption =
-  <T>(read: (text: string) => T) =>
-  (text: string) => {
-    try {
-      return read(text);
-    } catch (fault) {
-      throw fault instanceof CellFault ? new InvalidArgumentError(`It ${fault.message}.`) : fault;
-    }
-  };
+import { readCount, readYesNo } from '../sheets/cells';
 
 const withRuleOptions = (command: Command) =>
   command

@@ -28,7 +28,16 @@ const listedProgramme = programmeReply.extend({
 export type ListedProgramme = z.infer<typeof listedProgramme>;
 export const programmePage = z.object({ programmes: z.array(listedProgramme), next });
 
-const listedSlot = slotReply.omit({ freePlaces: true }).extend({
+const slotDetails = {
+  id: true,
+  startsAt: true,
+  endsAt: true,
+  title: true,
+  trainerName: true,
+  locationName: true,
+} as const;
+
+const listedSlot = slotReply.pick(slotDetails).extend({
   ...versioned,
   locationAddress: ownAddress,
   capacity: z.int(),
@@ -40,12 +49,26 @@ const listedSlot = slotReply.omit({ freePlaces: true }).extend({
 export type ListedSlot = z.infer<typeof listedSlot>;
 export const slotPage = z.object({ slots: z.array(listedSlot), next });
 
-const listedAppointment = appointmentReply.omit({ actions: true }).extend({
-  ...versioned,
-  locationAddress: ownAddress,
-  programmeRef: z.string(),
-  slotRef: z.string().nullable(),
-});
+const listedAppointment = appointmentReply
+  .pick({
+    ...slotDetails,
+    programmeId: true,
+    facilityId: true,
+    participantRef: true,
+    slotId: true,
+    status: true,
+    previousStartsAt: true,
+    movedBy: true,
+    changedBy: true,
+    cancelReason: true,
+    updatedAt: true,
+  })
+  .extend({
+    ...versioned,
+    locationAddress: ownAddress,
+    programmeRef: z.string(),
+    slotRef: z.string().nullable(),
+  });
 export type ListedAppointment = z.infer<typeof listedAppointment>;
 export const appointmentPage = z.object({ appointments: z.array(listedAppointment), next });
 

@@ -1,0 +1,13 @@
+import { InvalidArgumentError } from 'commander';
+import { CellFault } from './sheets/cells';
+
+/** Options are typed as cells are. */
+export const asOption =
+  <T>(read: (text: string) => T) =>
+  (text: string) => {
+    try {
+      return read(text);
+    } catch (fault) {
+      throw fault instanceof CellFault ? new InvalidArgumentError(`It ${fault.message}.`) : fault;
+    }
+  };
