@@ -1,18 +1,20 @@
 import { existsSync } from 'node:fs';
 import { setFlagsFromString } from 'node:v8';
 import { DEMO_SIGN_IN, loadDemo } from './demo/load-demo';
+import { mailboxPath } from './mail/mailbox';
 import { type PreparedServer, startServer } from './server';
 
 const SHUTDOWN_GRACE_MS = 25_000;
 
 async function trialNotes(server: PreparedServer) {
-  const { dataDir, smtpUrl, port } = server.services.settings;
+  const { settings } = server.services;
+  const { dataDir, smtpUrl, publicUrl } = settings;
   const facilities = await loadDemo(server);
   return [
     `This is a trial with invented data, kept in ${dataDir}`,
     `  Demo sign-in      ${DEMO_SIGN_IN.email} / ${DEMO_SIGN_IN.password}`,
     ...facilities.map(({ name, unusedCode }) => `  Unused app code   ${unusedCode} (${name})`),
-    ...(smtpUrl ? [] : [`  Mail shows at     http://127.0.0.1:${port}/mailbox`]),
+    ...(smtpUrl ? [] : [`  Mail shows at     ${publicUrl}${mailboxPath(settings)}`]),
     '  Facility keys     demo.json in that folder',
     '',
   ];

@@ -4,6 +4,8 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 import { StartError } from './errors';
 
+const DEFAULT_HOST = '127.0.0.1';
+
 export const isLoopback = (host: string) => /^(localhost|\[?::1\]?|(::ffff:)?127(\.\d+){3})$/.test(host);
 
 const url = (protocol: RegExp, example: string) => z.url({ protocol, error: `must be an address such as ${example}` });
@@ -15,7 +17,7 @@ const isProxy = (entry: string) =>
 
 const environment = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(8001),
-  HOST: z.string().default('127.0.0.1'),
+  HOST: z.string().default(DEFAULT_HOST),
   PUBLIC_URL: url(/^https?$/, 'https://termine.example.de')
     .refine((value) => /^https?:\/\/[^/?#]+\/?$/.test(value), 'must have no path')
     .transform((value) => value.replace(/\/$/, ''))
@@ -33,6 +35,7 @@ const environment = z.object({
     .refine((value) => /^[^\n\r@]+@[^\n\r@]+$/.test(value), 'must be an e-mail address')
     .optional(),
   SUPPORT_EMAIL: z.string().refine(isEmail, 'must be an e-mail address').optional(),
+  OPERATOR_NAME: z.string().trim().max(300).optional(),
   PUSH_RELAY_URL: url(/^https?$/, 'http://127.0.0.1:8088').optional(),
   TRUST_PROXY: z
     .string()
@@ -44,19 +47,29 @@ const environment = z.object({
 
 const NEEDED_IN_PRODUCTION = ['DATABASE_URL', 'SECRET', 'OPERATOR_KEY', 'SMTP_URL', 'PUBLIC_URL'] as const;
 
-function productionFaults(given: Record<string, string | undefined>) {
+type Variables = Record<string, string | undefined>;
+
+const isHttps = (address = '') => URL.parse(address)?.protocol === 'https:';
+
+/** A blank DATABASE_URL counts too: it is a secret that failed to arrive, and real data must not land in a trial. */
+const meansProduction = ({ DATABASE_URL, NODE_ENV, PUBLIC_URL }: Variables) =>
+  DATABASE_URL !== undefined || NODE_ENV === 'production' || isHttps(PUBLIC_URL);
+
+function productionFaults(given: Variables) {
   const faults = NEEDED_IN_PRODUCTION.filter((name) => !given[name]).map((name) => `${name}: is needed in production`);
   const address = URL.parse(given.PUBLIC_URL ?? '');
   if (address?.protocol === 'http:' && !isLoopback(address.hostname))
     faults.push('PUBLIC_URL: must start with https://');
+  if (isHttps(given.PUBLIC_URL) && !isLoopback(given.HOST ?? DEFAULT_HOST) && !given.TRUST_PROXY)
+    faults.push("TRUST_PROXY: must list the proxy's addresses, or everyone behind it would share one rate limit");
   if (given.SECRET && given.SECRET === given.OPERATOR_KEY) faults.push('OPERATOR_KEY: must differ from SECRET');
   return faults;
 }
 
 /** Names every wrong setting at once. A blank one counts as not set. */
-export function readEnvironment(variables: Record<string, string | undefined>) {
+export function readEnvironment(variables: Variables) {
   const given = Object.fromEntries(Object.entries(variables).filter(([, value]) => value?.trim()));
-  const trial = !given.DATABASE_URL && given.NODE_ENV !== 'production';
+  const trial = !meansProduction(variables);
   const { data: env, error } = environment.safeParse(given);
   const faults = [
     ...(error?.issues ?? []).map(({ path, message }) => `${path.join('.')}: ${message}`),
@@ -78,9 +91,11 @@ export function readEnvironment(variables: Record<string, string | undefined>) {
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? `Rehab Sport <no-reply@${new URL(publicUrl).hostname}>`,
     supportEmail: env.SUPPORT_EMAIL ?? (trial ? 'support@example.org' : null),
+    operatorName: env.OPERATOR_NAME ?? null,
     pushRelayUrl: env.PUSH_RELAY_URL,
     push: env.PUSH_RELAY_URL ? 'relay' : trial ? 'socket' : 'none',
-    trustProxy: env.TRUST_PROXY,
+    // In production, only a proxy on this machine can reach a loopback address.
+    trustProxy: env.TRUST_PROXY ?? (!trial && isLoopback(env.HOST) && 'loopback'),
   } as const;
 }
 

@@ -2,8 +2,9 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { SECRETS } from '../../testing/server-process';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { SECRETS, startServerProcess } from '../../testing/server-process';
+import { createApp } from '../src/app';
 import { DEMO_SIGN_IN, loadDemo } from '../src/demo/load-demo';
 import { startServer } from '../src/server';
 import { readEnvironment } from '../src/settings';
@@ -77,6 +78,19 @@ describe('a trial', () => {
   });
 });
 
+test('a trial under a public address shows its mail only with the key that it prints', async () => {
+  const dataDir = mkdtempSync(join(tmpdir(), 'rehab-trial-'));
+  const server = await startServerProcess({ DATA_DIR: dataDir, PUBLIC_URL: 'http://probe.example.org' });
+  onTestFinished(() => server.stop().then(() => rmSync(dataDir, { recursive: true })));
+  const [, printed] = /http:\/\/probe\.example\.org(\/mailbox\S*)/.exec(server.output());
+  const statuses = [];
+  for (const path of [printed, '/mailbox', '/mailbox?key=', `${printed}x`]) {
+    statuses.push((await fetch(server.url + path)).status);
+  }
+  expect(statuses).toEqual([200, 404, 404, 404]);
+  expect((await ok(caller(server.url).get('/config'))).mailbox).toBe(false);
+});
+
 describe('production settings', () => {
   const good = {
     ...SECRETS,
@@ -97,6 +111,27 @@ describe('production settings', () => {
     expect(() => readEnvironment({ NODE_ENV: 'production' })).toThrow(
       /DATABASE_URL[^]*SECRET[^]*OPERATOR_KEY[^]*SMTP_URL[^]*PUBLIC_URL/,
     );
+  });
+
+  test.each([
+    [{ ...good, DATABASE_URL: undefined }],
+    [{ ...good, DATABASE_URL: ' ' }],
+    [{ DATABASE_URL: '' }],
+    [{ PUBLIC_URL: good.PUBLIC_URL }],
+  ])('without a database never start a trial (%#)', (incomplete) => {
+    expect(() => readEnvironment(incomplete)).toThrow('DATABASE_URL: is needed');
+  });
+
+  test('tell the visitors behind a proxy apart, and believe no header of their own', async () => {
+    async function visitorSeenWith(variables, remoteAddress) {
+      const app = createApp(readEnvironment(variables), process.stdout).get('/', ({ ip }) => ip);
+      return (await app.inject({ url: '/', remoteAddress, headers: { 'x-forwarded-for': '192.0.2.1, 192.0.2.7' } }))
+        .body;
+    }
+    expect(await visitorSeenWith(good, '127.0.0.1')).toBe('192.0.2.7');
+    expect(await visitorSeenWith({ ...good, HOST: '0.0.0.0', TRUST_PROXY: '10.0.0.2' }, '10.0.0.2')).toBe('192.0.2.7');
+    expect(await visitorSeenWith({}, '127.0.0.1')).toBe('127.0.0.1');
+    expect(() => readEnvironment({ ...good, HOST: '0.0.0.0' })).toThrow('TRUST_PROXY:');
   });
 
   test.each([

@@ -51,7 +51,7 @@ export function useServer({ start = START, env = {} } = {}) {
     server.relay = await startRelay();
     const database = inject('postgres') ? { DATABASE_URL: (await createDatabase(inject('postgres'))).url } : {};
     const addresses = {
-      PUBLIC_URL: 'https://termine.example.org',
+      PUBLIC_URL: `${inject('postgres') ? 'https' : 'http'}://termine.example.org`,
       SMTP_URL: server.mail.url,
       PUSH_RELAY_URL: server.relay.url,
     };
