@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -49,6 +50,7 @@ export function createApp({ trustProxy }: Pick<Settings, 'trustProxy'>, logTo: {
 }
 
 async function apiRoutes(api: Api, services: Services, hub: Hub) {
+  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
   api.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
     done();
