@@ -7,12 +7,11 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
-/** @param {string} command @param {{ cwd?: string }} [options] */
+/** Shows the command's own output only if it fails. @param {string} command @param {{ cwd?: string }} [options] */
 export function run(command, { cwd = '.' } = {}) {
-  // Standard output is kept for results, such as the name that `npm pack` prints.
-  const { status } = spawnSync(command, { shell: true, cwd: join(ROOT, cwd), stdio: ['inherit', 2, 2] });
+  const { status, stdout, stderr } = spawnSync(command, { shell: true, cwd: join(ROOT, cwd), maxBuffer: Infinity });
   if (status !== 0) {
-    console.error(`Failed: ${command}`);
+    console.error(`${stdout}${stderr}Failed: ${command}`);
     process.exit(status ?? 1);
   }
 }
@@ -38,6 +37,7 @@ export async function whenStale({ doing, output, sources, settings }, work) {
   const stamp = join(ROOT, 'node_modules/.cache/built', output.replace(/\W/g, '-'));
   if (existsSync(join(ROOT, output)) && existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) return;
 
+  // Standard output is kept for results, such as the name that `npm pack` prints.
   console.error(`${doing} ...`);
   rmSync(stamp, { force: true });
   await work();
