@@ -1,16 +1,18 @@
 import { germanDate } from '@rehab-sport/contract';
 import {
   appointmentPage,
-  changesQuery,
-  changesReply,
+  appointmentPageQuery,
+  type AppointmentPageQuery,
   PAGE_SIZE,
   type PageQuery,
   pageQuery,
   programmePage,
   slotPage,
+  timeReply,
 } from '@rehab-sport/contract/schemas';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { asFacility } from '../db/access';
+import { iso } from '../db/tables';
 import type { Api } from '../http/api';
 import { selectProgrammes, withStanding } from '../programmes/queries';
 import type { Services } from '../services';
@@ -32,12 +34,13 @@ function periodFilters(table: 'programme' | 'slot' | 'appointment', { from, to }
 async function readPage<Tables, From extends keyof Tables, Row extends { ref: string }>(
   table: 'programme' | 'slot' | 'appointment',
   select: SelectQueryBuilder<Tables, From, Row>,
-  query: PageQuery,
+  query: AppointmentPageQuery,
 ) {
   const ref = sql.ref(`${table}.ref`);
   const filters = [
     sql`${ref} > ${query.after ?? ''}`,
     query.ref && sql`${ref} = ${query.ref}`,
+    query.slotRef && sql`slot_id = (select id from slot where slot.ref = ${query.slotRef})`,
     ...periodFilters(table, query),
   ];
   const rows = await select
@@ -49,6 +52,8 @@ async function readPage<Tables, From extends keyof Tables, Row extends { ref: st
 }
 
 export function listRoutes(api: Api, { db, now }: Services) {
+  api.get('/facility/time', { schema: { response: { 200: timeReply } } }, async () => ({ serverTime: iso(now()) }));
+
   api.get(
     '/facility/programmes',
     { schema: { querystring: pageQuery, response: { 200: programmePage } } },
@@ -76,7 +81,7 @@ export function listRoutes(api: Api, { db, now }: Services) {
 
   api.get(
     '/facility/appointments',
-    { schema: { querystring: pageQuery, response: { 200: appointmentPage } } },
+    { schema: { querystring: appointmentPageQuery, response: { 200: appointmentPage } } },
     ({ facilityId, query }) =>
       asFacility(db, facilityId, async (tx) => {
         const select = tx
@@ -90,32 +95,6 @@ export function listRoutes(api: Api, { db, now }: Services) {
           ]);
         const { rows, next } = await readPage('appointment', select, query);
         return { appointments: rows, next };
-      }),
-  );
-
-  api.get(
-    '/facility/changes',
-    { schema: { querystring: changesQuery, response: { 200: changesReply } } },
-    ({ facilityId, query }) =>
-      asFacility(db, facilityId, async (tx) => {
-        const after = Number(query.after ?? 0);
-        const changes = await tx
-          .selectFrom('participantChange')
-          .innerJoin('participant', 'participant.id', 'participantChange.participantId')
-          .select([
-            'number',
-            'kind',
-            'changedAt',
-            'appointmentId',
-            'appointmentRef',
-            'participant.ref as participantRef',
-          ])
-          .select(['version', 'startsAt', 'slotRef', 'previousStartsAt', 'previousSlotRef', 'cancelReason'])
-          .where('number', '>', after)
-          .orderBy('number')
-          .limit(sql.lit(PAGE_SIZE))
-          .execute();
-        return { changes, next: String(changes.at(-1)?.number ?? after) };
       }),
   );
 }

@@ -5,9 +5,10 @@ import { publish } from '../events/publish';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { codeRoutes } from './code-routes';
+import { feedRoute } from './feed-route';
 import { replaceFacilityKey } from './keys';
 import { listRoutes } from './list-routes';
-import { messageRoute } from './message-route';
+import { messageRoutes } from './message-routes';
 import { recordRoutes } from './records/routes';
 import { removalRoutes } from './removal-routes';
 
@@ -37,7 +38,15 @@ function settingsRoutes(api: Api, { db }: Services) {
 }
 
 export function facilityRoutes(api: Api, services: Services) {
-  for (const addRoutes of [settingsRoutes, recordRoutes, listRoutes, removalRoutes, codeRoutes, messageRoute]) {
+  for (const addRoutes of [
+    settingsRoutes,
+    recordRoutes,
+    listRoutes,
+    feedRoute,
+    removalRoutes,
+    codeRoutes,
+    messageRoutes,
+  ]) {
     addRoutes(api, services);
   }
 }

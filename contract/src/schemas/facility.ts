@@ -16,6 +16,10 @@ export const facilitiesReply = z.object({ facilities: z.array(facilityReply) });
 export const refParams = z.object({ ref });
 export const pageQuery = periodQuery.extend({ after: ref.optional(), ref: ref.optional() });
 export type PageQuery = z.output<typeof pageQuery>;
+export const appointmentPageQuery = pageQuery.extend({ slotRef: ref.optional() });
+export type AppointmentPageQuery = z.output<typeof appointmentPageQuery>;
+
+export const timeReply = z.object({ serverTime: z.iso.datetime() });
 
 const next = z.string().nullable().describe('Pass as `after` for the next page; null on the last one');
 const versioned = { ref: z.string(), version: z.int() };
@@ -75,11 +79,11 @@ export const appointmentPage = z.object({ appointments: z.array(listedAppointmen
 export const changesQuery = z.object({
   after: z
     .string()
-    .regex(/^\d{1,9}$/, 'must be a `next` value')
+    .regex(/^\d{1,15}$/, 'must be a `next` value')
     .optional(),
 });
 const participantChange = z.object({
-  number: z.int(),
+  number: z.int().describe('Rises with each change. After a restore from a dump it leaps, beyond 32 bits'),
   kind: z.enum(['rescheduled', 'cancelled']),
   changedAt: z.iso.datetime(),
   appointmentId: z.uuid(),

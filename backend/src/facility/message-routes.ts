@@ -19,7 +19,7 @@ async function findRecipient(tx: Db, ref: string) {
   return id;
 }
 
-export function messageRoute(api: Api, { db, now }: Services) {
+export function messageRoutes(api: Api, { db, now }: Services) {
   api.post(
     '/facility/messages',
     { schema: { body: messageBody, response: { 201: sentMessageReply } } },
