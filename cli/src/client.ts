@@ -1,36 +1,67 @@
 import type { ErrorReply } from '@rehab-sport/contract';
-import type { ListedAppointment, ListedProgramme, ListedSlot, RecordKind } from '@rehab-sport/contract/schemas';
+import type {
+  AppointmentPageQuery,
+  ListedAppointment,
+  ListedProgramme,
+  ListedSlot,
+  RecordKind,
+} from '@rehab-sport/contract/schemas';
 import { Failure } from './failure';
+import { brokenOff, foreignReply } from './no-answer';
 
 const DEFAULT_URL = 'http://127.0.0.1:8001';
 
-export async function call<Reply>(method: string, path: string, body?: unknown): Promise<Reply> {
+function readAccess() {
   const key = process.env.REHAB_KEY?.trim();
   const base = (process.env.REHAB_URL?.trim() || DEFAULT_URL).replace(/(\/api)?\/?$/, '');
   if (!key || !/^[ -~]+$/.test(key))
     throw new Failure('usage', "Set REHAB_KEY to the facility's key (the operator key for `create`).");
   if (!/^https?:\/\//.test(base)) throw new Failure('usage', 'REHAB_URL must start with https:// or http://');
+  return { key, base };
+}
 
-  let reply: unknown;
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** `ifUnsure` says what to do if a write gets no answer. It is needed where sending it again would act twice. */
+export async function call<Reply>(
+  method: string,
+  path: string,
+  body?: unknown,
+  ifUnsure = 'Sending it again is safe.',
+): Promise<Reply> {
+  const { key, base } = readAccess();
+  const onlyReads = method === 'GET' || path.includes('dryRun=true');
+  const attempt = { base, ifUnsure: onlyReads ? undefined : ifUnsure };
+
   let response: Response;
+  let reply: unknown;
   try {
     response = await fetch(`${base}/api${path}`, {
       method,
       headers: { authorization: `Bearer ${key}`, 'content-type': 'application/json' },
       body: JSON.stringify(body),
     });
-    reply = response.status === 204 ? undefined : await response.json();
-  } catch {
-    throw new Failure('unreachable', `No answer from the server at ${base}. Check REHAB_URL.`);
+    reply = parseJson(await response.text());
+  } catch (error) {
+    throw brokenOff(attempt, error);
   }
-  if (response.ok) return reply as Reply;
-  const { code, message, problems } = reply as ErrorReply;
-  throw new Failure(
-    response.status >= 500 ? 'unreachable' : code,
-    response.status === 401 ? `REHAB_KEY: ${message}` : message,
-    problems,
-  );
+  const { ok, status } = response;
+  if (status === 204 || (ok && reply)) return reply as Reply;
+
+  const { code, message, problems } = (reply ?? {}) as Partial<ErrorReply>;
+  if (typeof code !== 'string' || typeof message !== 'string') throw foreignReply(attempt, status);
+  throw new Failure(status >= 500 ? 'unreachable' : code, status === 401 ? `REHAB_KEY: ${message}` : message, problems);
 }
+
+/** The server's clock decides what has started, not that of the desk's computer. */
+export const serverNow = async () =>
+  Date.parse((await call<{ serverTime: string }>('GET', '/facility/time')).serverTime);
 
 export interface Listed {
   programmes: ListedProgramme;
@@ -38,8 +69,9 @@ export interface Listed {
   appointments: ListedAppointment;
 }
 
-export async function listAll<Kind extends RecordKind>(kind: Kind, filter: { from?: string; ref?: string } = {}) {
-  const rows: Listed[Kind][] = [];
+type Filter = Omit<AppointmentPageQuery, 'after'>;
+
+export async function* listPages<Kind extends RecordKind>(kind: Kind, filter: Filter = {}) {
   let after: string | null = null;
   do {
     const query: URLSearchParams = new URLSearchParams(after === null ? filter : { ...filter, after });
@@ -47,8 +79,14 @@ export async function listAll<Kind extends RecordKind>(kind: Kind, filter: { fro
       'GET',
       `/facility/${kind}?${query}`,
     );
-    rows.push(...page[kind]);
+    const rows: Listed[Kind][] = page[kind];
+    yield rows;
     after = page.next;
   } while (after !== null);
+}
+
+export async function listAll<Kind extends RecordKind>(kind: Kind, filter: Filter = {}) {
+  const rows: Listed[Kind][] = [];
+  for await (const page of listPages(kind, filter)) rows.push(...page);
   return rows;
 }

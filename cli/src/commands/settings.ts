@@ -37,7 +37,15 @@ export function addSettingsCommands(facility: Command) {
     .requiredOption('--name <name>')
     .requiredOption('--address <address>');
   withRuleOptions(create).action(async (options: Partial<Facility>) =>
-    printKey(create, await call('POST', '/operator/facilities', { ...DEFAULT_RULES, ...asBody(options) })),
+    printKey(
+      create,
+      await call(
+        'POST',
+        '/operator/facilities',
+        { ...DEFAULT_RULES, ...asBody(options) },
+        'Look for it with `list` before you create it again.',
+      ),
+    ),
   );
 
   const set = facility
@@ -63,7 +71,12 @@ export function addSettingsCommands(facility: Command) {
   replaceKey.action(async ({ id }: { id?: string }) =>
     printKey(
       replaceKey,
-      await call('POST', id ? `/operator/facilities/${encodeURIComponent(id)}/key` : '/facility/key'),
+      await call(
+        'POST',
+        id ? `/operator/facilities/${encodeURIComponent(id)}/key` : '/facility/key',
+        undefined,
+        'If the old key no longer works, the operator makes a new one with `replace-key --id`.',
+      ),
     ),
   );
 
