@@ -2,10 +2,11 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import '@/platform/crash-reports';
+import { TapGuard } from '@/components/tap-guard';
 import { Shell } from '@/platform/shell';
 import { useFontsReady } from '@/platform/typography';
 import { listenToPushes, useOpenTappedPush } from '@/push/taps';
+import '@/services/crash-reports';
 import { stayInSync } from '@/services/stay-in-sync';
 import { useSession } from '@/stores/session';
 
@@ -36,6 +37,7 @@ export default function RootLayout() {
           <Stack.Screen name="auth" />
         </Stack.Protected>
       </Stack>
+      <TapGuard />
     </Shell>
   );
 }

@@ -18,7 +18,7 @@ globalThis.HermesInternal = { hasPromise: () => true, enablePromiseRejectionTrac
 function startWith(dsn) {
   jest.resetModules();
   process.env.EXPO_PUBLIC_SENTRY_DSN = dsn;
-  return { ...require('@/platform/crash-reports'), sentry: require('@sentry/react-native') };
+  return { ...require('@/services/crash-reports'), sentry: require('@sentry/react-native') };
 }
 
 afterEach(() => delete process.env.EXPO_PUBLIC_SENTRY_DSN);

@@ -2,7 +2,7 @@ import { launch, press, screen, signedInBefore } from './support/app';
 import { server } from './support/server';
 
 const mockReportCrash = jest.fn();
-jest.mock('@/platform/crash-reports', () => ({ reportCrash: mockReportCrash, sendsCrashReports: true }));
+jest.mock('@/services/crash-reports', () => ({ reportCrash: mockReportCrash, sendsCrashReports: true }));
 
 const CRASH_TITLE = 'Something went wrong';
 const nextCard = () => screen.getByRole('button', { name: /^Next appointment, Wednesday 9 June/ });

@@ -1,5 +1,6 @@
 import { happen, launch, press, screen, signedInBefore } from './support/app';
 import { CACHE_FILE, disk } from './support/disk';
+import { phone } from './support/phone';
 import { server } from './support/server';
 
 beforeEach(async () => {
@@ -42,13 +43,7 @@ test('a slow old list does not bring back what the participant has cancelled sin
 });
 
 test('the socket closes in the background, and the foreground brings what was missed', async () => {
-  const { AppState } = require('react-native');
-  const becomes = (state) =>
-    happen(() => {
-      AppState.currentState = state;
-      for (const [event, listener] of AppState.addEventListener.mock.calls) if (event === 'change') listener(state);
-    });
-
+  const becomes = (state) => happen(() => phone.setAppState(state));
   await becomes('background');
   expect(server.sockets.size).toBe(0);
   server.cancelAsFacility('water');

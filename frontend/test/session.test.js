@@ -14,7 +14,7 @@ async function launchWithToken(days) {
 test('a young token is left alone', async () => {
   const token = await launchWithToken(89);
   expect(storedToken()).toBe(token);
-  expect(server.calls).not.toContain('renew');
+  expect(server.calls).not.toContain('POST /auth/renew');
 });
 
 test('an older token is renewed in the keychain, and the open socket uses the new one', async () => {
@@ -46,7 +46,7 @@ test("a phone's clock that runs days ahead does not end a sign-in", async () => 
   server.clockAhead = -3 * DAY_MS;
   await launchWithToken(-1);
   expect(screen.getPathname()).toBe('/');
-  expect(server.calls).toContain('renew');
+  expect(server.calls).toContain('POST /auth/renew');
 });
 
 test('a reply that arrives after signing out leaves nothing on the phone', async () => {

@@ -3,7 +3,7 @@ import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useServerConfig } from '@/hooks/use-server-config';
 import { t } from '@/i18n';
-import { sendsCrashReports } from '@/platform/crash-reports';
+import { sendsCrashReports } from '@/services/crash-reports';
 
 const TOPICS = (['kept', 'where', 'who', 'push', 'crash', 'rights'] as const).filter(
   (topic) => topic !== 'crash' || sendsCrashReports,

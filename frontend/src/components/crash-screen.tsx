@@ -3,7 +3,7 @@ import { hide } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { t } from '@/i18n';
-import { reportCrash } from '@/platform/crash-reports';
+import { reportCrash } from '@/services/crash-reports';
 import { useConnection } from '@/stores/connection';
 import { forgetSynced } from '@/stores/synced';
 import { useView } from '@/stores/view';

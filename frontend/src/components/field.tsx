@@ -22,7 +22,7 @@ export interface FieldProps<Values extends FieldValues> extends TextInputProps {
 export function FieldError({ text }: { text: string | undefined }) {
   useAnnouncement(text);
   return text ? (
-    <Text role="alert" aria-live="polite" variant="strong" colour="red">
+    <Text role="alert" variant="strong" colour="red">
       {text}
     </Text>
   ) : null;

@@ -1,9 +1,15 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Android and browsers read out `aria-live` regions by themselves. iOS has to be told. */
+/**
+ * Has the phone's screen reader say `text`, while its screen is in front. A live region would not do: iOS has none, and
+ * on Android a Text ignores it and a View without a look of its own is flattened away. Browsers read out `role="alert"`.
+ */
 export function useAnnouncement(text: string | undefined) {
-  useEffect(() => {
-    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
-  }, [text]);
+  useFocusEffect(
+    useCallback(() => {
+      if (text && Platform.OS !== 'web') AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+    }, [text]),
+  );
 }

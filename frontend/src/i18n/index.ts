@@ -1,6 +1,6 @@
 import { type Language, LANGUAGES } from '@rehab-sport/contract';
+import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { preferredLanguages } from '@/platform/preferred-languages';
 import { remembered } from '@/utils/remembered';
 import { de } from './de';
 import { en } from './en';
@@ -13,7 +13,10 @@ declare module 'i18next' {
 
 const isOurs = (code: string | null): code is Language => LANGUAGES.some((known) => known === code);
 
-export const language: Language = preferredLanguages().find(isOurs) ?? 'en';
+export const language: Language =
+  getLocales()
+    .map(({ languageCode }) => languageCode)
+    .find(isOurs) ?? 'en';
 
 const i18n = createInstance();
 void i18n.init({

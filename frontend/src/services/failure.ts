@@ -1,11 +1,17 @@
-import type { ErrorCode } from '@rehab-sport/contract';
+import { ERROR_STATUS, type ErrorCode } from '@rehab-sport/contract';
 import { t } from '@/i18n';
 
-/** `offline`: nothing was sent. `no_reply`: the request may or may not have arrived. */
+/**
+ * `offline`: nothing was sent. `no_reply`: the request may or may not have arrived.
+ * A newer server may answer with a code that is none of these.
+ */
+export type FailureCode = ErrorCode | 'offline' | 'no_reply' | (string & {});
+
 export class RequestFailure extends Error {
   constructor(
-    readonly code: ErrorCode | 'offline' | 'no_reply',
-    readonly retryAfterSeconds = 0,
+    readonly code: FailureCode,
+    readonly serverMessage?: string,
+    readonly retryAfterSeconds?: number,
   ) {
     super(code);
   }
@@ -15,18 +21,27 @@ export const codeOf = (error: unknown) => (error instanceof RequestFailure ? err
 
 export const isUnreachable = (error: unknown) => codeOf(error) === 'offline' || codeOf(error) === 'no_reply';
 
+const WORDED = [
+  'offline',
+  'no_reply',
+  'wrong_credentials',
+  'code_invalid',
+  'code_used',
+  'invalid_input',
+  'not_found',
+] as const;
+
+function reasonText({ code, serverMessage }: RequestFailure) {
+  const worded = WORDED.find((known) => known === code);
+  if (worded) return t(`errors.${worded}`);
+  return code in ERROR_STATUS || !serverMessage ? t('errors.other') : serverMessage;
+}
+
+/** In her language if the app knows the code, and otherwise in the server's own words. */
 export function failureText(error: unknown) {
-  if (isUnreachable(error)) return t('errors.offline');
   if (!(error instanceof RequestFailure)) return t('errors.other');
-  switch (error.code) {
-    case 'too_many_attempts':
-      return t('errors.waitMinutes', { count: Math.ceil(error.retryAfterSeconds / 60) });
-    case 'wrong_credentials':
-    case 'code_invalid':
-    case 'code_used':
-    case 'invalid_input':
-      return t(`errors.${error.code}`);
-    default:
-      return t('errors.other');
-  }
+  const wait = t('errors.waitMinutes', { count: Math.ceil((error.retryAfterSeconds ?? 1) / 60) });
+  if (error.code === 'too_many_attempts') return wait;
+  const wasLastAttempt = error.retryAfterSeconds && (error.code === 'code_invalid' || error.code === 'code_used');
+  return wasLastAttempt ? `${reasonText(error)}\n${wait}` : reasonText(error);
 }

@@ -29,11 +29,11 @@ http.interceptors.response.use(
   },
   (error: AxiosError<Partial<ErrorReply> | undefined> | RequestFailure) => {
     if (error instanceof RequestFailure) throw error;
-    const { code, retryAfterSeconds } = error.response?.data ?? {};
+    const { code, message, retryAfterSeconds } = error.response?.data ?? {};
     if (!code || code === 'unavailable') throw new RequestFailure('no_reply');
     // Only our server's own word about the current token ends a sign-in.
     if (code === 'session_expired' && error.config?.headers.Authorization === bearer(useSession.getState().token))
       endSession('expired');
-    throw new RequestFailure(code, retryAfterSeconds);
+    throw new RequestFailure(code, message, retryAfterSeconds);
   },
 );

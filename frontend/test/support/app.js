@@ -1,9 +1,9 @@
 // Starts the real routes from nothing, as a phone does, and works them as a person does.
 import { dirname } from 'node:path';
 import { CACHE_FILE, disk } from './disk';
-import { phone } from './phone';
-import { tokenLasting } from './records';
-import { PASSWORD, server } from './server';
+import { connectReactNative, phone } from './phone';
+import { PASSWORD, tokenLasting } from './records';
+import { server } from './server';
 
 // The library is loaded anew inside each test, where it may not add hooks.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
@@ -41,6 +41,7 @@ export async function launch(initialUrl = '/') {
   quit();
   jest.resetModules();
   library = require('expo-router/testing-library');
+  connectReactNative(require('react-native'));
   running = library.renderRouter(dirname(require.resolve('../../app/_layout')), { initialUrl });
   await happen();
 }

@@ -8,7 +8,10 @@ const FRESH = () => ({
   allowsNotifications: true,
   permissionGranted: false,
   lastResponse: null,
-  listeners: { network: new Set(), received: new Set(), response: new Set() },
+  appState: 'active',
+  /** What the screen reader was told to say. */
+  spoken: [],
+  listeners: { appState: new Set(), network: new Set(), received: new Set(), response: new Set() },
 });
 
 const emit = (name, value) => phone.listeners[name].forEach((listener) => listener(value));
@@ -29,12 +32,23 @@ export const phone = {
     phone.hasNetwork = isConnected;
     emit('network', { isConnected });
   },
+  setAppState(state) {
+    phone.appState = state;
+    emit('appState', state);
+  },
   receive: (push) => emit('received', notification(push)),
   tapNotification(push) {
     phone.lastResponse = { notification: notification(push) };
     emit('response', phone.lastResponse);
   },
 };
+
+/** React Native's own mocks do nothing, and each launch of the app has new ones. */
+export function connectReactNative({ AccessibilityInfo, AppState }) {
+  AccessibilityInfo.announceForAccessibilityWithOptions = (text) => phone.spoken.push(text);
+  AppState.addEventListener = (_change, listener) => listenTo('appState')(listener);
+  Object.defineProperty(AppState, 'currentState', { get: () => phone.appState });
+}
 
 export const localization = {
   getLocales: () => [{ languageCode: 'en' }],

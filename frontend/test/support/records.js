@@ -1,6 +1,8 @@
 // What the server holds at the start of each test. German time is two hours ahead of these.
 import { allowedActions, DAY_MS, HOUR_MS } from '@rehab-sport/contract';
 
+export const PASSWORD = 'correct horse';
+
 const LONG_AGO = '2027-05-03T08:00:00.000Z';
 const OWNER = { facilityId: 'facility-1', participantRef: 'P-4711' };
 

@@ -1,26 +1,9 @@
-// The server in memory, in place of services/api and services/event-socket. Its events are fired by hand.
-import { hourFrom, startingData, startingSlots, tokenLasting, withActions } from './records';
-
-export const PASSWORD = 'correct horse';
-
-const copyOf = (value) => value && JSON.parse(JSON.stringify(value));
-
-function refuse(code) {
-  // Loaded late, since each launch of the app has its own copy of the class.
-  const { RequestFailure } = require('@/services/failure');
-  throw new RequestFailure(code);
-}
-
-const find = (id) => server.data.appointments.find((appointment) => appointment.id === id) ?? refuse('not_found');
-
-function edit(id, changedBy, change) {
-  const stored = find(id);
-  const moved = change.startsAt && { status: 'rescheduled', previousStartsAt: stored.startsAt, movedBy: changedBy };
-  return Object.assign(stored, withActions({ ...stored, ...moved, ...change, changedBy, version: stored.version + 1 }));
-}
-
-const editAsParticipant = (id, version, change) =>
-  find(id).version === version ? edit(id, 'participant', change) : refuse('appointment_changed');
+// The server in memory. It answers axios in place of the network, and its events are fired by hand.
+import { accountRoutes } from './account-routes';
+import { changeRoutes } from './change-routes';
+import { listRoutes } from './list-routes';
+import { hourFrom, startingData, startingSlots, withActions } from './records';
+import { Refusal, withId } from './refusal';
 
 export const server = {
   reset() {
@@ -28,19 +11,33 @@ export const server = {
       data: startingData(),
       slots: startingSlots(),
       devices: [],
-      /** The name of each call so far. */
+      /** Each gets `{ id, body, query }`, and returns its reply or calls `refuse`. A test may replace any. */
+      routes: { ...accountRoutes(server), ...listRoutes(server), ...changeRoutes(server) },
+      /** The route of each request so far, such as 'POST /appointments/:id/cancel'. */
       calls: [],
       reachable: true,
+      sessionEnded: false,
       clockAhead: 0,
       sockets: new Set(),
       gate: undefined,
     });
   },
   fire: (frame) => server.sockets.forEach(({ onFrame }) => onFrame(frame)),
-  moveAsFacility: (id, start) => edit(id, 'facility', hourFrom(start)),
-  cancelAsFacility: (id) => edit(id, 'facility', { status: 'cancelled' }),
+  dropSockets: () => server.sockets.forEach(({ onDrop }) => onDrop()),
 
-  /** Calls made during `work` are answered as things stand then, but arrive only when the result is called. */
+  find: (id) => withId(server.data.appointments, id),
+  edit(id, changedBy, change) {
+    const stored = server.find(id);
+    const moved = change.startsAt && { status: 'rescheduled', previousStartsAt: stored.startsAt, movedBy: changedBy };
+    return Object.assign(
+      stored,
+      withActions({ ...stored, ...moved, ...change, changedBy, version: stored.version + 1 }),
+    );
+  },
+  moveAsFacility: (id, start) => server.edit(id, 'facility', hourFrom(start)),
+  cancelAsFacility: (id) => server.edit(id, 'facility', { status: 'cancelled' }),
+
+  /** Requests made during `work` are answered as things stand then, but arrive only when the result is called. */
   async delayRepliesTo(work) {
     let deliver;
     server.gate = new Promise((resolve) => (deliver = resolve));
@@ -48,71 +45,50 @@ export const server = {
     server.gate = undefined;
     return deliver;
   },
+
+  /** The next request to this route takes effect, but the connection breaks before its reply. */
+  loseReplyTo(route) {
+    const answer = server.routes[route];
+    server.routes[route] = (request) => {
+      server.routes[route] = answer;
+      answer(request);
+      throw new BrokenConnection();
+    };
+  },
 };
 
-const asCall = (name, answer) =>
-  async function call(...inputs) {
-    server.calls.push(name);
-    if (!server.reachable) refuse('offline');
-    const reply = copyOf(answer(...inputs));
-    await server.gate;
-    return reply;
-  };
+class BrokenConnection extends Error {}
 
-const calls = (answers) =>
-  Object.fromEntries(Object.entries(answers).map(([name, answer]) => [name, asCall(name, answer)]));
+function routeOf({ method, url }) {
+  const asked = `${method.toUpperCase()} ${url}`;
+  if (asked in server.routes) return { route: asked };
+  const id = url.split('/')[2];
+  return { route: asked.replace(`/${id}`, '/:id'), id };
+}
 
-const signIn = (email, password) =>
-  email === server.data.account.email && password === PASSWORD ? tokenLasting(90) : refuse('wrong_credentials');
-
-const accept = () => undefined;
-const withId = (records, id) => records.find((record) => record.id === id) ?? refuse('not_found');
-
-export const api = {
-  accounts: calls({
-    signUp: accept,
-    signIn,
-    checkVerified: signIn,
-    resendVerification: accept,
-    requestReset: accept,
-    renew: () => tokenLasting(90),
-    signOut: accept,
-    getAccount: () => server.data.account,
-    exportData: () => server.data,
-    deleteAccount: (password) => void signIn(server.data.account.email, password),
-    getConfig: () => server.data.config,
-  }),
-  facilities: calls({
-    redeemCode: () => refuse('code_invalid'),
-    listLinks: () => server.data.links,
-    nameLink: (id, label) => void (withId(server.data.links, id).label = label),
-    removeLink: (id) => void (server.data.links = server.data.links.filter((link) => link.id !== id)),
-    listProgrammes: () => server.data.programmes,
-    listMessages: () => server.data.messages,
-    markRead: (id) => void (withId(server.data.messages, id).read = true),
-  }),
-  schedule: calls({
-    listAppointments: () => ({
-      appointments: server.data.appointments,
-      serverTime: new Date(Date.now() + server.clockAhead).toISOString(),
-    }),
-    getAppointment: find,
-  }),
-  changes: calls({
-    listSlots: () => server.slots,
-    reschedule(id, slotId, { version }) {
-      const slot = server.slots.find((offered) => offered.id === slotId) ?? refuse('slot_unavailable');
-      return editAsParticipant(id, version, { slotId, ...hourFrom(slot.startsAt) });
-    },
-    cancel: (id, reason, { version }) =>
-      editAsParticipant(id, version, { status: 'cancelled', cancelReason: reason ?? null }),
-  }),
-  notifications: calls({
-    getPrefs: () => server.data.prefs,
-    setPrefs: (prefs) => (server.data.prefs = prefs),
-    registerDevice: (token, platform) => void server.devices.push({ token, platform }),
-  }),
-};
+/** An adapter for axios, which rejects as its own do: with the request's `config`, and the `response` if there was one. */
+export async function answerRequest(config) {
+  const { route, id } = routeOf(config);
+  const { gate } = server;
+  server.calls.push(route);
+  try {
+    if (!server.reachable) throw new BrokenConnection();
+    if (server.sessionEnded && config.headers.Authorization) throw new Refusal({ code: 'session_expired' });
+    const reply = server.routes[route]({
+      id,
+      body: config.data && JSON.parse(config.data),
+      query: config.params ?? {},
+    });
+    return { status: 200, headers: {}, config, data: JSON.stringify(reply?.then ? await reply : reply) ?? '' };
+  } catch (error) {
+    if (error instanceof Refusal) throw { config, response: { headers: {}, data: JSON.stringify(error.reply) } };
+    // The app would take a fault of the stand-in for a broken connection.
+    if (!(error instanceof BrokenConnection)) console.error(route, error);
+    throw { config };
+  } finally {
+    await gate;
+  }
+}
 
 export function openEventSocket(handlers) {
   server.sockets.add(handlers);

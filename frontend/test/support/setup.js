@@ -1,9 +1,13 @@
 import { disk, fileSystem as mockFileSystem } from './disk';
 import * as mockSystem from './phone';
-import { api as mockApi, openEventSocket as mockOpenEventSocket, server } from './server';
+import { answerRequest as mockAnswerRequest, openEventSocket as mockOpenEventSocket, server } from './server';
 
 // The factories hand out the same stand-ins after `jest.resetModules`, so these outlive a restart of the app.
-jest.mock('@/services/api', () => mockApi);
+jest.mock('axios', () => {
+  const axios = jest.requireActual('axios');
+  axios.defaults.adapter = mockAnswerRequest;
+  return axios;
+});
 jest.mock('@/services/event-socket', () => ({ openEventSocket: mockOpenEventSocket }));
 // jest-expo poses as Expo Go, which has no push.
 jest.mock('expo/src/environment/ExpoGo', () => ({

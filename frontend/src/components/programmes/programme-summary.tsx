@@ -2,11 +2,11 @@ import { daysBetween } from '@rehab-sport/contract';
 import { StyleSheet, View } from 'react-native';
 import type { ShownProgramme } from '@/hooks/use-programmes';
 import { t } from '@/i18n';
-import { BarFill } from '@/platform/bar-fill';
-import { colours, radius, size, space, statusColours } from '@/theme';
+import { space, statusColours } from '@/theme';
 import { progressText } from '@/utils/programme-texts';
 import { Chip } from '../chip';
 import { Text } from '../text';
+import { ProgressBar } from './progress-bar';
 
 export function badgeOf({ state, expiryWarning }: ShownProgramme) {
   if (state === 'completed')
@@ -33,9 +33,7 @@ export function ProgrammeSummary({ programme }: { programme: ShownProgramme }) {
         <Text variant="heading">{t(`programme.${programme.type}`)}</Text>
         <Text colour="muted">{programme.link.title}</Text>
       </View>
-      <View aria-hidden style={styles.track}>
-        <BarFill percent={100 * shareDone(programme)} style={styles.fill} />
-      </View>
+      <ProgressBar percent={100 * shareDone(programme)} />
       <Text variant="strong">{progressText(programme)}</Text>
       {badge && <Chip {...badge} />}
     </View>
@@ -44,6 +42,4 @@ export function ProgrammeSummary({ programme }: { programme: ShownProgramme }) {
 
 const styles = StyleSheet.create({
   summary: { gap: space.small },
-  track: { height: size.bar, borderRadius: radius.bar, backgroundColor: colours.well },
-  fill: { height: size.bar, borderRadius: radius.bar, backgroundColor: colours.deepTeal },
 });

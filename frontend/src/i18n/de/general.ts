@@ -29,6 +29,8 @@ export const general: typeof english = {
   },
   errors: {
     offline: 'Sie sind offline. Bitte prüfen Sie die Verbindung und versuchen Sie es erneut.',
+    no_reply: 'Der Server ist nicht erreichbar. Bitte versuchen Sie es gleich noch einmal.',
+    not_found: 'Das ist nicht mehr verfügbar.',
     wrong_credentials: 'E-Mail-Adresse oder Passwort ist falsch.',
     wrongPassword: 'Das Passwort ist falsch.',
     code_invalid:

@@ -27,6 +27,8 @@ export const general = {
   },
   errors: {
     offline: 'You are offline. Please check your connection and try again.',
+    no_reply: 'The server cannot be reached. Please try again in a moment.',
+    not_found: 'This is no longer available.',
     wrong_credentials: 'Wrong e-mail address or password.',
     wrongPassword: 'That is not your password.',
     code_invalid: 'This code is not valid. Please check it, or ask your facility for a new one.',

@@ -1,5 +1,0 @@
-export const sendsCrashReports = false;
-
-export function reportCrash(error: Error) {
-  console.error(error);
-}

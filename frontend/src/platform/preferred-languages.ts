@@ -1,3 +1,0 @@
-import { getLocales } from 'expo-localization';
-
-export const preferredLanguages = () => getLocales().map(({ languageCode }) => languageCode);
