@@ -27,5 +27,17 @@ export const notFound = (what: string) => new ApiError('not_found', `No such ${w
 
 export const sessionExpired = () => new ApiError('session_expired', 'Please sign in again.');
 
+export const facilityBusy = () =>
+  new ApiError(
+    'facility_busy',
+    'The facility is updating its plan. Nothing was changed. Please try again in a moment.',
+    {
+      retryAfterSeconds: 5,
+    },
+  );
+
+export const databaseUnreachable = () =>
+  new ApiError('unavailable', 'The database is not reachable. Please try again shortly.');
+
 export const tooManyAttempts = (waitMs: number) =>
   new ApiError('too_many_attempts', 'Too many attempts. Please wait.', { retryAfterSeconds: Math.ceil(waitMs / 1000) });

@@ -12,6 +12,7 @@ export async function openEmbedded(dataDir: string): Promise<Engine> {
 
   return {
     pool,
+    withoutTimeLimits: (work) => work(pool),
     async listen({ onEvent }) {
       await lite.listen(EVENT_CHANNEL, onEvent);
     },

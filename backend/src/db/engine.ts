@@ -11,6 +11,8 @@ export interface Listener {
 /** What differs between PostgreSQL and the embedded database. */
 export interface Engine {
   pool: pg.Pool;
+  /** For migrations, which take as long as they take. */
+  withoutTimeLimits(work: (pool: pg.Pool) => Promise<void>): Promise<void>;
   listen(listener: Listener): Promise<void>;
   close(): Promise<void>;
 }

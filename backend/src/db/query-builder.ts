@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
+import { isSilence } from './failures';
 import type { Db } from './tables';
 
 const statementNames = new Map<string, string>();
@@ -15,8 +16,13 @@ function prepared(text: string, values: unknown[]): pg.QueryConfig {
 export function createQueryBuilder(pool: pg.Pool): Db {
   async function connect() {
     const client = await pool.connect();
-    const query = (text: string, values: unknown[]) => client.query(prepared(text, values));
-    return { query, release: () => client.release() } as unknown as PostgresPoolClient;
+    const query = (text: string, values: unknown[]) =>
+      client.query(prepared(text, values)).catch((error: unknown) => {
+        // The driver would go on using the connection, and every later query would wait behind this one.
+        if (isSilence(error)) void client.end();
+        throw error;
+      });
+    return { query, release: client.release } as unknown as PostgresPoolClient;
   }
   return new Kysely({
     dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }),

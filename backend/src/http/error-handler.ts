@@ -1,7 +1,7 @@
 import { ERROR_STATUS } from '@rehab-sport/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isSessionGone, isUnreachable } from '../db/failures';
-import { ApiError, invalidInput, sessionExpired } from '../errors';
+import { ApiError, databaseUnreachable, invalidInput, sessionExpired } from '../errors';
 
 function asRefusal(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
@@ -21,7 +21,7 @@ function asRefusal(error: FastifyError, request: FastifyRequest): ApiError {
 
   request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
   return isUnreachable(error)
-    ? new ApiError('unavailable', 'The database is not reachable. Please try again shortly.')
+    ? databaseUnreachable()
     : new ApiError('server_error', 'Something went wrong on our side.');
 }
 

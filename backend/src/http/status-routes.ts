@@ -1,13 +1,26 @@
 import { configReply } from '@rehab-sport/contract/schemas';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import type { Db } from '../db/tables';
+import { databaseUnreachable } from '../errors';
 import { showsMailbox } from '../mail/mailbox';
 import type { Services } from '../services';
 import type { Api } from './api';
 
+const HEALTH_WAIT_MS = 2000;
+
+const pingDatabase = (db: Db) =>
+  new Promise((resolve, reject) => {
+    const giveUp = setTimeout(() => reject(databaseUnreachable()), HEALTH_WAIT_MS);
+    void sql`select`
+      .execute(db)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(giveUp));
+  });
+
 export function statusRoutes(api: Api, { db, settings }: Services) {
   api.get('/health', { schema: { response: { 200: z.object({ status: z.literal('ok') }) } } }, async () => {
-    await sql`select`.execute(db);
+    await pingDatabase(db);
     return { status: 'ok' as const };
   });
 

@@ -12,6 +12,9 @@ export const paragraphs = (maxLength: number) =>
 
 export const ref = line(100);
 
+/** What a spreadsheet leaves of a number. Two that agree in this are taken for spellings of the same. */
+export const withoutLeadingZeros = (text: string) => text.replace(/^0+/, '');
+
 export const count = (min: number, max: number) => z.int().min(min).max(max);
 
 export const version = count(1, 2_000_000_000);

@@ -31,3 +31,22 @@ $$;
 create or replace function lock_facility(facility_id uuid) returns void language sql as $$
   select pg_advisory_xact_lock(hashtextextended(facility_id::text, 0))
 $$;
+
+-- It waits for a moment, so that two busy processes take turns fairly.
+create or replace function try_lock_facility(facility_id uuid) returns boolean
+language plpgsql set lock_timeout = '200ms' as $$
+begin
+  perform lock_facility(facility_id);
+  return true;
+exception when lock_not_available then
+  return false;
+end $$;
+
+-- Whose lock a participant's change needs, in one round trip. Null if the appointment is not this account's.
+create or replace function facility_of_appointment(session_id uuid, appointment_id uuid) returns uuid
+language plpgsql as $$
+declare
+  account uuid := enter_as_participant(session_id);
+begin
+  return (select facility_id from appointment where id = appointment_id);
+end $$;
