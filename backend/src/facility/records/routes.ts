@@ -32,6 +32,11 @@ function outcomeOf(plan: Plan): RecordsOutcome {
     updated: tallies.reduce((sum, { updated }) => sum + updated.length, 0),
     unchanged: tallies.reduce((sum, { unchanged }) => sum + unchanged, 0),
     kept: tallies.flatMap(({ kept }) => kept),
+    skipped: [],
+    warnings: [],
+    peopleAffected: new Set(
+      [...plan.programmes.changed(), ...plan.appointments.changed()].map((row) => row.participantId),
+    ).size,
   };
 }
 
