@@ -7,7 +7,9 @@ export const APP_CODE_LENGTH = 8;
 export const RESEND_WAIT_SECONDS = 60;
 
 const EMAIL_MAX_LENGTH = 254;
-const EMAIL_PATTERN = /^[a-z0-9!#$%&'*+/=?^_`{|}~.-]+@([a-z0-9äöüß-]+\.)+[a-z0-9-]{2,}$/;
+// Accented Latin letters, also typed as a letter and its mark. The server knows a domain's other spellings.
+const DOMAIN_LETTER = '[\\u0300-\\u036fa-z0-9ß-öø-ž-]';
+const EMAIL_PATTERN = new RegExp(`^[a-z0-9!#$%&'*+/=?^_\`{|}~.-]+@(${DOMAIN_LETTER}+\\.)+${DOMAIN_LETTER}{2,}$`);
 const APP_CODE_PATTERN = new RegExp(`^[A-Z0-9]{${APP_CODE_LENGTH}}$`);
 
 export const normaliseEmail = (typed: string) => typed.trim().toLowerCase();

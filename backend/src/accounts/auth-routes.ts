@@ -41,7 +41,7 @@ export function authRoutes(api: Api, services: Services) {
     return reply.code(204).send();
   });
 
-  api.post('/auth/sign-in', options(signInBody, { 200: tokenReply }), async ({ body }) => ({
-    token: await signIn(services, body.email, body.password),
+  api.post('/auth/sign-in', options(signInBody, { 200: tokenReply }), async (request) => ({
+    token: await signIn(services, request.body, languageOf(request)),
   }));
 }

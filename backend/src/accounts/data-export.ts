@@ -1,8 +1,8 @@
 import { listAppointments } from '../appointments/queries';
 import { asParticipant } from '../db/access';
 import { iso } from '../db/tables';
-import { listLinks } from '../links/queries';
-import { listMessages } from '../messages/routes';
+import { listEndedLinks, listLinks } from '../links/queries';
+import { listMessages } from '../messages/queries';
 import { listProgrammes } from '../programmes/queries';
 import { readPrefs } from '../push/routes';
 import type { Services } from '../services';
@@ -16,6 +16,7 @@ export async function exportAccount(services: Services, sessionId: string) {
     account: await readAccount(tx),
     signIns: await tx.selectFrom('session').select('expiresAt').execute(),
     links: await listLinks(tx),
+    endedLinks: await listEndedLinks(tx),
     redeemedCodes: await tx.selectFrom('appCode').select(['facilityId', 'redeemedAt']).execute(),
     programmes: await listProgrammes(tx, now),
     appointments,
@@ -26,6 +27,7 @@ export async function exportAccount(services: Services, sessionId: string) {
       .execute(),
     messages: await listMessages(tx),
     readMarks: await tx.selectFrom('messageRead').select(['messageId', 'readAt']).execute(),
+    calendars: await tx.selectFrom('calendar').select(['language', 'createdAt']).execute(),
     prefs: await readPrefs(tx),
     devices: await tx.selectFrom('deviceToken').select(['token', 'platform', 'language', 'updatedAt']).execute(),
     reminders: await tx.selectFrom('reminder').select(['appointmentId', 'startsAt']).execute(),

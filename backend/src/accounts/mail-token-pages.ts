@@ -8,9 +8,11 @@ import { z } from 'zod';
 import { ApiError } from '../errors';
 import { type Api, languageOf } from '../http/api';
 import { sendPage } from '../http/page';
+import { deadMailToken, findMailToken } from '../mail/mail-tokens';
 import type { Services } from '../services';
 import { openToAnyone } from './auth-routes';
 import { PAGE_TEXTS, type PageTexts } from './page-texts';
+import { checkPassword } from './passwords';
 import { resetPassword, verifyEmail } from './registration';
 
 type Page = (texts: PageTexts) => [title: string, content: string];
@@ -31,6 +33,31 @@ const resetPage =
     return [texts.resetTitle, form('/reset', token, fields, texts.resetButton)];
   };
 
+const verifiedPage: Page = (texts) => [texts.verifiedTitle, `<p>${texts.verifiedIntro}</p>`];
+
+/** A double tap sends the form twice, and the browser shows the second reply. The same password again is no fault. */
+async function resetOnce(services: Services, token: string, password: string) {
+  const { email } = await findMailToken(services, services.db, token, 'reset');
+  if (await succeeds(resetPassword(services, token, password))) return;
+  if (!(await succeeds(checkPassword(services, email, password)))) throw deadMailToken();
+}
+
+async function verifyOnce(services: Services, token: string) {
+  if (await succeeds(verifyEmail(services, token))) return;
+  // If the token is still known, it was spent on confirming this address.
+  await findMailToken(services, services.db, token, 'verify');
+}
+
+async function succeeds(attempt: Promise<unknown>) {
+  try {
+    await attempt;
+    return true;
+  } catch (error) {
+    if (error instanceof ApiError) return false;
+    throw error;
+  }
+}
+
 function show(reply: FastifyReply, page: Page) {
   const language = languageOf(reply.request);
   return sendPage(reply, language, ...page(PAGE_TEXTS[language]));
@@ -47,25 +74,31 @@ export async function mailTokenPages(pages: Api, services: Services) {
   const opened = { schema: { hide: true, querystring: verifyBody } };
   const submitted = <Body>(body: Body) => ({ config: openToAnyone, schema: { hide: true, body } });
 
-  pages.get('/verify', opened, ({ query }, reply) =>
-    show(reply, (texts) => [
+  pages.get('/verify', opened, async ({ query }, reply) => {
+    const { spent } = await findMailToken(services, services.db, query.token, 'verify');
+    if (spent) return show(reply, verifiedPage);
+    return show(reply, (texts) => [
       texts.verifyTitle,
       form('/verify', query.token, `<p>${texts.verifyIntro}</p>`, texts.verifyButton),
-    ]),
-  );
-
-  pages.post('/verify', submitted(verifyBody), async ({ body }, reply) => {
-    await verifyEmail(services, body.token);
-    return show(reply, (texts) => [texts.verifiedTitle, `<p>${texts.verifiedIntro}</p>`]);
+    ]);
   });
 
-  pages.get('/reset', opened, ({ query }, reply) => show(reply, resetPage(query.token)));
+  pages.post('/verify', submitted(verifyBody), async ({ body }, reply) => {
+    await verifyOnce(services, body.token);
+    return show(reply, verifiedPage);
+  });
+
+  pages.get('/reset', opened, async ({ query }, reply) => {
+    const { spent } = await findMailToken(services, services.db, query.token, 'reset');
+    if (spent) throw deadMailToken();
+    return show(reply, resetPage(query.token));
+  });
 
   const resetForm = verifyBody.extend({ password: z.string(), repeat: z.string() });
   pages.post('/reset', submitted(resetForm), async ({ body }, reply) => {
     if (!resetBody.safeParse(body).success) return show(reply.code(400), resetPage(body.token, 'wrongLength'));
     if (body.password !== body.repeat) return show(reply.code(400), resetPage(body.token, 'mismatch'));
-    await resetPassword(services, body.token, body.password);
+    await resetOnce(services, body.token, body.password);
     return show(reply, (texts) => [texts.resetDoneTitle, `<p>${texts.resetDoneIntro}</p>`]);
   });
 }

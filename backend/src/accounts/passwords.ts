@@ -1,7 +1,8 @@
 import { hash, verify } from '@node-rs/argon2';
 import { ApiError } from '../errors';
 import type { Services } from '../services';
-import { countAttempt, forgiveAttempt } from './throttle';
+import { accountAt } from './addresses';
+import { refundLastAttempt, spendAttemptOrRefuse } from './throttle';
 
 // Keyboards differ in how they compose an umlaut.
 const normalised = (password: string) => password.normalize('NFKC');
@@ -12,11 +13,11 @@ export const hashPassword = (password: string) => hash(normalised(password));
 export const wrongCredentials = () => new ApiError('wrong_credentials', 'Wrong e-mail address or password.');
 
 export async function checkPassword(services: Services, email: string, password: string) {
-  await countAttempt(services, 'password', email);
-  const account = await services.db.selectFrom('account').selectAll().where('email', '=', email).executeTakeFirst();
+  await spendAttemptOrRefuse(services, 'password', email);
+  const account = await accountAt(services.db, email).selectAll().executeTakeFirst();
   // An unknown address takes as long as a wrong password.
   if (!account) await hashPassword(password);
   if (!account || !(await verify(account.passwordHash, normalised(password)))) throw wrongCredentials();
-  await forgiveAttempt(services, 'password', email);
+  await refundLastAttempt(services, 'password', email);
   return account;
 }

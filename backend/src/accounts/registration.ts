@@ -3,33 +3,39 @@ import type { Language } from '@rehab-sport/contract';
 import { iso } from '../db/tables';
 import { queueMail, spendMailToken } from '../mail/mail-tokens';
 import type { Services } from '../services';
+import { accountAt, readableEmail } from './addresses';
 import { hashPassword } from './passwords';
-import { countAttempt, forgetAttempts, noteAttempt } from './throttle';
+import { resetLimits, spendAttempt, spendAttemptOrRefuse } from './throttle';
 
 export async function signUp(services: Services, email: string, password: string, language: Language) {
-  await countAttempt(services, 'signUp', email);
-  await noteAttempt(services, 'verifyMail', email);
+  await spendAttemptOrRefuse(services, 'signUp', email);
+  await spendAttempt(services, 'verifyMail', email);
   const fresh = { passwordHash: await hashPassword(password), createdAt: iso(services.now()) };
 
   await services.db.transaction().execute(async (tx) => {
+    // Only a confirmed spelling is kept: the mail to another may never have arrived.
+    const known = await accountAt(tx, email).select(['id', 'email', 'emailVerified']).forUpdate().executeTakeFirst();
+    const spelling = known?.emailVerified ? known.email : readableEmail(email);
+    if (known && known.email !== spelling) await tx.deleteFrom('account').where('id', '=', known.id).execute();
+
     const unverified = await tx
       .insertInto('account')
-      .values({ email, ...fresh })
+      .values({ email: spelling, ...fresh })
       .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh).where('account.emailVerified', '=', false))
       .returning('id')
       .executeTakeFirst();
     if (unverified) await tx.deleteFrom('mail').where('accountId', '=', unverified.id).execute();
-    await queueMail(services, tx, email, unverified ? 'verify' : 'already_registered', language);
+    await queueMail(services, tx, spelling, unverified ? 'verify' : 'already_registered', language);
   });
 }
 
 export async function resendVerification(services: Services, email: string, language: Language) {
-  await countAttempt(services, 'verifyMail', email);
+  await spendAttemptOrRefuse(services, 'verifyMail', email);
   await queueMail(services, services.db, email, 'verify', language);
 }
 
 export async function requestReset(services: Services, email: string, language: Language) {
-  await countAttempt(services, 'resetMail', email);
+  await spendAttemptOrRefuse(services, 'resetMail', email);
   await queueMail(services, services.db, email, 'reset', language);
 }
 
@@ -40,13 +46,14 @@ export function verifyEmail(services: Services, token: string) {
   });
 }
 
-/** The link proves the address too. Every session ends. */
+/** The link proves the address too. Whatever the old password opened ends: sessions and the calendar. */
 export async function resetPassword(services: Services, token: string, password: string) {
   const passwordHash = await hashPassword(password);
   await services.db.transaction().execute(async (tx) => {
     const { id, email } = await spendMailToken(services, tx, token, 'reset');
     await tx.updateTable('account').set({ passwordHash, emailVerified: true }).where('id', '=', id).execute();
     await tx.deleteFrom('session').where('accountId', '=', id).execute();
-    await forgetAttempts(services, tx, email, ['password']);
+    await tx.deleteFrom('calendar').where('accountId', '=', id).execute();
+    await resetLimits(services, tx, email, ['password']);
   });
 }

@@ -4,6 +4,7 @@ import { anyOf, type Db, iso } from '../db/tables';
 import { tooManyAttempts } from '../errors';
 import { keyedHash } from '../secrets';
 import type { Services } from '../services';
+import { emailKey } from './addresses';
 
 const QUARTER_HOUR_MS = 15 * 60_000;
 
@@ -17,10 +18,14 @@ const LIMITS = {
 };
 type Limit = keyof typeof LIMITS;
 
-const keyOf = ({ settings }: Services, limit: string, email: string) => keyedHash(settings.secret, limit, email);
+const keyOf = ({ settings }: Services, limit: string, email: string) =>
+  keyedHash(settings.secret, limit, emailKey(email));
 
-/** Counts an attempt before it is tried, so that parallel guesses cannot outrun the limit. Returns the wait, if any. */
-export function noteAttempt(services: Services, limit: Limit, email: string): Promise<number> {
+/**
+ * Spends one of the address's attempts, if one is left. That comes before the try itself, so that parallel guesses
+ * cannot outrun the limit. `waitMs` is the time until the next attempt, and 0 while there are more.
+ */
+export function spendAttempt(services: Services, limit: Limit, email: string) {
   const { attempts: allowed, windowMs } = LIMITS[limit];
   const key = keyOf(services, limit, email);
   return services.db.transaction().execute(async (tx) => {
@@ -32,7 +37,7 @@ export function noteAttempt(services: Services, limit: Limit, email: string): Pr
       .executeTakeFirstOrThrow();
     const now = services.now();
     const waitMs = (attempts[allowed - 1]?.getTime() ?? -Infinity) + windowMs - now;
-    if (waitMs > 0) return waitMs;
+    if (waitMs > 0) return { granted: false, waitMs };
 
     const recent = attempts.filter((attempt) => attempt.getTime() > now - windowMs);
     await tx
@@ -40,17 +45,23 @@ export function noteAttempt(services: Services, limit: Limit, email: string): Pr
       .set({ attempts: [...recent, new Date(now)], expiresAt: iso(now + windowMs) })
       .where('key', '=', key)
       .execute();
-    return 0;
+    return { granted: true, waitMs: recent.length + 1 < allowed ? 0 : windowMs };
   });
 }
 
-export async function countAttempt(services: Services, limit: Limit, email: string) {
-  const waitMs = await noteAttempt(services, limit, email);
-  if (waitMs > 0) throw tooManyAttempts(waitMs);
+export async function spendAttemptOrRefuse(services: Services, limit: Limit, email: string) {
+  const attempt = await spendAttempt(services, limit, email);
+  if (!attempt.granted) throw tooManyAttempts(attempt.waitMs);
+  return attempt;
 }
 
-/** Takes back an attempt that turned out right. Earlier wrong ones still count. */
-export async function forgiveAttempt(services: Services, limit: Limit, email: string) {
+/** The part of an error reply that names the wait which has begun, if any. */
+export function waitAfter({ waitMs }: { waitMs: number }) {
+  return waitMs > 0 ? { retryAfterSeconds: Math.ceil(waitMs / 1000) } : {};
+}
+
+/** For an attempt that turned out right. Earlier wrong ones still count. */
+export async function refundLastAttempt(services: Services, limit: Limit, email: string) {
   await services.db
     .updateTable('throttle')
     .set({ attempts: sql`attempts[1:cardinality(attempts) - 1]` })
@@ -58,12 +69,7 @@ export async function forgiveAttempt(services: Services, limit: Limit, email: st
     .execute();
 }
 
-export async function forgetAttempts(
-  services: Services,
-  tx: Db,
-  email: string,
-  limits = Object.keys(LIMITS) as Limit[],
-) {
+export async function resetLimits(services: Services, tx: Db, email: string, limits = Object.keys(LIMITS) as Limit[]) {
   const keys = limits.map((limit) => keyOf(services, limit, email));
   await tx.deleteFrom('throttle').where('key', '=', anyOf(keys)).execute();
 }

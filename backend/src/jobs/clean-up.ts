@@ -13,5 +13,7 @@ export async function cleanUp({ db, now }: Services) {
     .deleteFrom('account')
     .where('emailVerified', '=', false)
     .where('createdAt', '<', iso(now() - UNVERIFIED_KEPT_MS))
+    // A mail promises that its token works until it expires.
+    .where('id', 'not in', db.selectFrom('mail').select('accountId'))
     .execute();
 }

@@ -1,4 +1,4 @@
-import type { Facility, Link } from '@rehab-sport/contract';
+import type { EndedLink, Facility, Link } from '@rehab-sport/contract';
 import type { Db } from '../db/tables';
 
 export async function listLinks(tx: Db, participantId?: string): Promise<Link[]> {
@@ -18,5 +18,15 @@ export async function listLinks(tx: Db, participantId?: string): Promise<Link[]>
     label,
     createdAt,
     facility: facility satisfies Facility,
+  }));
+}
+
+export async function listEndedLinks(tx: Db): Promise<EndedLink[]> {
+  const rows = await tx.selectFrom('endedLink').selectAll().orderBy('facilityName').orderBy('id').execute();
+  return rows.map(({ id, participantRef, label, facilityId, facilityName, facilityPhone }) => ({
+    id,
+    participantRef,
+    label,
+    facility: { id: facilityId, name: facilityName, phonePublic: facilityPhone },
   }));
 }

@@ -1,7 +1,8 @@
 import type { Redemption } from '@rehab-sport/contract';
 import { sql } from 'kysely';
 import { readAccount } from '../accounts/account';
-import { countAttempt, forgiveAttempt } from '../accounts/throttle';
+import { writeOwnRows } from '../accounts/own-rows';
+import { refundLastAttempt, spendAttemptOrRefuse, waitAfter } from '../accounts/throttle';
 import { asParticipant } from '../db/access';
 import { iso } from '../db/tables';
 import { ApiError } from '../errors';
@@ -12,19 +13,19 @@ import { listLinks } from './queries';
 export async function redeemCode(services: Services, sessionId: string, code: string): Promise<Redemption> {
   const { db, now } = services;
   const { email } = await asParticipant(db, sessionId, readAccount);
-  await countAttempt(services, 'appCode', email);
+  const wait = waitAfter(await spendAttemptOrRefuse(services, 'appCode', email));
 
-  const redemption = await asParticipant(db, sessionId, async (tx) => {
+  const redemption = await writeOwnRows(services, sessionId, async (tx) => {
     const { rows } = await sql<{ was: string | null; participant: string | null }>`
       select * from redeem_code(${hashAppCode(services, code)}, ${iso(now())})`.execute(tx);
     const { was, participant } = rows[0] ?? {};
-    if (was === 'redeemed') throw new ApiError('code_used', 'Code already used');
+    if (was === 'redeemed' && !participant) throw new ApiError('code_used', 'Code already used', wait);
     const [link] = participant ? await listLinks(tx, participant) : [];
-    if (!participant || !link) throw new ApiError('code_invalid', 'This code is not valid.');
+    if (!participant || !link) throw new ApiError('code_invalid', 'This code is not valid.', wait);
 
     const programmes = await tx.selectFrom('programme').select('id').where('participantId', '=', participant).execute();
     return { link, programmeCount: programmes.length };
   });
-  await forgiveAttempt(services, 'appCode', email);
+  await refundLastAttempt(services, 'appCode', email);
   return redemption;
 }

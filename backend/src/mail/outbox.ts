@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { claimDue, type Claimed, retryLater } from '../jobs/outbox';
 import type { Services } from '../services';
 import { mailToken } from './mail-tokens';
@@ -18,7 +19,7 @@ const BATCH = 10;
 export async function sendDueMail(services: Services, send: SendMail) {
   const { db, settings, log } = services;
   const mails = await db
-    .with('claimed', () => claimDue(services, 'mail', BATCH))
+    .with('claimed', () => claimDue(services, 'mail', BATCH, sql`not spent`))
     .selectFrom('claimed')
     .innerJoin('account', 'account.id', 'claimed.accountId')
     .select(['claimed.id', 'attempts', 'purpose', 'language', 'email'])

@@ -1,6 +1,7 @@
 import type { Prefs } from '@rehab-sport/contract';
-import { deviceBody, prefs } from '@rehab-sport/contract/schemas';
+import { deviceBody, prefs, prefsPatch } from '@rehab-sport/contract/schemas';
 import { sql } from 'kysely';
+import { writeOwnRows } from '../accounts/own-rows';
 import { asParticipant } from '../db/access';
 import { type Db, iso } from '../db/tables';
 import { type Api, languageOf, noContent } from '../http/api';
@@ -14,25 +15,36 @@ export const readPrefs = async (tx: Db): Promise<Prefs> =>
     .select(['enabled', 'reminderHours', 'changes', 'messages'])
     .executeTakeFirst()) ?? DEFAULT_PREFS;
 
-export function pushRoutes(api: Api, { db, now }: Services) {
+function changePrefs(services: Services, sessionId: string, change: Partial<Prefs>) {
+  return writeOwnRows(services, sessionId, async (tx, accountId) => {
+    const changed = { ...(await readPrefs(tx)), ...change };
+    await tx
+      .insertInto('notificationPrefs')
+      .values({ accountId, ...changed })
+      .onConflict((conflict) => conflict.column('accountId').doUpdateSet(changed))
+      .execute();
+    return changed;
+  });
+}
+
+export function pushRoutes(api: Api, services: Services) {
+  const { db, now } = services;
+
   api.get('/prefs', { schema: { response: { 200: prefs } } }, ({ sessionId }) =>
     asParticipant(db, sessionId, readPrefs),
   );
 
-  api.put('/prefs', { schema: { body: prefs, response: { 200: prefs } } }, async ({ sessionId, body }) => {
-    await asParticipant(db, sessionId, (tx, accountId) =>
-      tx
-        .insertInto('notificationPrefs')
-        .values({ accountId, ...body })
-        .onConflict((conflict) => conflict.column('accountId').doUpdateSet(body))
-        .execute(),
-    );
-    return body;
-  });
+  api.put('/prefs', { schema: { body: prefs, response: { 200: prefs } } }, ({ sessionId, body }) =>
+    changePrefs(services, sessionId, body),
+  );
+
+  api.patch('/prefs', { schema: { body: prefsPatch, response: { 200: prefs } } }, ({ sessionId, body }) =>
+    changePrefs(services, sessionId, body),
+  );
 
   api.post('/devices', { schema: { body: deviceBody, response: noContent } }, async (request, reply) => {
     const { sessionId, body } = request;
-    await asParticipant(db, sessionId, (tx) =>
+    await writeOwnRows(services, sessionId, (tx) =>
       sql`select register_device(${sessionId}, ${body.token}, ${body.platform}, ${languageOf(request)}, ${iso(now())})`.execute(
         tx,
       ),

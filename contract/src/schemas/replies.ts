@@ -11,7 +11,7 @@ const date = z.iso.date();
 export const errorReply = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
   message: z.string(),
-  retryAfterSeconds: z.int().optional(),
+  retryAfterSeconds: z.int().optional().describe('The wait before another try; with email_unverified, another mail'),
   problems: z
     .array(z.object({ path: z.array(z.string()), message: z.string() }))
     .optional()
@@ -22,6 +22,7 @@ export type Problem = NonNullable<ErrorReply['problems']>[number];
 
 export const configReply = z.object({
   supportEmail: z.string().nullable(),
+  operatorName: z.string().nullish().describe('Who runs this server'),
   push: z.enum(['relay', 'socket', 'none']).describe('How this server delivers notifications'),
   mailbox: z.boolean().describe('Whether mail is shown at /mailbox instead of being sent'),
 });
@@ -29,8 +30,17 @@ export type ServerConfig = z.infer<typeof configReply>;
 
 export const tokenReply = z.object({ token: z.string() });
 
-export const accountReply = z.object({ id, email: z.string(), emailVerified: z.boolean(), createdAt: instant });
+export const accountReply = z.object({
+  id,
+  email: z.string(),
+  emailVerified: z.boolean(),
+  createdAt: instant,
+  hasCalendar: z.boolean().describe('Whether a calendar subscription is on'),
+});
 export type Account = z.infer<typeof accountReply>;
+
+export const calendarReply = z.object({ url: z.url().describe('Secret, and given only this once') });
+export type CalendarSubscription = z.infer<typeof calendarReply>;
 
 export const linkReply = z.object({
   id,
@@ -40,7 +50,18 @@ export const linkReply = z.object({
   facility: facilityReply,
 });
 export type Link = z.infer<typeof linkReply>;
-export const linksReply = z.object({ links: z.array(linkReply) });
+
+export const endedLinkReply = linkReply.pick({ id: true, label: true }).extend({
+  participantRef: z.string().nullable().describe('Null once the facility has erased the participant, bookings and all'),
+  facility: facilityReply.pick({ id: true, name: true, phonePublic: true }),
+});
+export type EndedLink = z.infer<typeof endedLinkReply>;
+
+export const linksReply = z.object({
+  links: z.array(linkReply),
+  ended: z.array(endedLinkReply).describe('Links that their facility ended, until the account closes the notice'),
+});
+export type LinkList = z.infer<typeof linksReply>;
 
 export const redeemReply = z.object({ link: linkReply, programmeCount: z.int() });
 export type Redemption = z.infer<typeof redeemReply>;
@@ -69,10 +90,11 @@ export const programmesReply = z.object({ programmes: z.array(programmeReply) })
 export const messageReply = z.object({
   id,
   facilityId: id,
+  participantRef: z.string().nullable().describe('Whom it is for; null for everyone'),
   title: z.string(),
   body: z.string(),
   sentAt: instant,
-  read: z.boolean(),
+  read: z.boolean().describe('Also true for a message to everyone from more than 14 days before the link'),
 });
 export type Message = z.infer<typeof messageReply>;
 export const messagesReply = z.object({ messages: z.array(messageReply) });

@@ -10,6 +10,7 @@ import {
 } from '../inputs';
 import { PLATFORMS } from '../vocabulary';
 import { instant, line } from './fields';
+import { prefs } from './replies';
 
 const email = z.string().trim().toLowerCase().refine(isEmail, 'must be an e-mail address');
 const password = z.string().min(1).max(PASSWORD_MAX_LENGTH);
@@ -17,7 +18,11 @@ const newPassword = z.string().min(PASSWORD_MIN_LENGTH).max(PASSWORD_MAX_LENGTH)
 const token = z.string().min(1).max(200);
 
 export const signUpBody = z.object({ email, password: newPassword, consent: z.literal(true) });
-export const signInBody = z.object({ email, password });
+export const signInBody = z.object({
+  email,
+  password,
+  recheck: z.boolean().optional().describe('Only asks whether the address is confirmed by now, and causes no mail'),
+});
 export const emailBody = z.object({ email });
 export const verifyBody = z.object({ token });
 export const resetBody = z.object({ token, password: newPassword });
@@ -31,4 +36,5 @@ export const linkLabelBody = z.object({ label: line(LINK_LABEL_MAX_LENGTH).nulla
 export const idParams = z.object({ id: z.guid() });
 export const periodQuery = z.object({ from: instant.optional(), to: instant.optional() });
 
+export const prefsPatch = z.strictObject(prefs.shape).partial();
 export const deviceBody = z.object({ token: line(600), platform: z.enum(PLATFORMS) });

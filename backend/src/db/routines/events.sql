@@ -10,6 +10,19 @@ begin
   return null;
 end $$;
 create or replace trigger announce after insert or update or delete on link for each row execute function announce_link();
+create or replace trigger announce after update or delete on ended_link for each row execute function announce_link();
+
+create or replace function announce_account_change() returns trigger language plpgsql as $$
+declare
+  account uuid := coalesce(new.account_id, old.account_id);
+begin
+  perform publish('account:' || account, 'account.changed', account);
+  return null;
+end $$;
+create or replace trigger announce after insert or update on notification_prefs
+  for each row execute function announce_account_change();
+create or replace trigger announce after insert or delete on calendar
+  for each row execute function announce_account_change();
 
 create or replace function announce_sign_out() returns trigger language plpgsql as $$
 begin

@@ -1,26 +1,58 @@
--- The one way for a participant to reach a row that no link leads to yet.
+-- The one way for a participant to reach a row that no link leads to yet. Gives the participant that the account is
+-- linked to through this code, also when it was linked before: the first reply may have been lost.
 create or replace function redeem_code(hash text, at timestamptz, out was text, out participant uuid)
 language plpgsql security definer set search_path from current as $$
 declare
   code app_code;
 begin
-  select * into code from app_code where code_hash = hash for update;
+  -- All of the participant's codes: revoking another one must either see this one redeemed, or finish first.
+  perform from app_code
+    where (facility_id, participant_id) = (select facility_id, participant_id from app_code where code_hash = hash)
+    order by id for update;
+  select * into code from app_code where code_hash = hash;
   was := code.status;
   if code.status = 'issued' then
-    participant := code.participant_id;
-    update app_code set status = 'redeemed', redeemed_by = current_account(), redeemed_at = at where id = code.id;
+    update app_code set status = 'redeemed', redeemed_by = current_account(), redeemed_at = at where id = code.id
+      returning * into code;
     insert into link (account_id, facility_id, participant_id, created_at)
       values (current_account(), code.facility_id, code.participant_id, at)
       on conflict do nothing;
+    delete from ended_link ended using participant p
+      where p.id = code.participant_id and ended.account_id = current_account()
+        and (ended.facility_id, ended.participant_ref) = (p.facility_id, p.ref);
+  end if;
+  if code.status = 'redeemed' and code.redeemed_by = current_account() then
+    select participant_id into participant from link
+      where account_id = current_account() and participant_id = code.participant_id;
   end if;
 end $$;
 revoke execute on function redeem_code from public;
 grant execute on function redeem_code to rehab_participant;
 
-create or replace function unlink_revoked_code() returns trigger language plpgsql security definer set search_path from current as $$
+-- A link lasts while its account holds any code for it that is not revoked.
+create or replace function unlink_revoked_code() returns trigger
+language plpgsql security definer set search_path from current as $$
 begin
-  delete from link where account_id = new.redeemed_by and participant_id = new.participant_id;
+  delete from link where account_id = new.redeemed_by and participant_id = new.participant_id
+    and not exists (
+      select from app_code other
+      where other.redeemed_by = new.redeemed_by and other.participant_id = new.participant_id
+        and other.status = 'redeemed'
+    );
   return null;
 end $$;
 create or replace trigger unlink after update of status on app_code for each row
   when (old.status = 'redeemed' and new.status = 'revoked') execute function unlink_revoked_code();
+
+-- Where the link goes because the participant was erased, there is no number left to note.
+create or replace function note_ended_link() returns trigger
+language plpgsql security definer set search_path from current as $$
+begin
+  insert into ended_link (id, account_id, facility_id, participant_ref, label, facility_name, facility_phone)
+    select old.id, old.account_id, f.id, (select ref from participant where id = old.participant_id), old.label,
+      f.name, f.phone_public
+    from facility f where f.id = old.facility_id;
+  return null;
+end $$;
+create or replace trigger note_ended after delete on link for each row
+  when (current_facility() is not null) execute function note_ended_link();

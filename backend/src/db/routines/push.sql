@@ -1,7 +1,6 @@
 -- A token belongs to one account at a time, so this may take it from another.
 create or replace function register_device(session uuid, device_token text, device_platform text, device_language text, at timestamptz)
 returns void language sql security definer set search_path from current as $$
-  select pg_advisory_xact_lock(hashtextextended('device:' || current_account(), 0));
   delete from device_token d where d.session_id = session and d.token <> device_token;
   insert into device_token (account_id, session_id, token, platform, language, updated_at)
     values (current_account(), session, device_token, device_platform, device_language, at)

@@ -20,6 +20,16 @@ export interface AccountTables {
     label: string | null;
     createdAt: string;
   };
+  endedLink: {
+    id: string;
+    accountId: string;
+    facilityId: string;
+    participantRef: string | null;
+    label: string | null;
+    facilityName: string;
+    facilityPhone: string | null;
+  };
+  calendar: { accountId: string; secretHash: string; language: Language; createdAt: string };
   messageRead: { accountId: string; messageId: string; readAt: string };
   notificationPrefs: Prefs & { accountId: string };
   deviceToken: Identified & {
@@ -31,7 +41,7 @@ export interface AccountTables {
     updatedAt: string;
   };
   reminder: { accountId: string; appointmentId: string; startsAt: string };
-  mail: OutboxRow & { accountId: string; purpose: MailPurpose; language: Language };
+  mail: OutboxRow & { accountId: string; purpose: MailPurpose; language: Language; spent: Generated<boolean> };
   push: OutboxRow & { deviceId: string; kind: PushTarget['kind']; subjectId: string; startsAt: string | null };
   throttle: { key: string; attempts: Date[]; expiresAt: string };
 }
