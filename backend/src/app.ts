@@ -9,6 +9,7 @@ import { accountRoutes } from './accounts/account-routes';
 import { authRoutes } from './accounts/auth-routes';
 import { mailTokenPages } from './accounts/mail-token-pages';
 import { appointmentRoutes } from './appointments/routes';
+import { calendarFeedRoute, calendarRoutes } from './calendar/routes';
 import { tooManyAttempts } from './errors';
 import type { Hub } from './events/hub';
 import { socketRoute } from './events/socket-route';
@@ -68,7 +69,7 @@ async function apiRoutes(api: Api, services: Services, hub: Hub) {
     api.register(async (scoped: Api) => parts.forEach((part) => part(scoped, services)));
 
   socketRoute(api, services, hub);
-  await scope(statusRoutes, authRoutes);
+  await scope(statusRoutes, authRoutes, calendarFeedRoute);
   await scope(
     requireParticipant,
     accountRoutes,
@@ -77,6 +78,7 @@ async function apiRoutes(api: Api, services: Services, hub: Hub) {
     programmeRoutes,
     messageRoutes,
     pushRoutes,
+    calendarRoutes,
   );
   await scope(requireFacility, facilityRoutes);
   await scope(requireOperator, operatorRoutes);

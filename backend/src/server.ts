@@ -66,8 +66,8 @@ export async function startServer(options: ServerOptions) {
       ? openPostgres(settings.databaseUrl, app.log)
       : await (await import('./db/embedded')).openEmbedded(settings.dataDir);
     opened.push(engine.close);
+    await engine.withoutTimeLimits((pool) => migrate(createQueryBuilder(pool)));
     const db = createQueryBuilder(engine.pool);
-    await migrate(db);
 
     const hub = new Hub();
     await engine.listen({ onEvent: (payload) => hub.deliver(payload), onResumed: () => hub.announceGap() });
