@@ -1,15 +1,7 @@
 import type { Language } from '@rehab-sport/contract';
 import type { RecordKind } from '@rehab-sport/contract/schemas';
-import {
-  readCount,
-  readText,
-  readYesNo,
-  STATUS_WORDS,
-  TYPE_WORDS,
-  wordReader,
-  type Words,
-  YES_NO_WORDS,
-} from './cells';
+import { readCount, readText, readYesNo, wordReader } from './cells';
+import { STATUS_WORDS, TYPE_WORDS, type Words, YES_NO_WORDS } from './words';
 import { readDate } from './times';
 
 export interface Column {

@@ -1,6 +1,6 @@
 import { RECORD_KINDS, type RecordKind } from '@rehab-sport/contract/schemas';
 import { distance } from 'fastest-levenshtein';
-import { wordKey } from './cells';
+import { wordKey } from './words';
 import { type Column, COLUMNS } from './columns';
 
 export interface Header {

@@ -1,7 +1,7 @@
 import { appointmentRecord, programmeRecord, slotRecord } from '@rehab-sport/contract/schemas';
 import { CellFault } from './cells';
 import type { Header } from './header';
-import { isClockTime, readInstant } from './times';
+import { readTimeSpan } from './times';
 
 const SCHEMAS = { programmes: programmeRecord, slots: slotRecord, appointments: appointmentRecord };
 
@@ -43,9 +43,7 @@ export function readRecord({ kind, names, columns }: Header, cells: string[]) {
     const text = fields[field];
     if (typeof text !== 'string') continue;
     delete fields[field];
-    const needsDay = isClockTime(text.replace(/\s*[+-]\d\d:\d\d$/, ''));
-    if (needsDay && !day && !dayIsFaulty) faults.push({ field, cause: `"${text}" needs a date` });
-    if (!needsDay || day) attempt(field, text, () => readInstant(needsDay ? `${day} ${text}` : text));
+    if (!dayIsFaulty) attempt(field, text, () => readTimeSpan(text, day as string | undefined).startsAt);
   }
 
   for (const { path, message } of SCHEMAS[kind].safeParse(fields).error?.issues ?? []) {
