@@ -9,8 +9,16 @@ export const ERROR_STATUS = {
   code_invalid: 404,
   code_used: 409,
   not_open: 409,
+  not_cancelled: 409,
   cancel_not_offered: 409,
+  reschedule_not_offered: 409,
+  rebook_not_offered: 409,
+  excuse_not_offered: 409,
   deadline_passed: 409,
+  programme_ended: 409,
+  no_units_left: 409,
+  already_excused: 409,
+  cancel_instead: 409,
   appointment_changed: 409,
   slot_unavailable: 409,
   slot_held: 409,
@@ -18,6 +26,7 @@ export const ERROR_STATUS = {
   too_many_attempts: 429,
   server_error: 500,
   unavailable: 503,
+  facility_busy: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

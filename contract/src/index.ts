@@ -3,6 +3,7 @@ export * from './actions';
 export * from './errors';
 export * from './events';
 export * from './german-time';
+export * from './history';
 export * from './inputs';
 export * from './next-appointment';
 export * from './programme-standing';

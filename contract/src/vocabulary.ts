@@ -1,14 +1,46 @@
 export const APPOINTMENT_STATUSES = ['confirmed', 'rescheduled', 'cancelled', 'attended', 'missed'] as const;
 export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 
+export const OPEN_STATUSES: readonly AppointmentStatus[] = ['confirmed', 'rescheduled'];
+export const isOpen = (status: AppointmentStatus) => OPEN_STATUSES.includes(status);
+
 export const ACTORS = ['participant', 'facility'] as const;
 
 export const CANCEL_REASONS = ['illness', 'time_clash', 'other'] as const;
 export type CancelReason = (typeof CANCEL_REASONS)[number];
 
-/** In order of precedence: the first that applies is the one given. */
-export const REFUSAL_REASONS = ['not_open', 'cancel_not_offered', 'deadline_passed', 'no_alternative'] as const;
+export const ACTION_NAMES = ['reschedule', 'cancel', 'rebook', 'excuse'] as const;
+export type ActionName = (typeof ACTION_NAMES)[number];
+
+/** Installed apps know only these. A reason added to them must come with an action's `message`. */
+export const REFUSAL_REASONS = [
+  'not_open',
+  'not_cancelled',
+  'cancel_not_offered',
+  'reschedule_not_offered',
+  'rebook_not_offered',
+  'excuse_not_offered',
+  'deadline_passed',
+  'programme_ended',
+  'no_units_left',
+  'no_alternative',
+  'already_excused',
+  'cancel_instead',
+] as const;
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];
+
+export const PARTICIPANT_CHANGE_KINDS = [
+  'rescheduled',
+  'cancelled',
+  'rebooked',
+  'excused',
+  'excuse_withdrawn',
+] as const;
+export type ParticipantChangeKind = (typeof PARTICIPANT_CHANGE_KINDS)[number];
+export const CHANGE_KINDS = [...PARTICIPANT_CHANGE_KINDS, 'edited', 'removed'] as const;
+
+/** What a participant is shown of a slot, and what an appointment takes from it. */
+export const SLOT_DETAILS = ['startsAt', 'endsAt', 'title', 'trainerName', 'locationName', 'locationAddress'] as const;
 
 export const PROGRAMME_TYPES = ['rehab_sport', 'functional_training'] as const;
 export const PROGRAMME_STATES = ['active', 'completed', 'expired'] as const;

@@ -1,91 +1,135 @@
-// A participant's move or cancellation. Place counts, the change feed and the live events follow by trigger.
-import type { Action, Appointment, CancelReason } from '@rehab-sport/contract';
+// A participant's changes. Place counts, the history, the change feed and the live events follow by trigger.
+import {
+  type Absence,
+  type Actions,
+  type Appointment,
+  mayWithdrawExcuse,
+  type ParticipantChangeKind,
+  type RefusalReason,
+  SLOT_DETAILS,
+  type SlotChoice,
+} from '@rehab-sport/contract';
+import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
-import { asParticipant } from '../db/access';
-import { type Db, iso } from '../db/tables';
+import { writeAsParticipant } from '../db/facility-lock';
+import { type AppointmentRow, type Db, iso, type SlotDetails } from '../db/tables';
 import { ApiError } from '../errors';
 import type { Services } from '../services';
+import { markSeen } from './history';
 import { readAppointment } from './queries';
 
-const REFUSALS = {
+const REFUSALS: Record<RefusalReason, string> = {
   not_open: 'This appointment is cancelled or over.',
+  not_cancelled: 'Only a cancelled appointment can be booked again.',
   cancel_not_offered: 'This facility does not take cancellations in the app.',
+  reschedule_not_offered: 'This facility does not move appointments in the app.',
+  rebook_not_offered: 'This facility does not book replacements in the app.',
+  excuse_not_offered: 'This facility does not take late notices in the app.',
   deadline_passed: 'The deadline for this change has passed.',
+  programme_ended: 'The prescription is no longer valid.',
+  no_units_left: "All of the prescription's units are done or booked.",
+  no_alternative: 'Slot no longer available',
+  already_excused: 'The facility has been told already.',
+  cancel_instead: 'This appointment can still be cancelled.',
 };
 
-const slotUnavailable = () => new ApiError('slot_unavailable', 'Slot no longer available');
+const refusal = (reason: RefusalReason) =>
+  new ApiError(reason === 'no_alternative' ? 'slot_unavailable' : reason, REFUSALS[reason]);
 
 interface Change {
-  appointmentId: string;
-  version: number | undefined;
+  version?: number;
   /** Whether the appointment already is as this change would leave it. */
   isDone(appointment: Appointment): boolean;
-  action(appointment: Appointment): Action;
-  apply(tx: Db, appointment: Appointment, now: number): Promise<void>;
+  refusedFor(actions: Actions): RefusalReason | undefined;
+  fields(tx: Db, appointment: Appointment, at: string): Partial<AppointmentRow> | Promise<Partial<AppointmentRow>>;
 }
 
-function makeChange(services: Services, sessionId: string, change: Change) {
-  return asParticipant(services.db, sessionId, async (tx) => {
-    await sql`select lock_facility(facility_id) from appointment where id = ${change.appointmentId}`.execute(tx);
-    // Read after the lock, which may have been a long wait.
-    const now = services.now();
-    const appointment = await readAppointment(tx, change.appointmentId, now);
-
-    const isRepeat = appointment.changedBy === 'participant' && change.isDone(appointment);
-    if (isRepeat) return appointment;
+export function makeChange(services: Services, request: FastifyRequest & { params: { id: string } }, change: Change) {
+  const { id } = request.params;
+  return writeAsParticipant(services, request, id, async (tx, arrivedAt) => {
+    const appointment = await readAppointment(tx, id, arrivedAt);
+    if (change.isDone(appointment)) return appointment;
     if (change.version !== undefined && change.version !== appointment.version) {
       throw new ApiError('appointment_changed', 'This appointment has changed in the meantime.');
     }
-    const { reason } = change.action(appointment);
-    if (reason) throw reason === 'no_alternative' ? slotUnavailable() : new ApiError(reason, REFUSALS[reason]);
+    const reason = change.refusedFor(appointment.actions);
+    if (reason) throw refusal(reason);
 
-    await change.apply(tx, appointment, now);
-    return readAppointment(tx, change.appointmentId, now);
+    const now = services.now();
+    const version = appointment.version + 1;
+    const fields = await change.fields(tx, appointment, iso(arrivedAt));
+    await tx
+      .updateTable('appointment')
+      .set({ ...fields, changedBy: 'participant', updatedAt: iso(now), version })
+      .where('id', '=', id)
+      .execute();
+    await markSeen(tx, [{ id, version }]);
+    return readAppointment(tx, id, now);
   });
 }
 
-const byParticipant = (now: number) =>
-  sql`changed_by = 'participant', touched_by_participant = true, updated_at = ${iso(now)}, version = a.version + 1`;
+const lastDid = ({ changedBy, history }: Appointment, kind: ParticipantChangeKind) =>
+  changedBy === 'participant' && history.at(-1)?.kind === kind;
 
-export const reschedule = (
-  services: Services,
-  sessionId: string,
-  appointmentId: string,
-  { slotId, startsAt, version }: { slotId: string; startsAt?: string; version?: number },
-) =>
-  makeChange(services, sessionId, {
-    appointmentId,
-    version,
-    isDone: (appointment) => appointment.status === 'rescheduled' && appointment.slotId === slotId,
-    action: ({ actions }) => actions.reschedule,
-    async apply(tx, { id, programmeId, slotId: heldSlotId }, now) {
-      const { numAffectedRows } = await sql`
-        update appointment a
-        set status = 'rescheduled', previous_starts_at = a.starts_at, moved_by = 'participant', ${byParticipant(now)},
-          slot_id = s.id, starts_at = s.starts_at, ends_at = s.ends_at, title = s.title,
-          trainer_name = s.trainer_name, location_name = s.location_name, location_address = s.location_address
-        from qualifying_slots(${id}, ${programmeId}, ${heldSlotId}, ${iso(now)}) s
-        where a.id = ${id} and s.id = ${slotId} and s.starts_at = coalesce(${startsAt ?? null}, s.starts_at)`.execute(
-        tx,
-      );
-      if (!numAffectedRows) throw slotUnavailable();
-    },
+async function placeIn(
+  tx: Db,
+  appointment: Appointment,
+  choice: SlotChoice,
+  at: string,
+): Promise<Partial<AppointmentRow>> {
+  const { rows } = await sql<SlotDetails & { shownAddress: string }>`
+    select s.starts_at, s.ends_at, s.title, s.trainer_name, s.location_name, s.location_address,
+      coalesce(s.location_address, (select address from facility where id = a.facility_id)) as shown_address
+    from appointment a, qualifying_slots(a.id, a.programme_id, held_slot(a), ${at}) s
+    where a.id = ${appointment.id} and s.id = ${choice.slotId}`.execute(tx);
+  if (!rows[0]) throw refusal('no_alternative');
+
+  const { shownAddress, ...details } = rows[0];
+  const shown = { ...details, locationAddress: shownAddress };
+  if (SLOT_DETAILS.some((key) => choice[key] !== undefined && choice[key] !== shown[key])) {
+    throw new ApiError('slot_unavailable', 'This slot has changed since it was shown.');
+  }
+  const stays = choice.slotId === appointment.slotId && details.startsAt === appointment.startsAt;
+  return {
+    ...details,
+    ...(!stays && { previousStartsAt: appointment.startsAt, movedBy: 'participant' }),
+    slotId: choice.slotId,
+    status: choice.slotId === appointment.slotId ? 'confirmed' : 'rescheduled',
+    cancelReason: null,
+    touchedByParticipant: true,
+  };
+}
+
+const takeSlot =
+  (action: 'reschedule' | 'rebook', kind: ParticipantChangeKind) =>
+  (choice: SlotChoice): Change => ({
+    version: choice.version,
+    isDone: (appointment) => lastDid(appointment, kind) && appointment.slotId === choice.slotId,
+    refusedFor: (actions) => actions[action].reason,
+    fields: (tx, appointment, at) => placeIn(tx, appointment, choice, at),
   });
 
-export const cancel = (
-  services: Services,
-  sessionId: string,
-  appointmentId: string,
-  { reason = null, version }: { reason?: CancelReason | null; version?: number },
-) =>
-  makeChange(services, sessionId, {
-    appointmentId,
-    version,
-    isDone: ({ status }) => status === 'cancelled',
-    action: ({ actions }) => actions.cancel,
-    async apply(tx, { id }, now) {
-      await sql`
-        update appointment a set status = 'cancelled', cancel_reason = ${reason}, ${byParticipant(now)}
-        where a.id = ${id}`.execute(tx);
-    },
-  });
+export const reschedule = takeSlot('reschedule', 'rescheduled');
+export const rebook = takeSlot('rebook', 'rebooked');
+
+export const cancel = ({ reason = null, version }: Absence): Change => ({
+  version,
+  isDone: ({ status, changedBy }) => status === 'cancelled' && changedBy === 'participant',
+  refusedFor: (actions) => actions.cancel.reason,
+  fields: () => ({ status: 'cancelled', cancelReason: reason, touchedByParticipant: true }),
+});
+
+/** The booking itself is untouched, so the facility's lists may go on moving or cancelling it. */
+export const excuse = ({ reason = null, version }: Absence): Change => ({
+  version,
+  isDone: ({ excused }) => excused,
+  refusedFor: (actions) => actions.excuse.reason,
+  fields: (_tx, _appointment, at) => ({ excusedAt: at, excuseReason: reason }),
+});
+
+export const withdrawExcuse = ({ version }: { version?: number }): Change => ({
+  version,
+  isDone: ({ excused }) => !excused,
+  refusedFor: (actions) => (mayWithdrawExcuse(actions) ? undefined : actions.excuse.reason),
+  fields: () => ({ excusedAt: null, excuseReason: null }),
+});

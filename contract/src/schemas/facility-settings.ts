@@ -10,6 +10,12 @@ export const facilityBody = z.strictObject({
     .regex(/^\+?[\d ()/-]*\d[\d ()/-]*$/, 'must be a phone number')
     .nullish(),
   allowsCancel: z.boolean(),
+  allowsReschedule: z.boolean().optional().describe('Participants may move an appointment. Default: true'),
+  allowsRebooking: z.boolean().optional().describe('They may book a cancelled one again. Default: false'),
+  acceptsLateNotice: z
+    .boolean()
+    .optional()
+    .describe('They may excuse themselves where they cannot cancel. Default: false'),
   cancelDeadlineHours: deadlineHours,
   rescheduleDeadlineHours: deadlineHours,
   expiryWarnDays: count(0, 365).optional(),
@@ -23,6 +29,9 @@ export const facilityReply = z.object({
   address: z.string(),
   phonePublic: z.string().nullable(),
   allowsCancel: z.boolean(),
+  allowsReschedule: z.boolean(),
+  allowsRebooking: z.boolean(),
+  acceptsLateNotice: z.boolean(),
   cancelDeadlineHours: z.int(),
   rescheduleDeadlineHours: z.int(),
   expiryWarnDays: z.int(),

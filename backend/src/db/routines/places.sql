@@ -1,7 +1,7 @@
 create or replace function count_places() returns trigger language plpgsql security definer set search_path from current as $$
 declare
-  given_up uuid := case when old.status <> 'cancelled' then old.slot_id end;
-  taken uuid := case when new.status <> 'cancelled' then new.slot_id end;
+  given_up uuid := held_slot(old);
+  taken uuid := held_slot(new);
   overfull boolean;
 begin
   if given_up is not distinct from taken then

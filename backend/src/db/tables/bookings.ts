@@ -1,5 +1,4 @@
-import type { Appointment, CancelReason, Programme } from '@rehab-sport/contract';
-import type { FacilitySettings } from '@rehab-sport/contract/schemas';
+import type { Appointment, AppointmentChange, CancelReason, Facility, Programme } from '@rehab-sport/contract';
 import type { Generated } from 'kysely';
 
 export interface Identified {
@@ -42,6 +41,7 @@ export interface SlotRow extends FacilityRecord, SlotDetails {
   capacity: number;
   bookedElsewhere: number;
   group: string | null;
+  type?: Programme['type'] | null;
   cancelled: boolean;
 }
 
@@ -56,15 +56,28 @@ export interface AppointmentRow extends FacilityRecord, SlotDetails {
   cancelReason: CancelReason | null;
   touchedByParticipant: boolean;
   updatedAt: string;
+  /** Its slot's cancelling took it out, so reopening the slot may bring it back. */
+  cancelledWithSlot?: boolean;
+  /** Only the participant sets these: the database ignores what a facility writes to them. */
+  excusedAt?: string | null;
+  excuseReason?: CancelReason | null;
+  /** The facility's word on the change being written. The database moves it into the history. */
+  note?: string | null;
 }
+
+type DefaultedSetting = 'expiryWarnDays' | 'allowsReschedule' | 'allowsRebooking' | 'acceptsLateNotice';
 
 export interface BookingTables {
   facility: Identified &
-    Omit<FacilitySettings, 'phonePublic' | 'expiryWarnDays'> & {
-      phonePublic: string | null;
-      expiryWarnDays: Generated<number>;
-    };
+    Omit<Facility, 'id' | DefaultedSetting> & { [Key in DefaultedSetting]: Generated<Facility[Key]> };
   programme: ProgrammeRow;
   slot: SlotRow & { held: Generated<number> };
   appointment: AppointmentRow;
+  appointmentChange: AppointmentChange & {
+    participantId: string;
+    appointmentId: string;
+    facilityId: string;
+    mattersUntil: string | null;
+  };
+  appointmentSeen: { linkId: string; appointmentId: string; version: number };
 }
