@@ -48,7 +48,11 @@ async function readPage<Tables, From extends keyof Tables, Row extends { ref: st
     .orderBy(ref)
     .limit(sql.lit(PAGE_SIZE))
     .execute();
-  return { rows, next: rows[PAGE_SIZE - 1]?.ref ?? null };
+  // A column that a writer may leave out is still there when read.
+  return {
+    rows: rows as { [Key in keyof Row]: Exclude<Row[Key], undefined> }[],
+    next: rows[PAGE_SIZE - 1]?.ref ?? null,
+  };
 }
 
 export function listRoutes(api: Api, { db, now }: Services) {
@@ -59,7 +63,7 @@ export function listRoutes(api: Api, { db, now }: Services) {
     { schema: { querystring: pageQuery, response: { 200: programmePage } } },
     ({ facilityId, query }) =>
       asFacility(db, facilityId, async (tx) => {
-        const select = selectProgrammes(tx).select(['programme.ref', 'version', 'unitsReported']);
+        const select = selectProgrammes(tx).select(['programme.ref', 'version', 'unitsReported', 'unitsReportedAt']);
         const { rows, next } = await readPage('programme', select, query);
         return { programmes: withStanding(rows, now()), next };
       }),
@@ -72,7 +76,17 @@ export function listRoutes(api: Api, { db, now }: Services) {
       asFacility(db, facilityId, async (tx) => {
         const select = tx
           .selectFrom('slot')
-          .select(['id', 'ref', 'version', ...SLOT_DETAILS, 'capacity', 'bookedElsewhere', 'group', 'cancelled'])
+          .select([
+            'id',
+            'ref',
+            'version',
+            ...SLOT_DETAILS,
+            'capacity',
+            'bookedElsewhere',
+            'group',
+            'type',
+            'cancelled',
+          ])
           .select(sql<number>`held + booked_elsewhere`.as('booked'));
         const { rows, next } = await readPage('slot', select, query);
         return { slots: rows, next };
@@ -87,11 +101,15 @@ export function listRoutes(api: Api, { db, now }: Services) {
         const select = tx
           .selectFrom('appointment')
           .select(['id', 'ref', 'version', 'facilityId', 'programmeId', 'slotId', ...SLOT_DETAILS, 'status'])
-          .select(['previousStartsAt', 'movedBy', 'changedBy', 'cancelReason', 'updatedAt'])
+          .select(['previousStartsAt', 'movedBy', 'changedBy', 'cancelReason', 'excuseReason', 'updatedAt'])
           .select([
             sql<string>`(select ref from participant where id = participant_id)`.as('participantRef'),
             sql<string>`(select ref from programme where id = programme_id)`.as('programmeRef'),
             sql<string | null>`(select ref from slot where id = slot_id)`.as('slotRef'),
+            sql<boolean>`excused_at is not null`.as('excused'),
+            sql<string | null>`case when status = 'cancelled' then cancel_note(participant_id, id) end`.as(
+              'cancelNote',
+            ),
           ]);
         const { rows, next } = await readPage('appointment', select, query);
         return { appointments: rows, next };

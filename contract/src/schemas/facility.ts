@@ -1,6 +1,6 @@
 // The operator's and the facility's routes, apart from writing records.
 import { z } from 'zod';
-import { CANCEL_REASONS } from '../vocabulary';
+import { CANCEL_REASONS, PARTICIPANT_CHANGE_KINDS, PROGRAMME_TYPES } from '../vocabulary';
 import { appointmentReply, slotReply } from './appointments';
 import { facilityReply } from './facility-settings';
 import { line, paragraphs, ref } from './fields';
@@ -28,6 +28,7 @@ const ownAddress = z.string().nullable().describe("Null where it is the facility
 const listedProgramme = programmeReply.extend({
   ...versioned,
   unitsReported: z.int().nullable().describe('The last unitsDone that the facility sent'),
+  unitsReportedAt: z.iso.datetime().nullable(),
 });
 export type ListedProgramme = z.infer<typeof listedProgramme>;
 export const programmePage = z.object({ programmes: z.array(listedProgramme), next });
@@ -48,6 +49,7 @@ const listedSlot = slotReply.pick(slotDetails).extend({
   bookedElsewhere: z.int(),
   booked: z.int(),
   group: z.string().nullable(),
+  type: z.enum(PROGRAMME_TYPES).nullable(),
   cancelled: z.boolean(),
 });
 export type ListedSlot = z.infer<typeof listedSlot>;
@@ -65,12 +67,15 @@ const listedAppointment = appointmentReply
     movedBy: true,
     changedBy: true,
     cancelReason: true,
+    excused: true,
+    excuseReason: true,
     updatedAt: true,
   })
   .extend({
     ...versioned,
     locationAddress: ownAddress,
     programmeRef: z.string(),
+    cancelNote: z.string().nullable().describe('While it is cancelled, the note that went with that'),
     slotRef: z.string().nullable(),
   });
 export type ListedAppointment = z.infer<typeof listedAppointment>;
@@ -84,7 +89,7 @@ export const changesQuery = z.object({
 });
 const participantChange = z.object({
   number: z.int().describe('Rises with each change. After a restore from a dump it leaps, beyond 32 bits'),
-  kind: z.enum(['rescheduled', 'cancelled']),
+  kind: z.enum(PARTICIPANT_CHANGE_KINDS),
   changedAt: z.iso.datetime(),
   appointmentId: z.uuid(),
   appointmentRef: z.string(),
@@ -94,7 +99,7 @@ const participantChange = z.object({
   slotRef: z.string().nullable(),
   previousStartsAt: z.iso.datetime().nullable(),
   previousSlotRef: z.string().nullable(),
-  cancelReason: z.enum(CANCEL_REASONS).nullable(),
+  cancelReason: z.enum(CANCEL_REASONS).nullable().describe('Of a cancellation or an excuse'),
 });
 export type ParticipantChange = z.infer<typeof participantChange>;
 export const changesReply = z.object({

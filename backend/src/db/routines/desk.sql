@@ -5,3 +5,18 @@ language sql stable security definer set search_path from current as $$
 $$;
 revoke execute on function linked_participants from public;
 grant execute on function linked_participants to rehab_facility;
+
+-- The note that went with an appointment's last cancellation.
+create or replace function cancel_note(participant uuid, appointment uuid) returns text
+language plpgsql stable security definer set search_path from current as $$
+begin
+  return (
+    select note from appointment_change
+    where participant_id = participant and appointment_id = appointment and facility_id = current_facility()
+      and after ->> 'status' = 'cancelled'
+    order by version desc
+    limit 1
+  );
+end $$;
+revoke execute on function cancel_note from public;
+grant execute on function cancel_note to rehab_facility;

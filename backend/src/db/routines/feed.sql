@@ -18,20 +18,27 @@ end $$;
 create or replace function record_participant_change() returns trigger
 language plpgsql security definer set search_path from current as $$
 declare
-  moved boolean := new.status = 'rescheduled';
+  change_kind text := participant_change_kind(old, new);
+  moved boolean := change_kind in ('rescheduled', 'rebooked');
 begin
   insert into participant_change (
     facility_id, number, participant_id, kind, changed_at, appointment_id, appointment_ref, version,
     starts_at, slot_ref, previous_starts_at, previous_slot_ref, cancel_reason
   ) values (
-    new.facility_id, next_change_number(new.facility_id), new.participant_id, new.status, new.updated_at, new.id, new.ref, new.version,
-    new.starts_at, (select ref from slot where id = new.slot_id),
-    case when moved then old.starts_at end, (select ref from slot where moved and id = old.slot_id), new.cancel_reason
+    new.facility_id, next_change_number(new.facility_id), new.participant_id, change_kind, new.updated_at,
+    new.id, new.ref, new.version, new.starts_at, (select ref from slot where id = new.slot_id),
+    case when moved then old.starts_at end, (select ref from slot where moved and id = old.slot_id),
+    coalesce(new.cancel_reason, new.excuse_reason)
   );
   perform publish('participant:' || new.participant_id, 'appointment.changed', new.id),
     publish('desk:' || new.facility_id, 'appointment.changed', new.id),
     publish('members:' || new.facility_id, 'slots.changed', new.facility_id);
   return null;
 end $$;
+-- Also for a cancellation that the desk enters as hers.
 create or replace trigger record_participant_change after update on appointment for each row
-  when (current_account() is not null) execute function record_participant_change();
+  when (
+    current_account() is not null
+    or (new.changed_by = 'participant' and new.status = 'cancelled' and old.status <> 'cancelled')
+  )
+  execute function record_participant_change();
