@@ -7,12 +7,14 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export const inGermany = (instant: number) => DateTime.fromMillis(instant, { zone: GERMAN_ZONE });
 
-/** The German calendar date at an instant, as YYYY-MM-DD. */
-export function germanDate(instant: number): string {
-  const date = inGermany(instant).toISODate();
+/** The calendar date in a zone at an instant, as YYYY-MM-DD. */
+export function dateIn(zone: string, instant: number): string {
+  const date = DateTime.fromMillis(instant, { zone }).toISODate();
   if (date === null) throw new RangeError(`Not an instant: ${instant}`);
   return date;
 }
+
+export const germanDate = (instant: number) => dateIn(GERMAN_ZONE, instant);
 
 /** Calendar days from one YYYY-MM-DD to another. Both parse as UTC midnight, so clock changes play no part. */
 export const daysBetween = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / DAY_MS;

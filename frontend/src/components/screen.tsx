@@ -55,10 +55,12 @@ export function Header({ title, back = true, children }: PropsWithChildren<{ tit
   );
 }
 
-export function Screen({ title, back, children }: PropsWithChildren<{ title: string; back?: boolean }>) {
+type ScreenProps = PropsWithChildren<{ title: string; scrollRef?: Ref<ScrollView> }>;
+
+export function Screen({ title, back, scrollRef, children }: ScreenProps & { back?: boolean }) {
   return (
     <Ground>
-      <FormScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useColumnStyle()}>
+      <FormScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={useColumnStyle()}>
         <Header title={title} back={back} />
         {children}
       </FormScrollView>
@@ -66,10 +68,8 @@ export function Screen({ title, back, children }: PropsWithChildren<{ title: str
   );
 }
 
-type TabScreenProps = PropsWithChildren<{ title: string; pinned?: ReactNode; scrollRef?: Ref<ScrollView> }>;
-
 /** A tab's list, refreshed by pulling. A browser cannot pull, so it gets a button. */
-export function TabScreen({ title, pinned, scrollRef, children }: TabScreenProps) {
+export function TabScreen({ title, pinned, scrollRef, children }: ScreenProps & { pinned?: ReactNode }) {
   const { busy, run } = useTask();
   const refresh = () => void run(() => catchUp());
   const pull = <RefreshControl refreshing={busy} onRefresh={refresh} tintColor={colours.ink} colors={[colours.ink]} />;

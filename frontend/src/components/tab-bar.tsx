@@ -44,8 +44,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-selected={selected}
               aria-label={count > 0 ? t('tabs.unread', { tab, count }) : tab}
-              // The screen is mounted while the finger is still down.
-              onTouchStart={() => selected || navigation.preload(name)}
               onPress={press}
               style={[styles.tab, twoRows && styles.half]}
             >

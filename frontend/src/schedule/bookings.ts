@@ -1,4 +1,4 @@
-import { type Appointment, HOUR_MS, isOpen, type Link, nextAppointment } from '@rehab-sport/contract';
+import { type Appointment, isOpen, type Link, nextAppointment } from '@rehab-sport/contract';
 import { t } from '@/i18n';
 import { joined } from '@/utils/wording';
 
@@ -77,14 +77,8 @@ export function outlook(bookings: Booking[], now: number) {
 /** The next instant at which something on screen changes by itself: a deadline, a start or an end. */
 export function nextTurningPoint(bookings: Booking[], now: number) {
   let soonest = Infinity;
-  for (const { start, end, link } of bookings) {
-    const { cancelDeadlineHours, rescheduleDeadlineHours } = link.facility;
-    for (const point of [
-      end,
-      start,
-      start - cancelDeadlineHours * HOUR_MS,
-      start - rescheduleDeadlineHours * HOUR_MS,
-    ]) {
+  for (const { start, end, actions } of bookings) {
+    for (const point of [start, end, ...Object.values(actions).map(({ closesAt }) => Date.parse(closesAt))]) {
       if (point > now && point < soonest) soonest = point;
     }
   }

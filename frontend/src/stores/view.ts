@@ -2,18 +2,16 @@
 import type { PushPayload, Slot } from '@rehab-sport/contract';
 import { create } from 'zustand';
 import type { Tone } from '@/theme';
-import { addDays, germanDay, weekOf } from '@/utils/calendar';
-import { currentWeek, currentZone } from './clock';
+import { weekOf } from '@/utils/calendar';
+import { currentZone } from './clock';
 import { useSession } from './session';
 
 interface View {
   /** Absent while the list follows the current week. */
   week?: string;
   linkFilter?: string;
-  /** Which of the swipeable strip's pages is in view, once it has found its place. */
-  stripPage?: number;
-  /** A new object for each request, so that the same day can be asked for twice. */
-  scrollTo?: { day?: string };
+  /** The list is to scroll to its top as soon as it is in front. */
+  toTop?: boolean;
   report?: { tone: Tone; text: string };
   chosenSlot?: Slot;
   /** The appointment whose chosen slot was taken by someone else. */
@@ -27,11 +25,9 @@ useSession.subscribe(({ epoch }, before) => epoch !== before.epoch && useView.se
 
 export const showWeek = (week: string | undefined) => useView.setState({ week });
 
-export const stepWeek = (weeks: number) => showWeek(addDays(useView.getState().week ?? currentWeek(), 7 * weeks));
-
-export const showThisWeekFromTop = () => useView.setState({ week: undefined, scrollTo: {} });
+export const showThisWeekFromTop = () => useView.setState({ week: undefined, toTop: true });
 
 export const showAppointmentAt = (start: number) =>
-  useView.setState({ week: weekOf(start, currentZone()), linkFilter: undefined, scrollTo: { day: germanDay(start) } });
+  useView.setState({ week: weekOf(start, currentZone()), linkFilter: undefined, toTop: true });
 
 export const report = (tone: Tone, text: string) => useView.setState({ report: { tone, text } });

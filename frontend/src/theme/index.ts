@@ -74,6 +74,7 @@ export const textStyles = {
   body: { weight: 400, size: 16, maxScale: 3 },
   small: { weight: 400, size: 14, maxScale: 3 },
   pill: { weight: 600, size: 14, maxScale: 3 },
+  label: { weight: 600, size: 14, maxScale: 1.4 },
   caps: { weight: 800, size: 13, maxScale: 2 },
   tab: { weight: 600, size: 13, maxScale: 1.5 },
 } as const;

@@ -1,5 +1,5 @@
 // A day is a YYYY-MM-DD string, and a week is its Monday. Only `weekOf` and `weekBounds` depend on the device's zone.
-import { DAY_MS, GERMAN_ZONE, MINUTE_MS } from '@rehab-sport/contract';
+import { DAY_MS, dateIn, GERMAN_ZONE, germanDate, inGermany } from '@rehab-sport/contract';
 import { DateTime } from 'luxon';
 import { remembered } from './remembered';
 
@@ -21,19 +21,16 @@ const startOfDay = remembered((day: string, zone: string) => DateTime.fromISO(da
 
 export const weekNumber = (week: string) => DateTime.fromISO(week, { zone: 'utc' }).weekNumber;
 
-const wallClock = (instant: number, zone: string) =>
-  new Date(instant + offsetAt(instant, zone) * MINUTE_MS).toISOString();
-
-export const weekOf = (instant: number, zone: string) => mondayOf(wallClock(instant, zone).slice(0, 10));
+export const weekOf = remembered((instant: number, zone: string) => mondayOf(dateIn(zone, instant)));
 
 export const weekBounds = (week: string, zone: string) => ({
   from: startOfDay(week, zone),
   to: startOfDay(addDays(week, 7), zone),
 });
 
-export const germanDay = (instant: number) => wallClock(instant, GERMAN_ZONE).slice(0, 10);
+export const germanDay = remembered(germanDate);
 
-export const germanClock = (instant: number) => wallClock(instant, GERMAN_ZONE).slice(11, 16);
+export const germanClock = remembered((instant: number) => inGermany(instant).toISOTime()?.slice(0, 5) ?? '');
 
 export const differsFromGermanTime = (instant: number, zone: string) =>
   offsetAt(instant, zone) !== offsetAt(instant, GERMAN_ZONE);

@@ -5,15 +5,17 @@ import { addDays, germanClock, germanDay, weekdayIndex } from './calendar';
 
 const COUNTDOWN_FROM_MS = 12 * HOUR_MS;
 
-const [WEEKDAYS, SHORT_WEEKDAYS, MONTHS] = [
+const [WEEKDAYS, SHORT_WEEKDAYS, MONTHS, SHORT_MONTHS] = [
   t('time.weekdays').split(' '),
   t('time.shortWeekdays').split(' '),
   t('time.months').split(' '),
+  t('time.shortMonths').split(' '),
 ];
 
 const yearOf = (day: string) => day.slice(0, 4);
 const dayNumber = (day: string) => t('time.dayNumber', { day: Number(day.slice(8)) });
-const dayAndMonth = (day: string) => `${dayNumber(day)} ${MONTHS[Number(day.slice(5, 7)) - 1]}`;
+const monthOf = (day: string, names = MONTHS) => names[Number(day.slice(5, 7)) - 1];
+const dayAndMonth = (day: string, months = MONTHS) => `${dayNumber(day)} ${monthOf(day, months)}`;
 
 export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 export const joined = (parts: (string | false | null | undefined)[], separator = ' · ') =>
@@ -23,14 +25,18 @@ export const shortWeekday = (day: string) => SHORT_WEEKDAYS[weekdayIndex(day)] ?
 /** "8 June 2027" */
 export const fullDate = (day: string) => `${dayAndMonth(day)} ${yearOf(day)}`;
 
-const dateNear = (day: string, now: number) =>
-  yearOf(day) === yearOf(germanDay(now)) ? dayAndMonth(day) : fullDate(day);
+/** "June 2027" */
+export const monthName = (day: string) => `${monthOf(day)} ${yearOf(day)}`;
+
+const dateNear = (day: string, now: number, months = MONTHS) =>
+  joined([dayAndMonth(day, months), yearOf(day) !== yearOf(germanDay(now)) && yearOf(day)], ' ');
 
 /** "Tuesday 8 June", with the year if it is another. */
 export const longDay = (day: string, now: number) =>
   t('time.weekdayDate', { weekday: WEEKDAYS[weekdayIndex(day)], date: dateNear(day, now) });
 
-const shortDay = (day: string, now: number) =>
+/** "Tue 8 June" */
+export const shortDay = (day: string, now: number) =>
   t('time.weekdayDate', { weekday: shortWeekday(day), date: dateNear(day, now) });
 
 export function nearDay(day: string, now: number) {
@@ -77,11 +83,15 @@ export function headline(start: number, now: number) {
 }
 
 /** "7 – 13 June" or "28 June – 4 July" */
-export function weekRange(week: string, now: number) {
+export function weekRange(week: string, now: number, namesOfTwoMonths = MONTHS) {
   const sunday = addDays(week, 6);
-  const first = week.slice(0, 7) === sunday.slice(0, 7) ? dayNumber(week) : dayAndMonth(week);
-  return `${first} – ${dateNear(sunday, now)}`;
+  return monthOf(week) === monthOf(sunday)
+    ? `${dayNumber(week)} – ${dateNear(sunday, now)}`
+    : `${dayAndMonth(week, namesOfTwoMonths)} – ${dateNear(sunday, now, namesOfTwoMonths)}`;
 }
+
+/** "27 Sep – 3 Oct", which fits one line between two arrows. */
+export const shortWeekRange = (week: string, now: number) => weekRange(week, now, SHORT_MONTHS);
 
 /** "08:42", with the date when that is not today. */
 export const updatedAt = (instant: number, now: number) =>

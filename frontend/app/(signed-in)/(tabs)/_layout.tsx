@@ -1,7 +1,7 @@
 import { router, Tabs } from 'expo-router';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { TAB_NAMES, TabBar } from '@/components/tab-bar';
-import { inactiveTabStyle } from '@/platform/inactive-tab';
 import { useIsLoaded, useSynced } from '@/stores/synced';
 import { showThisWeekFromTop } from '@/stores/view';
 
@@ -19,7 +19,9 @@ export default function TabsLayout() {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={({ navigation, route }) => {
         const { routes, index } = navigation.getState();
-        return { headerShown: false, sceneStyle: routes[index]?.key !== route.key && inactiveTabStyle };
+        // A phone detaches the other tabs by itself. In a browser they would still take the keyboard.
+        const hidden = Platform.OS === 'web' && routes[index]?.key !== route.key;
+        return { headerShown: false, sceneStyle: hidden && { display: 'none' } };
       }}
       screenListeners={({ navigation, route }) => ({
         tabPress: () => route.name === 'index' && navigation.isFocused() && showThisWeekFromTop(),

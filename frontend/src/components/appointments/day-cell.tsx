@@ -1,39 +1,34 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
-import { useView } from '@/stores/view';
 import { colours, radius, size, space } from '@/theme';
 import { germanDay } from '@/utils/calendar';
 import { joined, longDay, shortWeekday } from '@/utils/wording';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 
-export interface WeekDaysProps {
-  week: string;
-  now: number;
-  marked: Set<string>;
-}
-
-interface Props {
+export interface DayCellProps {
   day: string;
   now: number;
-  marked: boolean;
+  /** The days that get a dot. */
+  marked: Set<string>;
+  /** What a screen reader says for a dot, and for none. */
+  dayWords?: { marked: string; unmarked: string };
+  onDay(day: string): void;
   /** From screen readers and the keyboard: it is only sliding by. */
   hidden?: boolean;
 }
 
-export const DayCell = memo(function DayCell({ day, now, marked, hidden }: Props) {
-  const isToday = day === germanDay(now);
-  const label = joined(
-    [longDay(day, now), isToday && t('time.today'), t(marked ? 'week.dayWithAppointment' : 'week.dayWithout')],
-    ', ',
-  );
+const APPOINTMENT_WORDS = { marked: t('week.dayWithAppointment'), unmarked: t('week.dayWithout') };
+
+export function DayCell({ day, now, marked, dayWords = APPOINTMENT_WORDS, onDay, hidden }: DayCellProps) {
+  const [isToday, hasDot] = [day === germanDay(now), marked.has(day)];
+  const label = joined([longDay(day, now), isToday && t('time.today'), dayWords[hasDot ? 'marked' : 'unmarked']], ', ');
   return (
     <Touchable
       aria-label={label}
       aria-hidden={hidden}
       tabIndex={hidden ? -1 : 0}
-      onPress={() => useView.setState({ scrollTo: { day } })}
+      onPress={() => onDay(day)}
       style={[styles.cell, isToday && styles.today]}
     >
       <Text variant="small" colour={isToday ? 'paper' : 'muted'}>
@@ -42,13 +37,13 @@ export const DayCell = memo(function DayCell({ day, now, marked, hidden }: Props
       <Text variant="cardTitle" colour={isToday ? 'paper' : 'ink'}>
         {Number(day.slice(8))}
       </Text>
-      <View style={[styles.dot, marked && { backgroundColor: isToday ? colours.amber : colours.deepTeal }]} />
+      <View style={[styles.dot, hasDot && { backgroundColor: isToday ? colours.amber : colours.deepTeal }]} />
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  cell: { alignSelf: 'stretch', alignItems: 'center', paddingVertical: space.tight, borderRadius: radius.control },
+  cell: { alignSelf: 'stretch', alignItems: 'center', paddingVertical: space.hair, borderRadius: radius.control },
   today: { backgroundColor: colours.ink },
   dot: { width: size.dot, height: size.dot, borderRadius: radius.round },
 });

@@ -1,9 +1,9 @@
-import { Activity, memo, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { t } from '@/i18n';
 import { useNow, useZone } from '@/stores/clock';
 import { useBookings, useLinks, useSynced } from '@/stores/synced';
-import { useView } from '@/stores/view';
-import { weekOf, withNeighbours } from '@/utils/calendar';
+import { showWeek, useView } from '@/stores/view';
+import { weekOf } from '@/utils/calendar';
 import type { NamedLink } from '@/schedule/bookings';
 import { daysWithAppointments, throughLink } from '@/schedule/week-plan';
 import { Pills } from '../pills';
@@ -25,8 +25,10 @@ const LinkFilter = memo(function LinkFilter({ links, chosen }: { links: NamedLin
   );
 });
 
-/** Drawn from the store alone, so switching weeks needs no request. The weeks on either side are drawn ahead, hidden. */
-export const WeekList = memo(function WeekList({ onDayView }: Pick<WeekRowsProps, 'onDayView'>) {
+type Props = Pick<WeekRowsProps, 'onDayView'> & { onDay(day: string): void };
+
+/** Drawn from the store alone, so switching weeks needs no request. */
+export const WeekList = memo(function WeekList({ onDayView, onDay }: Props) {
   const [now, zone, bookings, links] = [useNow(), useZone(), useBookings(), useLinks()];
   const seenVersions = useSynced((synced) => synced.seenVersions);
   const thisWeek = weekOf(now, zone);
@@ -40,12 +42,8 @@ export const WeekList = memo(function WeekList({ onDayView }: Pick<WeekRowsProps
   return (
     <>
       {links.length > 1 && <LinkFilter links={links} chosen={linkId} />}
-      <WeekSwitcher {...{ week, now, marked }} isThisWeek={week === thisWeek} />
-      {withNeighbours(week).map((monday) => (
-        <Activity key={monday} mode={monday === week ? 'visible' : 'hidden'}>
-          <WeekRows week={monday} {...{ now, zone, bookings, seenVersions, linkId, onDayView }} />
-        </Activity>
-      ))}
+      <WeekSwitcher {...{ week, thisWeek, now, marked, onDay }} onWeek={showWeek} />
+      <WeekRows {...{ week, now, zone, bookings, seenVersions, linkId, onDayView }} />
     </>
   );
 });

@@ -33,7 +33,6 @@ export interface WeekRowsProps {
   onDayView(day: string, view: View | null): void;
 }
 
-/** All that it shows comes as props, since a hidden week does not hear from the stores. */
 export const WeekRows = memo(function WeekRows({
   week,
   now,

@@ -1,48 +1,82 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLayout } from '@/hooks/use-layout';
 import { t } from '@/i18n';
-import { showWeek, stepWeek } from '@/stores/view';
-import { space } from '@/theme';
-import { weekNumber } from '@/utils/calendar';
-import { joined, weekRange } from '@/utils/wording';
-import { Button, RoundButton } from '../button';
+import { colours, radius, size, space } from '@/theme';
+import { addDays, weekNumber } from '@/utils/calendar';
+import { joined, shortWeekRange, weekRange } from '@/utils/wording';
+import { RoundButton } from '../button';
 import { Card } from '../card';
 import { Text } from '../text';
-import type { WeekDaysProps } from './day-cell';
-import { WeekDays } from './week-days';
+import { Touchable } from '../touchable';
+import { WeekStrip, type WeekStripProps } from './week-strip';
 
-export function WeekSwitcher({ isThisWeek, ...strip }: WeekDaysProps & { isThisWeek: boolean }) {
-  const { week, now } = strip;
-  const range = weekRange(week, now);
-  useAnnouncement(isThisWeek ? undefined : range);
+interface Props extends WeekStripProps {
+  /** In place of the week's number. */
+  caption?: string;
+  /** If given, a button leads back to it from any other week. */
+  thisWeek?: string;
+}
+
+export function WeekSwitcher({ caption, thisWeek, ...strip }: Props) {
+  const { week, onWeek, now } = strip;
+  const { cramped } = useLayout();
+  useAnnouncement(week === thisWeek ? undefined : weekRange(week, now));
+
+  const heading = (
+    <Text variant="cardTitle" level={2} centred>
+      {shortWeekRange(week, now)}
+    </Text>
+  );
+  const subtitle = (
+    <Text colour="muted" centred>
+      {caption ??
+        joined([week === thisWeek && !cramped && t('week.this'), t('week.number', { number: weekNumber(week) })])}
+    </Text>
+  );
+  const wayBack = thisWeek && week !== thisWeek && (
+    <Touchable onPress={() => onWeek(thisWeek)} style={cramped ? styles.wayBack : styles.wayBackInLine}>
+      <Text variant="label" colour="paper" style={styles.pill}>
+        {t('week.this')}
+      </Text>
+    </Touchable>
+  );
+  const step = (days: number) => () => onWeek(addDays(week, days));
 
   return (
     <Card style={styles.card}>
       <View style={styles.head}>
-        <RoundButton icon="chevron-back" fill="well" label={t('week.previous')} onPress={() => stepWeek(-1)} />
-        <View aria-live="polite" style={styles.range}>
-          <Text variant="cardTitle" level={2} centred>
-            {range}
-          </Text>
-          <Text colour="muted" centred>
-            {joined([isThisWeek && t('week.this'), t('week.number', { number: weekNumber(week) })])}
-          </Text>
+        <RoundButton icon="chevron-back" fill="well" label={t('week.previous')} onPress={step(-7)} />
+        <View style={styles.middle}>
+          {!cramped && heading}
+          <View style={styles.line}>
+            {!cramped && subtitle}
+            {cramped && week === thisWeek && <Text variant="label">{t('week.this')}</Text>}
+            {wayBack}
+          </View>
         </View>
-        <RoundButton icon="chevron-forward" fill="well" label={t('week.next')} onPress={() => stepWeek(1)} />
+        <RoundButton icon="chevron-forward" fill="well" label={t('week.next')} onPress={step(7)} />
       </View>
-      <WeekDays {...strip} />
-      {!isThisWeek && (
-        <View style={styles.inset}>
-          <Button kind="outline" icon="today-outline" label={t('week.this')} onPress={() => showWeek(undefined)} />
-        </View>
-      )}
+      {cramped && heading}
+      {cramped && subtitle}
+      <WeekStrip {...strip} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.small, paddingHorizontal: 0, gap: space.small },
-  head: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.small },
-  range: { flex: 1 },
-  inset: { paddingHorizontal: space.small },
+  card: { paddingVertical: space.tight, paddingHorizontal: 0, gap: 0 },
+  head: { flexDirection: 'row', paddingHorizontal: space.small },
+  middle: { flex: 1, justifyContent: 'center' },
+  line: { flexDirection: 'row', justifyContent: 'center', alignItems: 'flex-end', gap: space.small },
+  wayBack: { justifyContent: 'center' },
+  // Its target reaches up over the heading, so that it is large enough for a thumb and yet adds no height.
+  wayBackInLine: { justifyContent: 'flex-end', marginTop: -size.touch },
+  pill: {
+    paddingHorizontal: space.gap,
+    paddingVertical: space.hair,
+    borderRadius: radius.chip,
+    overflow: 'hidden',
+    backgroundColor: colours.deepTeal,
+  },
 });

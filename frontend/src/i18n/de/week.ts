@@ -5,6 +5,7 @@ export const week: typeof english = {
     weekdays: 'Montag Dienstag Mittwoch Donnerstag Freitag Samstag Sonntag',
     shortWeekdays: 'Mo Di Mi Do Fr Sa So',
     months: 'Januar Februar März April Mai Juni Juli August September Oktober November Dezember',
+    shortMonths: 'Jan. Feb. März April Mai Juni Juli Aug. Sep. Okt. Nov. Dez.',
     dayNumber: '{{day}}.',
     weekdayDate: '{{weekday}}, {{date}}',
     today: 'heute',

@@ -3,6 +3,7 @@ export const week = {
     weekdays: 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday',
     shortWeekdays: 'Mon Tue Wed Thu Fri Sat Sun',
     months: 'January February March April May June July August September October November December',
+    shortMonths: 'Jan Feb March April May June July Aug Sep Oct Nov Dec',
     dayNumber: '{{day}}',
     weekdayDate: '{{weekday}} {{date}}',
     today: 'today',

@@ -1,0 +1,92 @@
+import { useIsFocused } from '@react-navigation/native';
+import { daysBetween } from '@rehab-sport/contract';
+import { createContext, use, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CalendarProvider, type DateData } from 'react-native-calendars';
+// The package exports another strip under this name, which moves without reporting a date.
+import WeekCalendar from 'react-native-calendars/src/expandableCalendar/WeekCalendar';
+import { useLayout } from '@/hooks/use-layout';
+import { size, space } from '@/theme';
+import { daysOfWeek, mondayOf } from '@/utils/calendar';
+import { DayCell, type DayCellProps } from './day-cell';
+
+export interface WeekStripProps extends Omit<DayCellProps, 'day' | 'hidden'> {
+  week: string;
+  onWeek(week: string): void;
+}
+
+/** What a weekday's short name needs at normal text size. */
+const DAY_NAME_WIDTH = 34;
+/** The library lays out six weeks on either side, and loses its place at their ends. */
+const REACH_DAYS = 5 * 7;
+const THEME = { calendarBackground: 'transparent' };
+
+const Shown = createContext<WeekStripProps | undefined>(undefined);
+
+/** Only a neighbouring week can slide into view, so the others stay blank. */
+function Day({ date }: { date?: DateData }) {
+  const shown = use(Shown);
+  if (!shown || !date) return null;
+  const daysAway = Math.abs(daysBetween(shown.week, mondayOf(date.dateString)));
+  return daysAway > 7 ? null : <DayCell {...shown} day={date.dateString} hidden={daysAway > 0} />;
+}
+
+function SwipedDays({ width, ...shown }: WeekStripProps & { width: number }) {
+  const { week, onWeek } = shown;
+  // A browser forgets the place of a hidden list, so each return mounts it anew, as does a jump beyond its reach.
+  const focused = useIsFocused();
+  const [middle, setMiddle] = useState({ week, focused, width });
+  if (Math.abs(daysBetween(middle.week, week)) > REACH_DAYS || middle.focused !== focused || middle.width !== width)
+    setMiddle({ week, focused, width });
+
+  // The library keeps calling the first listener that it was given.
+  const report = useRef<(monday: string) => void>(undefined);
+  useLayoutEffect(() => {
+    report.current = (monday) => focused && monday !== week && onWeek(monday);
+  });
+
+  return (
+    <Shown value={shown}>
+      <CalendarProvider
+        key={JSON.stringify(middle)}
+        date={week}
+        onDateChanged={(day) => report.current?.(mondayOf(day))}
+        style={styles.provider}
+      >
+        <WeekCalendar
+          firstDay={1}
+          hideDayNames
+          allowShadow={false}
+          calendarWidth={width}
+          dayComponent={Day}
+          theme={THEME}
+          style={styles.week}
+          testID="week-strip"
+        />
+      </CalendarProvider>
+    </Shown>
+  );
+}
+
+/** A week's days: a row that swipes, or a grid where the text is too large for one. */
+export function WeekStrip(props: WeekStripProps) {
+  const { contentWidth, textScale } = useLayout();
+  if (contentWidth / 7 >= Math.max(size.touch, DAY_NAME_WIDTH * textScale))
+    return <SwipedDays {...props} width={contentWidth} />;
+  return (
+    <View style={styles.grid}>
+      {daysOfWeek(props.week).map((day) => (
+        <View key={day} style={styles.quarter}>
+          <DayCell {...props} day={day} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  provider: { flex: 0, flexBasis: 'auto' },
+  week: { marginTop: 0, marginBottom: 0, paddingLeft: 0, paddingRight: 0 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.tight },
+  quarter: { width: '25%' },
+});
