@@ -1,12 +1,8 @@
-import { type Appointment, isOpen, type Link, nextAppointment } from '@rehab-sport/contract';
-import { t } from '@/i18n';
+import { type Appointment, isOpen, nextAppointment } from '@rehab-sport/contract';
 import { joined } from '@/utils/wording';
+import type { NamedLink } from './people';
 
-export interface NamedLink extends Link {
-  /** The facility, and whose link it is if the facility alone would not say. */
-  title: string;
-  shortTitle: string;
-}
+export { type NamedLink, nameLinks } from './people';
 
 /** An appointment with its times as numbers, and the link that it is seen through. */
 export interface Booking extends Appointment {
@@ -16,14 +12,14 @@ export interface Booking extends Appointment {
   link: NamedLink;
 }
 
-export function nameLinks(links: Link[]): NamedLink[] {
-  return links.map((link) => {
-    const hasTwin = links.some((other) => other !== link && other.facility.id === link.facility.id);
-    const whose = link.label ?? (hasTwin && t('week.participantNumber', { ref: link.participantRef }));
-    const title = joined([link.facility.name, whose]);
-    return { ...link, title, shortTitle: link.label ?? title };
-  });
-}
+type Owned = Pick<Booking, 'link'>;
+
+export const whose = ({ link }: Owned) => link.whose;
+
+/** "Werner · text", if the account has several people. */
+export const withName = (owned: Owned, text: string) => joined([whose(owned), text]);
+
+export const samePerson = (a: Owned, b: Owned) => a.link.person === b.link.person;
 
 export const linkOf = (
   links: NamedLink[],

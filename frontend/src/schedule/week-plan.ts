@@ -1,6 +1,6 @@
 import { isOpen } from '@rehab-sport/contract';
 import { addDays, germanDay, weekBounds, weekOf, withNeighbours } from '@/utils/calendar';
-import { type Booking, overlap } from './bookings';
+import { type Booking, overlap, samePerson } from './bookings';
 
 export interface WeekEntry {
   /** A `pointer` stands at a moved appointment's old time. */
@@ -15,11 +15,8 @@ export interface WeekDay {
   entries: WeekEntry[];
 }
 
-/** Two links at one facility are two people, who may well go together. */
-const couldBeOnePerson = (a: Booking, b: Booking) => a.link === b.link || a.facilityId !== b.facilityId;
-
 const clash = (a: Booking, b: Booking) =>
-  a !== b && overlap(a, b) && isOpen(a.status) && isOpen(b.status) && couldBeOnePerson(a, b);
+  a !== b && overlap(a, b) && isOpen(a.status) && isOpen(b.status) && samePerson(a, b);
 
 export const throughLink = (bookings: Booking[], linkId: string | undefined) =>
   linkId ? bookings.filter(({ link }) => link.id === linkId) : bookings;

@@ -1,12 +1,12 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/hooks/use-layout';
 import { t } from '@/i18n';
-import { colours, size, space } from '@/theme';
+import { colours, radius, shadow, size, space } from '@/theme';
 import { germanClock } from '@/utils/calendar';
 import { joined, longMoment } from '@/utils/wording';
-import { LinkCard } from '../card';
 import { Text } from '../text';
+import { Touchable } from '../touchable';
 
 type Props = PropsWithChildren<{
   start: number;
@@ -14,47 +14,58 @@ type Props = PropsWithChildren<{
   now: number;
   title: string;
   subtitle: string;
-  /** What the children say, for the row's one spoken sentence. */
-  spoken: (string | false)[];
+  /** Stands to the right of the subtitle, or under it if there is no room. Children follow below. */
+  aside?: ReactNode;
+  /** What `aside` and the children say, for the row's one spoken sentence. */
+  spoken: (string | false | undefined)[];
   struck?: boolean;
   highlighted?: boolean;
   onPress(): void;
 }>;
 
-const TIME_WIDTH = 62;
+const TIME_WIDTH = 54;
 
 /** An appointment or a slot in a list. */
-export function TimeRow({ start, end, now, title, subtitle, spoken, struck, highlighted, onPress, children }: Props) {
+export function TimeRow(props: Props) {
+  const { start, end, now, title, subtitle, aside, spoken, struck, highlighted, onPress, children } = props;
   const { cramped, textScale } = useLayout();
   const when = t('time.fromTo', { from: longMoment(start, now), to: germanClock(end) });
   return (
-    <LinkCard
-      label={joined([when, title, subtitle, ...spoken], ', ')}
+    <Touchable
+      aria-label={joined([when, title, subtitle, ...spoken], ', ')}
       onPress={onPress}
-      style={highlighted && styles.highlighted}
+      style={[styles.row, !cramped && styles.sideBySide, highlighted && styles.highlighted]}
     >
-      <View style={!cramped && styles.sideBySide}>
-        <View style={cramped ? styles.timesInLine : { minWidth: TIME_WIDTH * textScale }}>
-          <Text variant="heading" colour={struck ? 'muted' : 'ink'} style={struck && styles.struck}>
-            {germanClock(start)}
-          </Text>
-          <Text colour="muted">{`${cramped ? '– ' : ''}${germanClock(end)}`}</Text>
-        </View>
-        <View style={[styles.words, !cramped && styles.rest]}>
-          <Text variant="cardTitle">{title}</Text>
-          <Text colour="muted">{subtitle}</Text>
-          {children}
-        </View>
+      <View style={cramped ? styles.timesInLine : { minWidth: TIME_WIDTH * textScale }}>
+        <Text variant="cardTitle" colour={struck ? 'muted' : 'ink'} style={struck && styles.struck}>
+          {germanClock(start)}
+        </Text>
+        <Text colour="muted">{`${cramped ? '– ' : ''}${germanClock(end)}`}</Text>
       </View>
-    </LinkCard>
+      <View style={!cramped && styles.rest}>
+        <Text variant="cardTitle">{title}</Text>
+        <View style={styles.secondLine}>
+          <Text colour="muted">{subtitle}</Text>
+          {aside}
+        </View>
+        {children}
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row', gap: space.gap },
+  row: {
+    paddingHorizontal: space.gap,
+    paddingVertical: space.small,
+    borderRadius: radius.card,
+    backgroundColor: colours.paper,
+    ...shadow,
+  },
+  sideBySide: { flexDirection: 'row', gap: space.small },
   timesInLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', gap: space.small },
-  words: { gap: space.tight },
   rest: { flex: 1 },
+  secondLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.tight },
   struck: { textDecorationLine: 'line-through' },
-  highlighted: { backgroundColor: colours.amberWash, boxShadow: `0 0 0 ${size.line + 1}px ${colours.ink}` },
+  highlighted: { backgroundColor: colours.amberWash, boxShadow: `0 0 0 ${size.line}px ${colours.ink}` },
 });

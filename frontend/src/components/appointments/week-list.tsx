@@ -17,7 +17,7 @@ const LinkFilter = memo(function LinkFilter({ links, chosen }: { links: NamedLin
       label={t('week.filter')}
       options={[
         { value: undefined, label: t('week.all') },
-        ...links.map(({ id, shortTitle }) => ({ value: id, label: shortTitle })),
+        ...links.map(({ id, title }) => ({ value: id, label: title })),
       ]}
       chosen={chosen}
       onChoose={(linkFilter) => useView.setState({ linkFilter })}

@@ -6,7 +6,7 @@ import { CalendarProvider, type DateData } from 'react-native-calendars';
 // The package exports another strip under this name, which moves without reporting a date.
 import WeekCalendar from 'react-native-calendars/src/expandableCalendar/WeekCalendar';
 import { useLayout } from '@/hooks/use-layout';
-import { size, space } from '@/theme';
+import { space } from '@/theme';
 import { daysOfWeek, mondayOf } from '@/utils/calendar';
 import { DayCell, type DayCellProps } from './day-cell';
 
@@ -15,8 +15,6 @@ export interface WeekStripProps extends Omit<DayCellProps, 'day' | 'hidden'> {
   onWeek(week: string): void;
 }
 
-/** What a weekday's short name needs at normal text size. */
-const DAY_NAME_WIDTH = 34;
 /** The library lays out six weeks on either side, and loses its place at their ends. */
 const REACH_DAYS = 5 * 7;
 const THEME = { calendarBackground: 'transparent' };
@@ -70,9 +68,8 @@ function SwipedDays({ width, ...shown }: WeekStripProps & { width: number }) {
 
 /** A week's days: a row that swipes, or a grid where the text is too large for one. */
 export function WeekStrip(props: WeekStripProps) {
-  const { contentWidth, textScale } = useLayout();
-  if (contentWidth / 7 >= Math.max(size.touch, DAY_NAME_WIDTH * textScale))
-    return <SwipedDays {...props} width={contentWidth} />;
+  const { contentWidth, weekFitsRow } = useLayout();
+  if (weekFitsRow) return <SwipedDays {...props} width={contentWidth} />;
   return (
     <View style={styles.grid}>
       {daysOfWeek(props.week).map((day) => (
