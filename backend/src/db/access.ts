@@ -19,6 +19,15 @@ export function asFacility<T>(db: Db, facilityId: string, work: (tx: Db) => Prom
   });
 }
 
+/** As `asFacility`, for several reads that must all see the same moment. */
+export function readAsFacility<T>(db: Db, facilityId: string, work: (tx: Db) => Promise<T>) {
+  const snapshot = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
+  return snapshot.execute(async (tx) => {
+    await sql`select enter_as_facility(${facilityId})`.execute(tx);
+    return work(tx);
+  });
+}
+
 /** As `asFacility`, after every other write to this facility has finished. */
 export function writeAsFacility<T>(db: Db, facilityId: string, work: (tx: Db) => Promise<T>) {
   return asFacility(db, facilityId, async (tx) => {

@@ -10,6 +10,8 @@ const PARTICIPANT_WAIT_MS = 7000;
 /** Enough to outlast an import, and less than a proxy's usual minute. */
 export const FACILITY_WAIT_MS = 30_000;
 
+export type FacilityCaller = Caller & { facilityId: string };
+
 const inTurn = createTurns();
 
 function withLock<T>(db: Db, facilityId: string, patience: Patience, work: (tx: Db) => Promise<T>) {
@@ -27,11 +29,7 @@ function withLock<T>(db: Db, facilityId: string, patience: Patience, work: (tx: 
 }
 
 /** As `asFacility`, after every other write to this facility has finished. Or `facility_busy`, with nothing changed. */
-export function writeAsFacility<T>(
-  { db, now }: Services,
-  request: Caller & { facilityId: string },
-  work: (tx: Db) => Promise<T>,
-) {
+export function writeAsFacility<T>({ db, now }: Services, request: FacilityCaller, work: (tx: Db) => Promise<T>) {
   const { facilityId } = request;
   return withLock(db, facilityId, patienceOf(request, FACILITY_WAIT_MS), async (tx) => {
     await sql`select enter_as_facility(${facilityId}), set_config('rehab.now', ${iso(now())}, true)`.execute(tx);

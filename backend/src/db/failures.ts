@@ -1,4 +1,4 @@
-const codeOf = (error: unknown) => (error instanceof Error ? String(Reflect.get(error, 'code')) : '');
+export const codeOf = (error: unknown) => (error instanceof Error ? String(Reflect.get(error, 'code')) : '');
 const messageOf = (error: unknown) => (error instanceof Error ? error.message : '');
 
 /** Raised by `enter_as_participant`. */

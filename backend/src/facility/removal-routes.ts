@@ -1,12 +1,13 @@
 import { refParams } from '@rehab-sport/contract/schemas';
-import { writeAsFacility } from '../db/access';
+import { writeAsFacility } from '../db/facility-lock';
 import type { Db } from '../db/tables';
 import { ApiError, notFound } from '../errors';
 import { type Announcement, publish } from '../events/publish';
 import { type Api, noContent } from '../http/api';
 import type { Services } from '../services';
+import { type ErasureMarks, erasureMarks, rememberErased } from './records/erased';
 
-type Removal = (tx: Db, ref: string) => Promise<Announcement[]>;
+type Removal = (tx: Db, ref: string, marks: ErasureMarks) => Promise<Announcement[]>;
 
 const participantsRecord =
   (table: 'appointment' | 'programme'): Removal =>
@@ -35,7 +36,8 @@ const REMOVALS: Record<string, Removal> = {
   },
 
   // Programmes, appointments, messages, codes and links go too, so that a reused number shows nobody else's data.
-  async participants(tx, ref) {
+  async participants(tx, ref, marks) {
+    await rememberErased(tx, marks, ref);
     await tx
       .deleteFrom('participant')
       .where('ref', '=', ref)
@@ -45,14 +47,15 @@ const REMOVALS: Record<string, Removal> = {
   },
 };
 
-export function removalRoutes(api: Api, { db }: Services) {
+export function removalRoutes(api: Api, services: Services) {
   for (const [kind, remove] of Object.entries(REMOVALS)) {
     api.delete(
       `/facility/${kind}/:ref`,
       { schema: { params: refParams, response: noContent } },
-      async ({ facilityId, params }, reply) => {
-        await writeAsFacility(db, facilityId, async (tx) => {
-          const announcements = await remove(tx, params.ref);
+      async (request, reply) => {
+        const { facilityId, params } = request;
+        await writeAsFacility(services, request, async (tx) => {
+          const announcements = await remove(tx, params.ref, erasureMarks(services.settings.secret, facilityId));
           await publish(tx, [
             ...announcements,
             { topic: `members:${facilityId}`, type: 'slots.changed', id: facilityId },

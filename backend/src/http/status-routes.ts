@@ -26,6 +26,7 @@ export function statusRoutes(api: Api, { db, settings }: Services) {
 
   api.get('/config', { schema: { response: { 200: configReply } } }, async (request) => ({
     supportEmail: settings.supportEmail,
+    operatorName: settings.operatorName,
     push: settings.push,
     mailbox: showsMailbox(settings, request),
   }));

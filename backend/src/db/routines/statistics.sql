@@ -4,7 +4,8 @@ create or replace function analyse_after_growth(new_rows int) returns void
 language plpgsql security definer set search_path from current as $$
 begin
   if new_rows > 500 + (select reltuples / 10 from pg_class where oid = 'appointment'::regclass) then
-    analyze participant, programme, slot, appointment;
+    -- Its lock lasts until the commit, and another facility's import must not wait for that.
+    analyze (skip_locked) participant, programme, slot, appointment;
   end if;
 end $$;
 revoke execute on function analyse_after_growth from public;

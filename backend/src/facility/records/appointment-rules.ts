@@ -3,49 +3,44 @@ import type { AppointmentRecord } from '@rehab-sport/contract/schemas';
 import type { AppointmentRow, FacilityRecord, ProgrammeRow, SlotRow } from '../../db/tables';
 import {
   checkTimes,
-  differingKeys,
   type Edit,
   type FieldsOf,
+  isByPlan,
+  isChange,
   type MergeRules,
   pick,
   RecordFault,
   required,
   SLOT_DETAILS,
-  type Tally,
 } from './merge';
+import type { Tally } from './tally';
 
 type Fields = FieldsOf<AppointmentRecord>;
 
 const OWN_DETAILS_NEEDED = ['startsAt', 'endsAt', 'title', 'trainerName', 'locationName'] as const;
-
-/** A slot as it was before this write, and as it is after. */
-export type SlotChange = { before: SlotRow; after: SlotRow };
+const OUT_WITH_SLOT = { status: 'cancelled', cancelledWithSlot: true } as const;
 
 const sameStanding = (a: AppointmentStatus, b: AppointmentStatus) => a === b || (isOpen(a) && isOpen(b));
+
+export const placeIn = (slot: SlotRow) => ({ slotId: slot.id, ...pick(slot, SLOT_DETAILS) });
 
 function find<Row extends FacilityRecord>(tally: Tally<Row>, ref: string, field: string) {
   const row = tally.current(ref);
   if (row) return row;
-  throw new RecordFault(tally.faulty.has(ref) ? [] : [field], `"${ref}" is not known`);
+  throw new RecordFault(tally.faulty.has(ref) ? [] : [field], tally.spellings.faultOf(ref) ?? `"${ref}" is not known`);
 }
 
 /** Only an open appointment follows its slot, and only in what the slot changed. */
-export function followSlot(row: AppointmentRow, change: SlotChange | undefined): AppointmentRow {
-  if (!change || !isOpen(row.status)) return row;
-  const { before, after } = change;
-  const followed = {
-    ...row,
-    ...pick(
-      after,
-      SLOT_DETAILS.filter((field) => after[field] !== before[field]),
-    ),
-  };
-  return after.cancelled ? { ...followed, status: 'cancelled' } : followed;
+export function followSlot(row: AppointmentRow, slot: { before: SlotRow; after: SlotRow } | undefined): AppointmentRow {
+  if (!slot || !isOpen(row.status)) return row;
+  const { before, after } = slot;
+  const changedDetails = SLOT_DETAILS.filter((field) => after[field] !== before[field]);
+  return { ...row, ...pick(after, changedDetails), ...(after.cancelled && OUT_WITH_SLOT) };
 }
 
 /** Records who changed it, and from when. */
 export function asFacilityChange(before: AppointmentRow, draft: AppointmentRow, now: string): AppointmentRow {
-  if (differingKeys(before, draft).length === 0) return before;
+  if (!isChange(before, draft)) return draft;
   const row = { ...draft, updatedAt: now };
   if (before.status !== 'cancelled' || row.status !== 'cancelled') {
     row.changedBy = 'facility';
@@ -59,14 +54,25 @@ export function asFacilityChange(before: AppointmentRow, draft: AppointmentRow, 
   return row;
 }
 
+/** She told the desk, so it counts as if she had cancelled in the app. */
+function asHerCancellation(row: AppointmentRow, { cancelReason }: Fields, now: string) {
+  const hers: AppointmentRow = {
+    ...row,
+    changedBy: 'participant',
+    cancelReason: cancelReason ?? row.cancelReason,
+    touchedByParticipant: true,
+    cancelledWithSlot: false,
+  };
+  return isChange(row, hers) ? { ...hers, updatedAt: now } : row;
+}
+
 export function appointmentRules(
   programmes: Tally<ProgrammeRow>,
   slots: Tally<SlotRow>,
-  slotChanges: Map<string, SlotChange>,
   now: string,
 ): MergeRules<AppointmentRecord, AppointmentRow> {
   const slotOf = ({ slotRef }: Fields) => (slotRef ? find(slots, slotRef, 'slotRef') : undefined);
-  const placeIn = (slot: SlotRow) => ({ slotId: slot.id, ...pick(slot, SLOT_DETAILS) });
+  const programmeOf = (programmeRef: string) => find(programmes, programmeRef, 'programmeRef');
 
   /** After a participant's change, a list may only repeat it, or say whether they came. */
   function wouldUndoParticipant(stored: AppointmentRow, given: Fields) {
@@ -81,39 +87,50 @@ export function appointmentRules(
     return !(isAttendance && namesIt && stored.startsAt <= now && stored.status !== 'cancelled');
   }
 
-  function draftFrom(stored: AppointmentRow, { news, deliberate }: Edit<AppointmentRecord>): AppointmentRow {
-    const { programmeRef: _owner, slotRef: _slot, status: askedStatus, ...details } = news;
-    const draft = { ...stored, ...details };
+  function withPlace(stored: AppointmentRow, news: Fields): AppointmentRow {
     const newSlot = slotOf(news);
-    if (newSlot && newSlot.id !== stored.slotId) Object.assign(draft, placeIn(newSlot));
-    else if (draft.startsAt !== stored.startsAt || draft.endsAt !== stored.endsAt) draft.slotId = null;
+    if (newSlot && newSlot.id !== stored.slotId) return { ...stored, ...placeIn(newSlot) };
+    const ownDetails = SLOT_DETAILS.filter((field) => news[field] !== undefined);
+    const draft = { ...stored, ...pick(news, ownDetails) };
+    return draft.startsAt === stored.startsAt && draft.endsAt === stored.endsAt ? draft : { ...draft, slotId: null };
+  }
 
-    if (askedStatus && (deliberate || !sameStanding(askedStatus, stored.status))) draft.status = askedStatus;
-    const givenNewTime = deliberate && !askedStatus && draft.startsAt !== stored.startsAt;
-    if (stored.status === 'cancelled' && givenNewTime) draft.status = 'rescheduled';
+  function draftFrom(stored: AppointmentRow, { news, deliberate, byPlan }: Edit<AppointmentRecord>): AppointmentRow {
+    const draft = withPlace(stored, news);
+    const leavesSlot = draft.slotId !== stored.slotId;
+    const asked = news.status;
+    if (asked && (deliberate || !sameStanding(asked, stored.status))) draft.status = asked;
+    const isReplaced = (deliberate && draft.startsAt !== stored.startsAt) || (stored.cancelledWithSlot && leavesSlot);
+    if (stored.status === 'cancelled' && !asked && isReplaced) draft.status = 'rescheduled';
+    if (draft.status !== 'cancelled' || leavesSlot || (asked && (byPlan || !deliberate)))
+      draft.cancelledWithSlot = false;
 
-    const change = draft.slotId ? slotChanges.get(draft.slotId) : undefined;
-    const keepsItsPlace = draft.slotId === stored.slotId && isOpen(stored.status);
-    if (!change || !isOpen(draft.status) || keepsItsPlace) return followSlot(draft, change);
+    const slot = slots.withId(draft.slotId);
+    const keepsItsPlace = !leavesSlot && isOpen(stored.status);
+    if (!slot || !isOpen(draft.status) || keepsItsPlace) return followSlot(draft, slot);
 
     // It takes a place anew, so it gets the slot as that is now.
-    if (!change.after.cancelled) return { ...draft, ...placeIn(change.after) };
-    if (deliberate) throw new RecordFault(['slotRef'], `"${change.after.ref}" is cancelled`);
-    return { ...draft, status: 'cancelled' };
+    if (!slot.after.cancelled) return { ...draft, ...placeIn(slot.after) };
+    if (deliberate) throw new RecordFault(['slotRef'], `"${slot.after.ref}" is cancelled`);
+    return { ...draft, ...OUT_WITH_SLOT };
   }
 
   return {
     implied: { status: 'confirmed' },
 
-    check(given, stored) {
-      const ownDetails = SLOT_DETAILS.filter((field) => given[field] !== undefined);
-      if (given.slotRef && ownDetails.length > 0)
+    check(record, stored) {
+      const ownDetails = SLOT_DETAILS.filter((field) => record[field] !== undefined);
+      if (record.slotRef && ownDetails.length > 0)
         throw new RecordFault(ownDetails, 'must be left out where a slot is named');
-      if (
-        stored &&
-        given.programmeRef &&
-        find(programmes, given.programmeRef, 'programmeRef').id !== stored.programmeId
-      ) {
+      if (record.cancelledBy && record.status !== 'cancelled')
+        throw new RecordFault(['cancelledBy'], 'needs the status cancelled');
+      if (record.cancelReason && !record.cancelledBy)
+        throw new RecordFault(['cancelReason'], "is only for a participant's cancellation");
+
+      const programme = stored && record.programmeRef ? programmeOf(record.programmeRef) : undefined;
+      // The plan hands an appointment over when her follow-up prescription begins earlier or later.
+      const isHandedOver = isByPlan(record) && programme?.participantId === stored?.participantId;
+      if (programme && programme.id !== stored?.programmeId && !isHandedOver) {
         throw new RecordFault(
           ['programmeRef'],
           'differs from the stored one: an appointment never changes its programme',
@@ -122,20 +139,22 @@ export function appointmentRules(
     },
 
     create(given, identity) {
-      const programme = find(programmes, required(given, ['programmeRef']).programmeRef, 'programmeRef');
+      const programme = programmeOf(required(given, ['programmeRef']).programmeRef);
       const slot = slotOf(given);
       const place = slot
         ? placeIn(slot)
         : { slotId: null, locationAddress: given.locationAddress ?? null, ...required(given, OWN_DETAILS_NEEDED) };
       checkTimes(place);
       const asked = given.status ?? 'confirmed';
-      const status = slot?.cancelled && isOpen(asked) ? 'cancelled' : asked;
-      return {
+      const cancelledWithSlot = Boolean(slot?.cancelled) && isOpen(asked);
+      const status = cancelledWithSlot ? 'cancelled' : asked;
+      const row: AppointmentRow = {
         ...identity,
         ...place,
         programmeId: programme.id,
         participantId: programme.participantId,
         status,
+        cancelledWithSlot,
         changedBy: status === 'cancelled' ? 'facility' : null,
         previousStartsAt: null,
         movedBy: null,
@@ -143,13 +162,19 @@ export function appointmentRules(
         touchedByParticipant: false,
         updatedAt: now,
       };
+      return given.cancelledBy ? asHerCancellation(row, given, now) : row;
     },
 
     update(stored, edit) {
-      if (!edit.deliberate && stored.touchedByParticipant && wouldUndoParticipant(stored, edit.given)) return 'kept';
+      const { given, news, deliberate } = edit;
+      if (!deliberate && stored.touchedByParticipant && wouldUndoParticipant(stored, given)) return 'kept';
       const draft = draftFrom(stored, edit);
       checkTimes(draft);
-      return asFacilityChange(stored, draft, now);
+      const row = asFacilityChange(stored, draft, now);
+      // Only now, since which prescription pays is nothing to tell her about.
+      if (given.programmeRef) row.programmeId = programmeOf(given.programmeRef).id;
+      const isHers = given.cancelledBy && (news.status ?? news.cancelledBy ?? news.cancelReason);
+      return isHers && row.status === 'cancelled' ? asHerCancellation(row, given, now) : row;
     },
   };
 }

@@ -1,57 +1,95 @@
-import type { Records } from '@rehab-sport/contract/schemas';
-import type { Db } from '../../db/tables';
+import type {
+  AppointmentRecord,
+  ProgrammeRecord,
+  Records,
+  RecordWarning,
+  SlotRecord,
+} from '@rehab-sport/contract/schemas';
+import type { AppointmentRow, Db, FacilityRecord, ProgrammeRow } from '../../db/tables';
 import { invalidInput } from '../../errors';
-import { ensureParticipants } from '../participants';
-import { appointmentRules, asFacilityChange, followSlot, type SlotChange } from './appointment-rules';
+import { loadParticipants, type ParticipantRow } from '../participants';
+import { loadSpellings } from '../spellings';
+import { appointmentRules } from './appointment-rules';
+import { type ErasureMarks, findErased } from './erased';
+import { bringBack, carryAlong } from './follow-slots';
+import { loadInBatches, valuesOf } from './give-way';
 import { mergeRecords } from './merge';
-import { programmeRules } from './programme-rules';
-import { loadAppointments, loadOpenAppointmentsIn, loadProgrammes, loadSlots } from './rows';
+import { type Participants, programmeRules } from './programme-rules';
+import { loadConcerned } from './concerned';
+import { type CountedSlot, loadAppointments, loadProgrammes, loadSlots } from './rows';
 import { slotRules } from './slot-rules';
+import { type SentRecord, Tally } from './tally';
 
-function valuesOf<Key extends string>(records: { [K in Key]?: string | null }[], key: Key) {
-  return [...new Set(records.flatMap((record) => record[key] ?? []))] as string[];
+export interface Tallies {
+  programmes: Tally<ProgrammeRow, ProgrammeRecord>;
+  slots: Tally<CountedSlot, SlotRecord>;
+  appointments: Tally<AppointmentRow, AppointmentRecord>;
 }
 
-/** Works out what a write would do, or throws with every problem in it. */
-export async function planRecords(tx: Db, facilityId: string, records: Records, now: string) {
-  const { programmes: sentProgrammes = [], slots: sentSlots = [], appointments: sentAppointments = [] } = records;
+export interface Plan extends Tallies {
+  now: string;
+  newParticipants: ParticipantRow[];
+  notBroughtBack: RecordWarning[];
+}
 
-  const participantIds = await ensureParticipants(tx, facilityId, valuesOf(sentProgrammes, 'participantRef'));
-  const programmeRefs = [...valuesOf(sentProgrammes, 'ref'), ...valuesOf(sentAppointments, 'programmeRef')];
-  const programmes = mergeRecords(
-    { kind: 'programmes', facilityId, records: sentProgrammes, stored: await loadProgrammes(tx, programmeRefs) },
-    programmeRules(participantIds, now),
+async function openTally<Row extends FacilityRecord, Sent extends SentRecord>(
+  tx: Db,
+  table: 'programme' | 'slot' | 'appointment',
+  refs: string[],
+  load: (refs: string[]) => Promise<Row[]>,
+) {
+  const rows = await load(refs);
+  const tally = new Tally<Row, Sent>(await loadSpellings(tx, table, 'ref', rows.length < refs.length ? refs : []));
+  await tally.addStored(rows);
+  return tally;
+}
+
+/** Loads the rows that the records name. */
+async function openTallies(tx: Db, { programmes, slots, appointments }: Required<Records>): Promise<Tallies> {
+  const refsOf = async (records: SentRecord[], field: 'programmeRef' | 'slotRef' | 'ref') => [
+    ...(await valuesOf(appointments, field, await valuesOf(records, 'ref'))),
+  ];
+  return {
+    programmes: await openTally(tx, 'programme', await refsOf(programmes, 'programmeRef'), (refs) =>
+      loadProgrammes(tx, 'ref', refs),
+    ),
+    slots: await openTally(tx, 'slot', await refsOf(slots, 'slotRef'), (refs) => loadSlots(tx, 'ref', refs)),
+    appointments: await openTally(tx, 'appointment', await refsOf([], 'ref'), (refs) => loadAppointments(tx, refs)),
+  };
+}
+
+async function openParticipants(tx: Db, records: ProgrammeRecord[]): Promise<Participants> {
+  const refs = [...(await valuesOf(records, 'participantRef'))];
+  const known = await loadInBatches(refs, (batch) => loadParticipants(tx, batch));
+  const idsByRef = new Map(known.map(({ ref, id }) => [ref, id]));
+  const unknown = refs.filter((ref) => !idsByRef.has(ref));
+  return { idsByRef, spellings: await loadSpellings(tx, 'participant', 'ref', unknown), added: [] };
+}
+
+/** Works out what a write would do, or throws with every problem in it. It only reads. */
+export async function planRecords(tx: Db, marks: ErasureMarks, records: Required<Records>, now: string): Promise<Plan> {
+  const tallies = await openTallies(tx, records);
+  const { programmes, slots, appointments } = tallies;
+  const participants = await openParticipants(tx, records.programmes);
+  const numbers = [...(await valuesOf(records.programmes, 'prescriptionNo'))];
+  const prescriptionNos = await loadSpellings(tx, 'programme', 'prescriptionNo', numbers);
+  const stored = { programmes: programmes.stored, appointments: appointments.stored };
+  const write = { facilityId: marks.facilityId, erased: await findErased(tx, marks, records, stored) };
+
+  await mergeRecords(
+    { ...write, kind: 'programmes', records: records.programmes, tally: programmes },
+    programmeRules(participants, prescriptionNos, now),
   );
-
-  const storedAppointments = await loadAppointments(tx, valuesOf(sentAppointments, 'ref'));
-  const slotRefs = [...valuesOf(sentSlots, 'ref'), ...valuesOf(sentAppointments, 'slotRef')];
-  const storedSlots = await loadSlots(tx, slotRefs, valuesOf(storedAppointments, 'slotId'));
-  const slots = mergeRecords({ kind: 'slots', facilityId, records: sentSlots, stored: storedSlots }, slotRules);
-
-  const slotChanges = new Map<string, SlotChange>();
-  for (const after of [...storedSlots, ...slots.written.values()]) {
-    slotChanges.set(after.id, { before: slots.stored.get(after.ref) ?? after, after });
-  }
-
-  const appointments = mergeRecords(
-    { kind: 'appointments', facilityId, records: sentAppointments, stored: storedAppointments },
-    appointmentRules(programmes, slots, slotChanges, now),
+  await mergeRecords({ ...write, kind: 'slots', records: records.slots, tally: slots }, slotRules);
+  await loadConcerned(tx, tallies);
+  await mergeRecords(
+    { ...write, kind: 'appointments', records: records.appointments, tally: appointments },
+    appointmentRules(programmes, slots, now),
   );
-
   const problems = [...programmes.problems, ...slots.problems, ...appointments.problems];
   if (problems.length > 0) throw invalidInput(problems);
 
-  // Appointments follow their slot also when this write leaves them out, or is too old to touch them.
-  const before = new Map(appointments.stored);
-  const written = [...appointments.written.keys()];
-  for (const stored of await loadOpenAppointmentsIn(tx, valuesOf(slots.changed(), 'id'), written)) {
-    const followed = asFacilityChange(stored, followSlot(stored, slotChanges.get(stored.slotId ?? '')), now);
-    if (followed === stored) continue;
-    before.set(stored.ref, stored);
-    appointments.written.set(stored.ref, { ...followed, version: stored.version + 1 });
-  }
-
-  return { programmes, slots, appointments, appointmentsBefore: before };
+  await carryAlong(tallies, now);
+  const notBroughtBack = await bringBack(tx, tallies, now);
+  return { ...tallies, now, newParticipants: participants.added, notBroughtBack };
 }
-
-export type Plan = Awaited<ReturnType<typeof planRecords>>;

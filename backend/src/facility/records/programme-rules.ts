@@ -1,6 +1,9 @@
-import type { ProgrammeRecord } from '@rehab-sport/contract/schemas';
+import { type ProgrammeRecord, withoutLeadingZeros } from '@rehab-sport/contract/schemas';
+import { randomUUID } from 'node:crypto';
 import type { ProgrammeRow } from '../../db/tables';
-import { type FieldsOf, type MergeRules, RecordFault, required } from './merge';
+import type { ParticipantRow } from '../participants';
+import { onlyZerosDiffer, type Spellings } from '../spellings';
+import { type FieldsOf, type MergeRules, RecordFault, refuseIf, required } from './merge';
 
 const NEEDED = [
   'participantRef',
@@ -13,8 +16,16 @@ const NEEDED = [
   'perWeek',
 ] as const;
 
+export interface Participants {
+  idsByRef: Map<string, string>;
+  spellings: Spellings;
+  /** Those whom this write mentions for the first time. */
+  added: ParticipantRow[];
+}
+
 export function programmeRules(
-  participantIds: Map<string, string>,
+  participants: Participants,
+  prescriptionNos: Spellings,
   now: string,
 ): MergeRules<ProgrammeRecord, ProgrammeRow> {
   function apply(row: ProgrammeRow, { participantRef: _owner, unitsDone, ...fields }: FieldsOf<ProgrammeRecord>) {
@@ -25,22 +36,39 @@ export function programmeRules(
     return { ...next, unitsReported: unitsDone, unitsReportedAt: now };
   }
 
+  function numberFault({ prescriptionNo: given, version }: ProgrammeRecord, own: string | undefined) {
+    if (!given || given === own) return undefined;
+    if (!own || withoutLeadingZeros(given) !== withoutLeadingZeros(own)) return prescriptionNos.admit(given);
+    // No spreadsheet adds zeros, so a deliberate edit may put them back.
+    return version !== undefined && given.length > own.length ? undefined : onlyZerosDiffer(given, own);
+  }
+
+  function addParticipant(ref: string) {
+    const id = randomUUID();
+    participants.idsByRef.set(ref, id);
+    participants.added.push({ id, ref });
+    return id;
+  }
+
   return {
     implied: {},
 
-    check({ participantRef }, stored) {
-      if (stored && participantRef && participantIds.get(participantRef) !== stored.participantId) {
+    check(record, stored) {
+      const { participantRef } = record;
+      const participantId = participants.idsByRef.get(participantRef ?? '');
+      if (participantRef && !participantId) refuseIf('participantRef', participants.spellings.admit(participantRef));
+      if (participantRef && stored && participantId !== stored.participantId) {
         throw new RecordFault(
           ['participantRef'],
           'differs from the stored one: a programme never changes its participant',
         );
       }
+      refuseIf('prescriptionNo', numberFault(record, stored?.prescriptionNo));
     },
 
     create(given, identity) {
       const { participantRef, ...needed } = required(given, NEEDED);
-      const participantId = participantIds.get(participantRef);
-      if (!participantId) throw new Error('A participant was not created before the merge');
+      const participantId = participants.idsByRef.get(participantRef) ?? addParticipant(participantRef);
       const unset = { unitsApproved: null, unitsReported: null, unitsReportedAt: null, group: null };
       return apply({ ...identity, ...needed, ...unset, participantId }, given);
     },

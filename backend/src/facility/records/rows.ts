@@ -1,53 +1,95 @@
-import { sql } from 'kysely';
-import {
-  anyOf,
-  type AppointmentRow,
-  type Db,
-  type FacilityRecord,
-  type ProgrammeRow,
-  type SlotRow,
-} from '../../db/tables';
+import { type Selectable, sql } from 'kysely';
+import { anyOf, type AppointmentRow, type Db, type ProgrammeRow, type Tables } from '../../db/tables';
+import { batchesOf, loadInBatches } from './give-way';
+import { SLOT_DETAILS } from './merge';
 
-const ROWS_A_STATEMENT = 1000;
+/** With the places that its appointments held before the write. Only the database counts them. */
+export type CountedSlot = Selectable<Tables['slot']>;
 
-export const loadProgrammes = (tx: Db, refs: string[]): Promise<ProgrammeRow[]> =>
-  tx.selectFrom('programme').selectAll().where('ref', '=', anyOf(refs)).execute();
+const RECORD_FIELDS = ['id', 'facilityId', 'ref', 'version', 'lastSent', 'planned'] as const;
+const APPOINTMENT_FIELDS = [
+  ...RECORD_FIELDS,
+  ...SLOT_DETAILS,
+  ...(['participantId', 'programmeId', 'slotId', 'status', 'previousStartsAt', 'movedBy', 'changedBy'] as const),
+  ...(['cancelReason', 'touchedByParticipant', 'updatedAt'] as const),
+] as const;
 
-export const loadAppointments = (tx: Db, refs: string[]): Promise<AppointmentRow[]> =>
-  tx.selectFrom('appointment').selectAll().where('ref', '=', anyOf(refs)).execute();
+/** They never change. Setting one would lock the row against the foreign keys of other people's writes. */
+const KEY_COLUMNS = ['id', 'facility_id', 'participant_id', 'ref'];
 
-export const loadOpenAppointmentsIn = (tx: Db, slotIds: string[], exceptRefs: string[]): Promise<AppointmentRow[]> =>
-  tx
-    .selectFrom('appointment')
-    .selectAll()
-    .where('slotId', '=', anyOf(slotIds))
-    .where('status', 'in', ['confirmed', 'rescheduled'])
-    .where(sql<boolean>`ref not in (select unnest(${exceptRefs}::text[]))`)
-    .execute();
+export const loadProgrammes = (tx: Db, by: 'ref' | 'id', keys: Iterable<string>): Promise<ProgrammeRow[]> =>
+  loadInBatches(keys, (batch) => tx.selectFrom('programme').selectAll().where(by, '=', anyOf(batch)).execute());
 
-/** Without `held`, which only the database counts. */
-export async function loadSlots(tx: Db, refs: string[], ids: string[]): Promise<SlotRow[]> {
-  const rows = await tx
-    .selectFrom('slot')
-    .selectAll()
-    .where((where) => where('ref', '=', anyOf(refs)).or('id', '=', anyOf(ids)))
-    .execute();
-  return rows.map(({ held: _held, ...row }) => row);
+export const loadSlots = (tx: Db, by: 'ref' | 'id', keys: Iterable<string>): Promise<CountedSlot[]> =>
+  loadInBatches(keys, (batch) => tx.selectFrom('slot').selectAll().where(by, '=', anyOf(batch)).execute());
+
+export const loadAppointments = (tx: Db, refs: Iterable<string>): Promise<AppointmentRow[]> =>
+  loadInBatches(refs, (batch) =>
+    tx
+      .selectFrom('appointment')
+      .select(APPOINTMENT_FIELDS)
+      // Her own rebooking leaves the mark behind.
+      .select(
+        sql<boolean>`cancelled_with_slot and status = 'cancelled' and changed_by = 'facility'`.as('cancelledWithSlot'),
+      )
+      .where('ref', '=', anyOf(batch))
+      .execute(),
+  );
+
+export async function appointmentRefsOf(tx: Db, by: 'slotId' | 'participantId', ids: Iterable<string>) {
+  const rows = await loadInBatches(ids, (batch) =>
+    tx
+      .selectFrom('appointment')
+      .select(sql<string[]>`json_agg(ref)`.as('refs'))
+      .where(by, '=', anyOf(batch))
+      .groupBy(by)
+      .execute(),
+  );
+  return rows.flatMap(({ refs }) => refs);
 }
 
-/** Inserts or replaces whole rows, a thousand to a statement. */
-export async function writeRows(tx: Db, table: 'programme' | 'slot' | 'appointment', rows: FacilityRecord[]) {
-  const fields = Object.keys(rows[0] ?? {}).sort();
-  const columns = fields.map((field) => field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`));
-  const list = (prefix: string) => sql.raw(columns.map((column) => `${prefix}"${column}"`).join(', '));
+export async function loadUnitsDone(tx: Db, programmeIds: Iterable<string>) {
+  const rows = await loadInBatches(programmeIds, (batch) =>
+    tx
+      .selectFrom('programme')
+      .select(['id', sql<number>`units_done(programme)`.as('done')])
+      .where('id', '=', anyOf(batch))
+      .execute(),
+  );
+  return new Map(rows.map(({ id, done }) => [id, done]));
+}
 
-  for (let first = 0; first < rows.length; first += ROWS_A_STATEMENT) {
-    const batch = rows
-      .slice(first, first + ROWS_A_STATEMENT)
-      .map((row) => Object.fromEntries(fields.map((field, index) => [columns[index], Reflect.get(row, field)])));
+/** Differs after any write to the facility's records, since each row carries the transaction that last wrote it. */
+export async function fingerprint(tx: Db) {
+  const parts = ['participant', 'programme', 'slot', 'appointment'].map(
+    (table) => sql`(select count(*) || ':' || coalesce(sum(xmin::text::bigint), 0) from ${sql.table(table)})`,
+  );
+  const { text } = await tx
+    .selectNoFrom(sql<string>`concat_ws(' ', ${sql.join(parts)})`.as('text'))
+    .executeTakeFirstOrThrow();
+  return text;
+}
+
+/** Inserts or replaces whole rows, as `toStore` gives them. */
+export async function writeRows<Row>(
+  tx: Db,
+  table: 'programme' | 'slot' | 'appointment',
+  rows: Iterable<Row>,
+  toStore: (row: Row) => object,
+) {
+  const list = (columns: string[], prefix = '') => sql.raw(columns.map((name) => `${prefix}"${name}"`).join(', '));
+
+  for (const batch of batchesOf([...rows])) {
+    const stored = batch.map(toStore);
+    const fields = Object.keys(stored[0] ?? {}).sort();
+    const columns = fields.map((field) => field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`));
+    const changing = columns.filter((column) => !KEY_COLUMNS.includes(column));
+    const json = JSON.stringify(
+      stored.map((row) => Object.fromEntries(fields.map((field, index) => [columns[index], Reflect.get(row, field)]))),
+    );
     await sql`
-      insert into ${sql.table(table)} (${list('')})
-      select ${list('')} from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(batch)})
-      on conflict (id) do update set (${list('')}) = (${list('excluded.')})`.execute(tx);
+      insert into ${sql.table(table)} (${list(columns)})
+      select ${list(columns)} from json_populate_recordset(null::${sql.table(table)}, ${json})
+      on conflict (id) do update set (${list(changing)}) = (${list(changing, 'excluded.')})`.execute(tx);
   }
 }

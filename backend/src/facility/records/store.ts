@@ -1,7 +1,10 @@
 import { isOpen } from '@rehab-sport/contract';
+import { RECORD_KINDS } from '@rehab-sport/contract/schemas';
 import { sql } from 'kysely';
-import type { AppointmentRow, Db } from '../../db/tables';
+import type { AppointmentRow, Db, ProgrammeRow } from '../../db/tables';
 import { type Announcement, publish } from '../../events/publish';
+import { insertParticipants } from '../participants';
+import { forEachGivingWay } from './give-way';
 import { SLOT_DETAILS } from './merge';
 import type { Plan } from './plan';
 import { writeRows } from './rows';
@@ -13,34 +16,41 @@ function deservesPush(before: AppointmentRow | undefined, after: AppointmentRow,
   return !isOpen(before.status) || SLOT_DETAILS.some((field) => before[field] !== after[field]);
 }
 
-export async function storePlan(tx: Db, facilityId: string, plan: Plan, now: string) {
-  const { programmes, slots, appointments, appointmentsBefore } = plan;
-  const newRows = programmes.created.length + slots.created.length + appointments.created.length;
-  async function analyse() {
-    if (newRows > 0) await sql`select analyse_after_growth(${newRows})`.execute(tx);
+/** Renews the planner's statistics if the write adds much. */
+export async function analyseGrowth(db: Db, plan: Plan) {
+  const newRows = RECORD_KINDS.reduce((sum, kind) => sum + plan[kind].createdCount, 0);
+  if (newRows > 0) await sql`select analyse_after_growth(${newRows})`.execute(db);
+}
+
+/** One for each participant. */
+async function announce(rows: (ProgrammeRow | AppointmentRow)[], type: 'programme.changed' | 'appointment.changed') {
+  const ids = new Map<string, string>();
+  await forEachGivingWay(rows, ({ participantId, id }) => ids.set(participantId, id));
+  return [...ids].map(([participantId, id]): Announcement => ({ topic: `participant:${participantId}`, type, id }));
+}
+
+export async function storePlan(tx: Db, facilityId: string, plan: Plan) {
+  const { programmes, slots, appointments, now } = plan;
+  function noteOf({ ref, slotId }: AppointmentRow) {
+    if (appointments.fateOf(ref) !== 'updated') return null;
+    const slot = slots.withId(slotId)?.after;
+    return appointments.noteOf(ref) ?? (slot && slots.noteOf(slot.ref)) ?? null;
   }
-  await writeRows(tx, 'programme', [...programmes.written.values()]);
-  await writeRows(tx, 'slot', [...slots.written.values()]);
-  // Once for each appointment's own lookups, and once for whoever reads them next.
-  await analyse();
-  await writeRows(tx, 'appointment', [...appointments.written.values()]);
-  await analyse();
+
+  await insertParticipants(tx, facilityId, plan.newParticipants);
+  await writeRows(tx, 'programme', programmes.written.values(), (row) => row);
+  await writeRows(tx, 'slot', slots.written.values(), ({ held: _held, ...row }) => row);
+  // Each appointment looks up its programme and its slot.
+  await analyseGrowth(tx, plan);
+  await writeRows(tx, 'appointment', appointments.written.values(), (row) => ({ ...row, note: noteOf(row) }));
 
   const changed = appointments.changed();
-  const pushed = changed.filter((row) => deservesPush(appointmentsBefore.get(row.ref), row, now)).map(({ id }) => id);
+  const pushed = changed.filter((row) => deservesPush(appointments.stored.get(row.ref), row, now)).map(({ id }) => id);
   if (pushed.length > 0) await sql`select queue_change_pushes(${pushed}, ${now})`.execute(tx);
 
   const announcements = [
-    ...programmes.changed().map(({ id, participantId }): Announcement => ({
-      topic: `participant:${participantId}`,
-      type: 'programme.changed',
-      id,
-    })),
-    ...changed.map(({ id, participantId }): Announcement => ({
-      topic: `participant:${participantId}`,
-      type: 'appointment.changed',
-      id,
-    })),
+    ...(await announce(programmes.changed(), 'programme.changed')),
+    ...(await announce(changed, 'appointment.changed')),
   ];
   if (changed[0]) announcements.push({ topic: `desk:${facilityId}`, type: 'appointment.changed', id: changed[0].id });
   if (changed[0] || slots.changed()[0])
