@@ -1,11 +1,10 @@
-import { type Actions, allowedActions } from '@rehab-sport/contract';
-import type { Booking } from './bookings';
+import { actionsAt as movedOnTo, type Appointment, mayWithdrawExcuse } from '@rehab-sport/contract';
+import type { ChangeKind } from './own-change';
 
-/** The server's own rule, run again for this instant. Only whether there is a free slot is taken on trust. */
-export function actionsAt({ status, startsAt, actions, link }: Booking, now: number): Actions {
-  return allowedActions(
-    { status, startsAt, hasAlternative: actions.reschedule.reason !== 'no_alternative' },
-    link.facility,
-    now,
-  );
+/** What the server last allowed, with the deadlines since applied. What it refused stays refused. */
+export const actionsAt = ({ actions }: Appointment, now: number) => movedOnTo(actions, now);
+
+export function isAllowed(appointment: Appointment, kind: ChangeKind, now: number) {
+  const actions = actionsAt(appointment, now);
+  return kind === 'withdraw' ? mayWithdrawExcuse(actions) : actions[kind].allowed;
 }

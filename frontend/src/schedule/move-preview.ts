@@ -1,8 +1,9 @@
 import { allowedActions, type Programme, type Slot } from '@rehab-sport/contract';
 import { t } from '@/i18n';
-import { ACTION_NAMES, cutOff, deadlineLines } from './action-texts';
-import { germanClock, weekBounds, weekOf } from '@/utils/calendar';
-import { type Booking, overlap } from './bookings';
+import { germanClock, germanDay, weekOf } from '@/utils/calendar';
+import { closeTogether, cutOff, deadlineLines, TIMED_ACTIONS } from './action-texts';
+import { type Booking, overlap, samePerson } from './bookings';
+import { timesOf } from './offers';
 
 interface Situation {
   bookings: Booking[];
@@ -11,33 +12,46 @@ interface Situation {
   now: number;
 }
 
-/** What a move would mean: the new cut-off, and what deserves a second thought without forbidding it. */
+/** What taking a slot would mean: the new cut-off, and what deserves a second thought without forbidding it. */
 export function previewMove(booking: Booking, slot: Slot, { bookings, programme, zone, now }: Situation) {
-  const target = { start: Date.parse(slot.startsAt), end: Date.parse(slot.endsAt) };
+  const target = timesOf(slot);
   const actions = allowedActions(
-    { status: 'rescheduled', startsAt: slot.startsAt, hasAlternative: true },
+    {
+      status: 'rescheduled',
+      startsAt: slot.startsAt,
+      excused: false,
+      hasAlternative: true,
+      hasUnitsLeft: true,
+      programmeEndsAt: booking.actions.rebook.closesAt,
+    },
     booking.link.facility,
     now,
   );
-  const others = bookings.filter(({ id, status }) => id !== booking.id && status !== 'cancelled');
+  const week = weekOf(target.start, zone);
+  const others = bookings.filter(
+    (other) => other.id !== booking.id && other.status !== 'cancelled' && samePerson(other, booking),
+  );
   const warnings: string[] = [];
 
-  const [late, alsoLate] = ACTION_NAMES.filter((name) => actions[name].reason === 'deadline_passed');
+  const [late, alsoLate] = TIMED_ACTIONS.filter((name) => actions[name].reason === 'deadline_passed');
   if (late) warnings.push(t(alsoLate ? 'move.tooLateForBoth' : `move.tooLate_${late}`));
 
-  for (const { title, start, link } of others.filter((other) => overlap(other, target))) {
-    warnings.push(t('move.overlap', { title, clock: germanClock(start), facility: link.title }));
+  for (const other of others) {
+    const words = () => ({ title: other.title, clock: germanClock(other.start), facility: other.link.facility.name });
+    if (overlap(other, target)) warnings.push(t('move.overlap', words()));
+    else if (germanDay(other.start) === germanDay(target.start)) warnings.push(t('move.sameDay', words()));
   }
 
-  const { from, to } = weekBounds(weekOf(target.start, zone), zone);
   const sessions =
     1 +
-    others.filter(({ programmeId, start }) => programmeId === booking.programmeId && start >= from && start < to)
+    others.filter(({ programmeId, start }) => programmeId === booking.programmeId && weekOf(start, zone) === week)
       .length;
   if (programme && sessions > programme.perWeek)
     warnings.push(t('move.tooMany', { sessions, perWeek: programme.perWeek }));
 
-  const lines = deadlineLines(actions, now);
-  const closeTogether = lines.length === 1 && actions.cancel.allowed && actions.reschedule.allowed;
-  return { warnings, cutOffs: closeTogether ? [t('move.again', { when: cutOff(actions, 'cancel', now) })] : lines };
+  const cutOffs =
+    actions.cancel.allowed && closeTogether(actions)
+      ? [t('move.again', { when: cutOff(actions, 'cancel', now) })]
+      : deadlineLines(actions, now);
+  return { warnings, cutOffs };
 }

@@ -1,51 +1,42 @@
-import { CANCEL_REASONS, type CancelReason } from '@rehab-sport/contract';
+import type { CancelReason } from '@rehab-sport/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { t } from '@/i18n';
-import { cancelAppointment } from '@/services/appointment-changes';
+import { isAllowed } from '@/schedule/actions';
+import type { Booking } from '@/schedule/bookings';
 import { useNow } from '@/stores/clock';
 import { useOffline } from '@/stores/connection';
-import { goBack } from '@/utils/navigation';
-import { actionsAt } from '@/schedule/actions';
-import { type Booking } from '@/schedule/bookings';
+import { actionRoute } from '@/utils/navigation';
 import { Button } from '../button';
-import { Pills } from '../pills';
 import { Sheet } from '../sheet';
-import { Text } from '../text';
 import { ConfirmChange } from './confirm-change';
-import { TimeBox } from './time-box';
+import { ReasonPicker } from './reason-picker';
+import { AppointmentBox } from './time-box';
+
+/** The second comes up if cancelling closes while the sheet is open. */
+const OTHER_WAYS = [
+  { kind: 'reschedule', icon: 'swap-horizontal', label: t('cancel.instead') },
+  { kind: 'excuse', icon: 'chatbubble', label: t('excuse.tell') },
+] as const;
 
 export function CancelSheet({ booking }: { booking: Booking }) {
   const [reason, setReason] = useState<CancelReason>();
   const [now, offline] = [useNow(), useOffline()];
-  const moveInstead = () => router.replace({ pathname: '/appointment/[id]/reschedule', params: { id: booking.id } });
+  const instead = OTHER_WAYS.filter(({ kind }) => isAllowed(booking, kind, now)).map(({ kind, ...look }) => (
+    <Button key={kind} {...look} disabled={offline} onPress={() => router.replace(actionRoute(booking.id, kind))} />
+  ));
 
   return (
     <Sheet destructive icon="close" title={t('cancel.question')}>
-      <TimeBox
-        label={booking.title}
-        start={booking.start}
-        details={[booking.trainerName, booking.locationName, booking.link.title]}
-      />
+      <AppointmentBox booking={booking} />
       <ConfirmChange
-        booking={booking}
-        action="cancel"
+        wish={{ appointment: booking, kind: 'cancel', reason }}
         label={t('cancel.confirm')}
-        send={() => cancelAppointment(booking, reason).then(() => true)}
+        keepLabel={t('cancel.keep')}
+        instead={instead}
       >
-        <Text variant="strong">{t('cancel.reason')}</Text>
-        <Pills<CancelReason | undefined>
-          label={t('cancel.reason')}
-          options={CANCEL_REASONS.map((value) => ({ value, label: t(`cancel.${value}`) }))}
-          chosen={reason}
-          onChoose={(value) => setReason(value === reason ? undefined : value)}
-        />
-        <Text colour="muted">{t('cancel.seenBy')}</Text>
+        <ReasonPicker reason={reason} onChange={setReason} />
       </ConfirmChange>
-      {actionsAt(booking, now).reschedule.allowed && (
-        <Button icon="swap-horizontal" label={t('cancel.instead')} disabled={offline} onPress={moveInstead} />
-      )}
-      <Button kind="outline" label={t('cancel.keep')} onPress={goBack} />
     </Sheet>
   );
 }

@@ -1,28 +1,58 @@
+import type { Slot } from '@rehab-sport/contract';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
+import { type Booking, whose } from '@/schedule/bookings';
+import { elsewhereText, timesOf } from '@/schedule/offers';
 import { useNow, useZone } from '@/stores/clock';
 import { colours, radius, size, space } from '@/theme';
-import { differsFromGermanTime } from '@/utils/calendar';
+import { differsFromGermanTime, germanClock } from '@/utils/calendar';
 import { joined, longMoment } from '@/utils/wording';
+import { Remark } from '../lines';
 import { Text } from '../text';
 
-interface Props {
-  label: string;
-  start: number;
-  details: string[];
-  isNew?: boolean;
-}
+type Props = PropsWithChildren<{ label: string; start: number; end: number; details: string[]; isNew?: boolean }>;
 
-export function TimeBox({ label, start, details, isNew }: Props) {
+function TimeBox({ label, start, end, details, isNew, children }: Props) {
   const [now, zone] = [useNow(), useZone()];
+  const when = `${longMoment(start, now)}\u00a0–\u00a0${germanClock(end)}`;
   return (
     <View accessible style={[styles.box, isNew && styles.isNew]}>
-      <Text colour="muted">{label}</Text>
+      {label ? (
+        <Text variant="strong" colour="muted">
+          {label}
+        </Text>
+      ) : null}
       <Text variant={isNew ? 'heading' : 'cardTitle'}>
-        {joined([longMoment(start, now), differsFromGermanTime(start, zone) && t('time.german')])}
+        {joined([when, differsFromGermanTime(start, zone) && t('time.german')])}
       </Text>
       <Text colour="muted">{joined(details)}</Text>
+      {children}
     </View>
+  );
+}
+
+export const AppointmentBox = ({ booking, label }: { booking: Booking; label?: string }) => (
+  <TimeBox
+    label={joined([whose(booking), label])}
+    start={booking.start}
+    end={booking.end}
+    details={[booking.title, booking.trainerName, booking.locationName, booking.link.facility.name]}
+  />
+);
+
+/** The slot that `booking` would take. */
+export function SlotBox({ slot, booking, label }: { slot: Slot; booking: Booking; label?: string }) {
+  const elsewhere = elsewhereText(slot, booking);
+  return (
+    <TimeBox
+      isNew
+      label={label ?? whose(booking) ?? ''}
+      {...timesOf(slot)}
+      details={[slot.title, slot.trainerName, slot.locationName]}
+    >
+      {elsewhere && <Remark icon="location" text={elsewhere} />}
+    </TimeBox>
   );
 }
 

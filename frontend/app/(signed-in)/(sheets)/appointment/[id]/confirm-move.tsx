@@ -1,16 +1,6 @@
-import { Redirect } from 'expo-router';
-import { MoveSheet } from '@/components/changes/move-sheet';
-import { useRouteId } from '@/hooks/use-route-id';
-import { useBooking } from '@/stores/synced';
-import { useView } from '@/stores/view';
+import { ForRoute } from '@/components/changes/for-route';
+import { SlotSheet } from '@/components/changes/slot-sheet';
 
 export default function ConfirmMove() {
-  const id = useRouteId();
-  const booking = useBooking(id);
-  const slot = useView(({ chosenSlot }) => chosenSlot);
-  return booking && slot ? (
-    <MoveSheet booking={booking} slot={slot} />
-  ) : (
-    <Redirect href={{ pathname: '/appointment/[id]/reschedule', params: { id } }} />
-  );
+  return <ForRoute sheet>{(booking) => <SlotSheet booking={booking} action="reschedule" />}</ForRoute>;
 }

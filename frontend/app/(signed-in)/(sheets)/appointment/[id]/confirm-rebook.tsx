@@ -1,0 +1,6 @@
+import { ForRoute } from '@/components/changes/for-route';
+import { SlotSheet } from '@/components/changes/slot-sheet';
+
+export default function ConfirmRebooking() {
+  return <ForRoute sheet>{(booking) => <SlotSheet booking={booking} action="rebook" />}</ForRoute>;
+}
