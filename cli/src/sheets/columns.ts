@@ -1,85 +1,150 @@
-import type { Language } from '@rehab-sport/contract';
-import type { RecordKind } from '@rehab-sport/contract/schemas';
-import { readCount, readText, readYesNo, wordReader } from './cells';
-import { STATUS_WORDS, TYPE_WORDS, type Words, YES_NO_WORDS } from './words';
-import { readDate } from './times';
+// The three lists that `import` reads and `export` writes. To accept another header, add it here.
+import { appointmentRecord, programmeRecord, type RecordKind, slotRecord } from '@rehab-sport/contract/schemas';
+import { combineTimes } from './combine-times';
+import { column, count, date, type ListFormat, oneOf, ref, text, time } from './list-format';
+import { CANCELLED_WORDS, STATUS_WORDS, TYPE_WORDS } from './words';
 
-export interface Column {
-  /** The record's field, which is read as a header too. `day` is no field: it completes `startsAt` and `endsAt`. */
-  field: string;
-  /** English, German, then other spellings that are read. */
-  headers: readonly [en: string, de: string, ...others: string[]];
-  read(text: string): unknown;
-  write(value: string, language: Language): string;
-}
+const PROGRAMME = ['Programme', 'Verordnung', 'Program', 'Programm', 'Prescription', 'programmeRef'] as const;
+const SLOT = ['Slot', 'Stunde', 'Gruppenstunde', 'Session', 'slotRef'] as const;
 
-type Format = Pick<Column, 'read' | 'write'>;
+const group = column('group', text, ['Group', 'Gruppe']);
+const type = column('type', oneOf(TYPE_WORDS), ['Type', 'Art', 'Typ'], ['Verordnungsart']);
+const version = column('version', count, ['Version', 'Version']);
+// Not "Note", "Hinweis" or "Bemerkung": under those, a desk writes what is not for participants to read.
+const note = column('note', text, ['Note in the app', 'Hinweis in der App', 'App note', 'App-Hinweis']);
 
-export const inLanguage = ([en, de]: Column['headers'], language: Language) => (language === 'de' ? de : en);
-
-const text: Format = { read: readText, write: (value) => value };
-const count: Format = { ...text, read: readCount };
-const date: Format = {
-  read: readDate,
-  write: (value, language) => (language === 'de' ? value.split('-').reverse().join('.') : value),
-};
-const oneOf = <Value extends string>(words: Words<Value>): Format => ({
-  read: wordReader(words),
-  write: (value, language) => inLanguage(words[value as Value], language),
-});
-
-const column = (field: string, format: Format, ...headers: Column['headers']): Column => ({
-  field,
-  headers,
-  ...format,
-});
-
-const PROGRAMME = ['Programme', 'Verordnung', 'Program', 'Programm', 'Prescription'] as const;
-const SLOT = ['Slot', 'Stunde', 'Gruppenstunde', 'Session'] as const;
-const group = column('group', text, 'Group', 'Gruppe');
-const version = column('version', count, 'Version', 'Version');
-
-const slotDetailColumns = [
-  column('day', date, 'Date', 'Datum', 'Tag'),
-  column('startsAt', text, 'Start', 'Beginn', 'Starts', 'Start time', 'Begin', 'Von', 'From', 'Uhrzeit', 'Time'),
-  column('endsAt', text, 'End', 'Ende', 'Ends', 'End time', 'Bis', 'To', 'Until'),
-  column('title', text, 'Title', 'Titel', 'Kurs'),
-  column('trainerName', text, 'Trainer', 'Übungsleitung', 'Übungsleiter', 'Übungsleiterin', 'Trainerin'),
-  column('locationName', text, 'Location', 'Ort', 'Raum', 'Place', 'Room'),
-  column('locationAddress', text, 'Address', 'Adresse', 'Anschrift'),
+export const PROGRAMME_COLUMNS = [
+  column('ref', ref, [...PROGRAMME, 'ref']),
+  column(
+    'participantRef',
+    ref,
+    [
+      'Participant',
+      'Teilnehmer',
+      'Participant number',
+      'Teilnehmernummer',
+      'Teilnehmer-Nr.',
+      'TN-Nr.',
+      'TN-Nummer',
+      'participantRef',
+    ],
+    [
+      'Mitgliedsnummer',
+      'Mitglieds-Nr.',
+      'Mitgl.-Nr.',
+      'Member number',
+      'Kundennummer',
+      'Kunden-Nr.',
+      'Teilnehmer',
+      'Teilnehmerin',
+      'Participant',
+    ],
+  ),
+  type,
+  column(
+    'prescriptionNo',
+    ref,
+    ['Prescription number', 'Verordnungsnummer', 'Verordnungs-Nr.', 'prescriptionNo'],
+    ['VO-Nr.', 'Rezeptnummer'],
+  ),
+  column(
+    'issuedOn',
+    date,
+    ['Issued on', 'Ausgestellt am', 'Ausstellungsdatum', 'Issued'],
+    ['Verordnungsdatum', 'VO-Datum', 'Verordnet am', 'Ausgestellt'],
+  ),
+  column('validFrom', date, ['Valid from', 'Gültig von', 'Gültig ab']),
+  column('validUntil', date, ['Valid until', 'Gültig bis', 'Valid to']),
+  column('unitsApproved', count, ['Units', 'Einheiten', 'Übungseinheiten', 'Approved units', 'unitsApproved'], ['ÜE']),
+  column('unitsDone', count, ['Units done', 'Absolviert', 'Done', 'Completed']),
+  column('costBearer', text, ['Cost bearer', 'Kostenträger'], ['Krankenkasse', 'Kasse']),
+  column('perWeek', count, ['Per week', 'Pro Woche', 'Sessions per week'], ['x pro Woche', 'Wöchentlich']),
+  group,
 ];
 
-export const COLUMNS: Record<RecordKind, Column[]> = {
-  programmes: [
-    column('ref', text, ...PROGRAMME, 'programmeRef'),
-    column('participantRef', text, 'Participant', 'Teilnehmer', 'Teilnehmernummer', 'Teilnehmer-Nr.', 'Teilnehmerin'),
-    column('type', oneOf(TYPE_WORDS), 'Type', 'Art', 'Typ'),
-    column('prescriptionNo', text, 'Prescription number', 'Verordnungsnummer', 'Verordnungs-Nr.'),
-    column('issuedOn', date, 'Issued on', 'Ausgestellt am', 'Ausstellungsdatum', 'Issued'),
-    column('validFrom', date, 'Valid from', 'Gültig von', 'Gültig ab'),
-    column('validUntil', date, 'Valid until', 'Gültig bis', 'Valid to'),
-    column('unitsApproved', count, 'Units', 'Einheiten', 'Übungseinheiten', 'Approved units'),
-    column('unitsDone', count, 'Units done', 'Absolviert', 'Done', 'Completed'),
-    column('costBearer', text, 'Cost bearer', 'Kostenträger', 'Krankenkasse'),
-    column('perWeek', count, 'Per week', 'Pro Woche', 'Sessions per week'),
-    group,
-    version,
-  ],
-  slots: [
-    column('ref', text, ...SLOT, 'slotRef'),
-    ...slotDetailColumns,
-    column('capacity', count, 'Places', 'Plätze', 'Kapazität'),
-    column('bookedElsewhere', count, 'Booked elsewhere', 'Extern belegt'),
-    group,
-    column('cancelled', { ...oneOf(YES_NO_WORDS), read: readYesNo }, 'Cancelled', 'Abgesagt', 'Canceled', 'Fällt aus'),
-    version,
-  ],
-  appointments: [
-    column('ref', text, 'Appointment', 'Termin', 'appointmentRef'),
-    column('programmeRef', text, ...PROGRAMME),
-    column('slotRef', text, ...SLOT),
-    column('status', oneOf(STATUS_WORDS), 'Status', 'Status'),
-    ...slotDetailColumns,
-    version,
-  ],
+const day = column('day', date, ['Date', 'Datum'], ['Tag', 'Day']);
+
+export const DETAIL_COLUMNS = [
+  column(
+    'startsAt',
+    time,
+    ['Start', 'Beginn', 'Starts', 'Start time', 'Begin', 'Von', 'From', 'startsAt'],
+    ['Startzeit', 'Anfang', 'Uhrzeit von', 'Uhrzeit', 'Time', 'Zeit'],
+  ),
+  column(
+    'endsAt',
+    time,
+    ['End', 'Ende', 'Ends', 'End time', 'Bis', 'To', 'Until', 'endsAt'],
+    ['Endzeit', 'Uhrzeit bis'],
+  ),
+  column('title', text, ['Title', 'Titel'], ['Kursname', 'Kursbezeichnung', 'Kurs']),
+  column(
+    'trainerName',
+    text,
+    ['Trainer', 'Übungsleitung', 'Übungsleiter', 'Übungsleiterin', 'Trainerin', 'trainerName'],
+    ['Kursleitung', 'Kursleiter', 'Kursleiterin', 'ÜL'],
+  ),
+  column('locationName', text, ['Location', 'Ort', 'Raum', 'Place', 'Room', 'locationName'], ['Übungsstätte']),
+  column('locationAddress', text, ['Address', 'Adresse', 'Anschrift', 'locationAddress']),
+];
+
+export const OFFER_COLUMNS = [
+  column(
+    'capacity',
+    count,
+    ['Places', 'Plätze', 'Kapazität', 'Capacity'],
+    ['max. Teilnehmer', 'max. Teilnehmerzahl', 'Teilnehmer max.', 'max. TN'],
+  ),
+  column('bookedElsewhere', count, ['Booked elsewhere', 'Extern belegt']),
+  group,
+  type,
+];
+
+const OWN_DETAILS = [day, ...DETAIL_COLUMNS].map(({ field }) => field);
+
+export const RECORD_LISTS: { [Kind in RecordKind]: ListFormat<Kind> } = {
+  programmes: {
+    kind: 'programmes',
+    columns: [...PROGRAMME_COLUMNS, version],
+    needs: [['ref']],
+    schema: programmeRecord,
+  },
+  slots: {
+    kind: 'slots',
+    columns: [
+      column('ref', ref, [...SLOT, 'ref']),
+      day,
+      ...DETAIL_COLUMNS,
+      ...OFFER_COLUMNS,
+      column(
+        'cancelled',
+        oneOf(CANCELLED_WORDS, (word) => word === 'true'),
+        ['Cancelled', 'Abgesagt', 'Canceled', 'Fällt aus'],
+        ['Ausgefallen'],
+      ),
+      version,
+      note,
+    ],
+    needs: [['ref']],
+    combine: combineTimes,
+    schema: slotRecord,
+  },
+  appointments: {
+    kind: 'appointments',
+    columns: [
+      column('ref', ref, ['Appointment', 'Termin', 'appointmentRef', 'ref']),
+      column('programmeRef', ref, PROGRAMME),
+      column('slotRef', ref, SLOT),
+      column('status', oneOf(STATUS_WORDS), ['Status', 'Status']),
+      day,
+      ...DETAIL_COLUMNS,
+      version,
+      note,
+    ],
+    needs: [['ref']],
+    isMarkedBy: (fields) =>
+      fields.has('ref') && ['slotRef', 'status', ...OWN_DETAILS].some((field) => fields.has(field)),
+    combine: (row) => (row.fields.slotRef ? row.setAside(OWN_DETAILS) : combineTimes(row)),
+    schema: appointmentRecord,
+  },
 };

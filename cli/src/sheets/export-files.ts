@@ -1,20 +1,34 @@
 import { inGermany, type Language } from '@rehab-sport/contract';
 import { RECORD_KINDS, type RecordKind } from '@rehab-sport/contract/schemas';
-import { stringify } from 'csv-stringify/sync';
 import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { type Listed, listAll } from '../client';
+import { type Listed, listPages } from '../client';
 import { Failure } from '../failure';
-import { guardFormula } from './cells';
-import { COLUMNS, inLanguage } from './columns';
+import { showTime } from '../output';
+import { guardLiteral, guardNumber } from './cells';
+import { RECORD_LISTS } from './columns';
+import { column, count, ref, time } from './list-format';
 import { remembering } from './times';
+import { inLanguage } from './words';
+import { csvFile, type FileFormat, workbookFile } from './write-table';
 
-const FILE_NAMES = {
-  programmes: ['programmes.csv', 'verordnungen.csv'],
-  slots: ['slots.csv', 'gruppenstunden.csv'],
-  appointments: ['appointments.csv', 'termine.csv'],
+const LIST_NAMES = {
+  programmes: ['Programmes', 'Verordnungen'],
+  slots: ['Slots', 'Gruppenstunden'],
+  appointments: ['Appointments', 'Termine'],
 } as const;
+const WORKBOOK_NAME = ['lists.xlsx', 'listen.xlsx'] as const;
+
+/** For whoever reads the export. An import passes them over. */
+const READ_ONLY_COLUMNS = {
+  programmes: [],
+  slots: [column('booked', count, ['Booked (read-only)', 'Belegt (nur zur Ansicht)'])],
+  appointments: [
+    column('participantRef', ref, ['Participant (read-only)', 'Teilnehmer (nur zur Ansicht)']),
+    column('time', time, ['Time (read-only)', 'Zeit (nur zur Ansicht)']),
+  ],
+};
 
 const wallClock = remembering((instant) => {
   const moment = inGermany(Date.parse(instant));
@@ -32,46 +46,67 @@ function timeCells({ startsAt, endsAt }: { startsAt: string; endsAt: string }) {
   };
 }
 
+const shownTime = remembering(showTime);
+
 const AS_ROW: { [Kind in RecordKind]: (record: Listed[Kind]) => Record<string, unknown> } = {
   // The figure that was sent, since sessions attended after it are added on top.
   programmes: (programme) => ({ ...programme, unitsDone: programme.unitsReported }),
   slots: (slot) => ({ ...slot, ...timeCells(slot) }),
   appointments(appointment) {
-    const { ref, programmeRef, slotRef, status, version } = appointment;
-    return slotRef ? { ref, programmeRef, slotRef, status, version } : { ...appointment, ...timeCells(appointment) };
+    const { programmeRef, participantRef, slotRef, status, version, startsAt } = appointment;
+    const place = slotRef ? { slotRef } : { ...appointment, ...timeCells(appointment) };
+    return { ...place, ref: appointment.ref, programmeRef, participantRef, status, version, time: shownTime(startsAt) };
   },
 };
 
-async function asCsv<Kind extends RecordKind>(kind: Kind, language: Language) {
-  const columns = COLUMNS[kind];
-  const rows = (await listAll(kind)).map((record) => {
-    const row = AS_ROW[kind](record);
-    return columns.map(({ field, write }) =>
-      (row[field] ?? null) === null ? '' : guardFormula(write(String(row[field]), language)),
-    );
-  });
-  const header = columns.map(({ headers }) => inLanguage(headers, language));
-  // Quoted at either separator: a spreadsheet that splits at the other one must not find a formula mid-cell.
-  const format = {
-    bom: true,
-    delimiter: language === 'de' ? ';' : ',',
-    record_delimiter: 'windows',
-    quoted_match: /[,;]/,
-  };
-  return { rows: rows.length, csv: stringify([header, ...rows], format) };
+export interface ExportOptions {
+  format: FileFormat;
+  language: Language;
+  force?: boolean;
 }
 
-export async function exportFiles(folder: string, { language, force }: { language: Language; force?: boolean }) {
-  const targets = RECORD_KINDS.map((kind) => ({ kind, file: join(folder, inLanguage(FILE_NAMES[kind], language)) }));
+async function rowsOf<Kind extends RecordKind>(kind: Kind, { format, language }: ExportOptions) {
+  const columns = [...RECORD_LISTS[kind].columns, ...READ_ONLY_COLUMNS[kind]];
+  // A CSV file cannot say that 00417 is text, and a spreadsheet would save it as 417.
+  const guard = remembering(format === 'csv' ? (cell) => guardNumber(guardLiteral(cell)) : guardLiteral);
+  const rows = [columns.map(({ headers }) => inLanguage(headers, language))];
+  for await (const page of listPages(kind)) {
+    for (const row of page.map(AS_ROW[kind])) {
+      rows.push(
+        columns.map(({ field, write, isText }) => {
+          const cell = (row[field] ?? null) === null ? '' : write(String(row[field]), language);
+          return isText ? guard(cell) : cell;
+        }),
+      );
+    }
+  }
+  return rows;
+}
+
+export async function exportFiles(folder: string, options: ExportOptions) {
+  const { format, language, force } = options;
+  const workbook = join(folder, inLanguage(WORKBOOK_NAME, language));
+  const targets = RECORD_KINDS.map((kind) => {
+    const name = inLanguage(LIST_NAMES[kind], language);
+    return format === 'xlsx'
+      ? { kind, file: workbook, sheet: name }
+      : { kind, file: join(folder, `${name.toLowerCase()}.csv`) };
+  });
   const taken = force ? undefined : targets.find(({ file }) => existsSync(file));
   if (taken) throw new Failure('file_exists', `${taken.file} exists. Choose another folder, or add --force.`);
 
-  const lists = await Promise.all(targets.map(async ({ kind, file }) => ({ file, ...(await asCsv(kind, language)) })));
+  const lists = await Promise.all(
+    targets.map(async ({ kind, ...place }) => ({ ...place, rows: await rowsOf(kind, options) })),
+  );
+  const files =
+    format === 'xlsx'
+      ? [{ file: workbook, content: await workbookFile(lists) }]
+      : lists.map(({ file, rows }) => ({ file, content: csvFile(rows, language) }));
   try {
     await mkdir(folder, { recursive: true });
-    for (const { file, csv } of lists) await writeFile(file, csv, { mode: 0o600 });
+    for (const { file, content } of files) await writeFile(file, content, { mode: 0o600 });
   } catch (error) {
     throw new Failure('cannot_write', `Cannot write to ${folder} (${error instanceof Error ? error.message : error}).`);
   }
-  return lists.map(({ file, rows }) => ({ file, rows }));
+  return lists.map(({ rows, ...place }) => ({ ...place, rows: rows.length - 1 }));
 }

@@ -1,47 +1,25 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { MAX_RECORDS, MAX_RECORDS_BYTES } from '@rehab-sport/contract/schemas';
-import { CsvError, parse } from 'csv-parse/sync';
-import { isUtf8 } from 'node:buffer';
+import { MAX_RECORDS_BYTES } from '@rehab-sport/contract/schemas';
 import { readFile, stat } from 'node:fs/promises';
-import { type Header, readHeader } from './header';
+import { tidy } from './cells';
+import { type Header, headerReader } from './header';
+import type { ListFormat } from './list-format';
+import { FileFault } from './problems';
+import { readCsv } from './read-csv';
+import { findMonth, findWeekday, HEADING_WORDS, TOTAL_WORDS, wordKey } from './words';
 
-const DELIMITERS = [';', ',', '\t', '|'];
 const HEADER_WITHIN_ROWS = 30;
+/** A zip archive (.xlsx, .ods, .numbers), and a compound file (.xls, or any workbook with a password). */
+const WORKBOOK_STARTS = ['504b0304', 'd0cf11e0'];
 
-export class FileFault extends Error {
-  constructor(
-    message: string,
-    readonly row?: number,
-  ) {
-    super(message);
-  }
-}
+const TOTALS = new Set(TOTAL_WORDS.map(wordKey));
+const HEADINGS = new Set(HEADING_WORDS.map(wordKey));
 
-const tidy = (cell: string) =>
-  cell
-    .replace(/[\u200B\uFEFF]/g, '')
-    .replace(/\s*[\r\n\t]\s*|\u00A0/g, ' ')
-    .trim();
-
-const split = (text: string, delimiter: string, options: { to?: number; skip_records_with_error?: boolean }) =>
-  parse(text, {
-    delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    trim: true,
-    ...options,
-  });
-
-/** The header says how the file is split: only the right delimiter yields column names that we know. */
-function findHeader(text: string) {
-  const candidates = DELIMITERS.flatMap((delimiter) =>
-    split(text, delimiter, { to: HEADER_WITHIN_ROWS, skip_records_with_error: true }).flatMap((cells, index) => {
-      const header = readHeader(cells.map(tidy));
-      return header ? [{ header, delimiter, index }] : [];
-    }),
-  );
-  return candidates.sort((a, b) => b.header.known - a.header.known)[0];
+export interface Table<Kind extends string> {
+  header: Header<Kind>;
+  headerRow: number;
+  rows: { row: number; cells: string[] }[];
+  /** Totals and headings. */
+  skipped: { row: number; text: string }[];
 }
 
 async function readBytes(file: string) {
@@ -53,40 +31,54 @@ async function readBytes(file: string) {
   throw new FileFault(`is larger than ${MAX_RECORDS_BYTES / 1024 / 1024} MB`);
 }
 
-export interface Table {
-  header: Header;
-  headerRow: number;
-  /** Numbered as a spreadsheet shows them. */
-  rows: { row: number; cells: string[] }[];
+/** "Summe" with nothing but figures beside it, or "KW 23" alone. A record may be named so, too. */
+function isNoRecord([first = '', ...others]: string[]) {
+  if (others.some((cell) => !/^[\d.,]+$/.test(cell))) return false;
+  const word = wordKey(/\p{L}+/u.exec(first)?.[0] ?? '');
+  return (
+    TOTALS.has(word) || (others.length === 0 && Boolean(HEADINGS.has(word) || findWeekday(word) || findMonth(word)))
+  );
 }
 
-export async function readTable(file: string): Promise<Table> {
-  const bytes = await readBytes(file);
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252').normalize('NFC');
-  const found = findHeader(text);
-  if (!found) {
-    throw new FileFault(
-      'has no header row that names programmes, slots or appointments. Save it as CSV, with the columns of docs/facilities.md',
-    );
-  }
+function tableBelow<Kind extends string>(header: Header<Kind>, headerRow: number, lines: string[][]) {
+  const table: Table<Kind> = { header, headerRow, rows: [], skipped: [] };
+  lines.slice(headerRow).forEach((line, index) => {
+    const [row, cells] = [headerRow + index + 1, line.map(tidy)];
+    const repeatsHeader = header.names.every((name, column) => name === (cells[column] ?? ''));
+    // A remark beside an empty row is no record.
+    const holdsData = cells.some((cell, column) => cell && (header.columns[column] || !header.names[column]));
+    if (repeatsHeader || !holdsData) return;
+    const filled = cells.filter(Boolean);
+    if (isNoRecord(filled)) table.skipped.push({ row, text: filled.join(' ') });
+    else table.rows.push({ row, cells });
+  });
+  return table;
+}
 
-  const { header, delimiter, index } = found;
-  const rows: Table['rows'] = [];
-  try {
-    split(text, delimiter, {}).forEach((raw, position) => {
-      const cells = raw.map(tidy);
-      const repeatsHeader = header.names.every((name, column) => name === (cells[column] ?? ''));
-      // A remark beside an empty row is no record.
-      const holdsData = cells.some((cell, column) => cell && (header.columns[column] || !header.names[column]));
-      if (position > index && holdsData && !repeatsHeader) rows.push({ row: position + 1, cells });
-    });
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    throw new FileFault(
-      'has a quotation mark that is never closed, or is closed in the middle of a cell',
-      Number(error.records) + 1,
-    );
-  }
-  if (rows.length > MAX_RECORDS) throw new FileFault(`has more than ${MAX_RECORDS} rows`);
-  return { header, headerRow: index + 1, rows };
+/** The list of a CSV file, or that of each sheet of a workbook. Some of the sheets may hold none. */
+export async function readTables<Kind extends string>(file: string, formats: ListFormat<Kind>[]) {
+  const readHeader = headerReader(formats);
+  const findHeader = (rows: string[][]) =>
+    rows
+      .slice(0, HEADER_WITHIN_ROWS)
+      .flatMap((cells, index) => {
+        const header = readHeader(cells.map(tidy));
+        return header ? [{ ...header, row: index + 1 }] : [];
+      })
+      .sort((a, b) => b.known - a.known)[0];
+
+  const bytes = await readBytes(file);
+  const sheets = WORKBOOK_STARTS.includes(bytes.toString('hex', 0, 4))
+    ? await (await import('./read-workbook')).readWorkbook(bytes)
+    : [{ sheet: undefined, rows: readCsv(bytes, HEADER_WITHIN_ROWS, findHeader) }];
+
+  const tables = sheets.map(({ sheet, rows }) => {
+    const header = findHeader(rows);
+    return { sheet, isEmpty: rows.length === 0, table: header && tableBelow(header, header.row, rows) };
+  });
+  if (tables.some(({ table }) => table)) return tables.filter(({ isEmpty }) => !isEmpty);
+  const kinds = new Intl.ListFormat('en-GB', { type: 'disjunction' }).format(formats.map(({ kind }) => kind));
+  throw new FileFault(
+    `has no header row that names ${kinds}. Save it as CSV or .xlsx, with the columns of docs/lists.md`,
+  );
 }

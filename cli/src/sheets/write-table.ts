@@ -20,11 +20,11 @@ export const csvFile = (rows: string[][], language: Language) =>
   );
 
 /** Every cell is formatted as text, so it keeps its zeros and never runs as a formula, also once it is edited. */
-export async function workbookFile(sheets: { name?: string; rows: string[][] }[]) {
+export async function workbookFile(sheets: { sheet?: string; rows: string[][] }[]) {
   const { default: writeWorkbook } = await import('write-excel-file/node');
   return writeWorkbook(
-    sheets.map(({ name, rows }) => ({
-      sheet: name,
+    sheets.map(({ sheet, rows }) => ({
+      sheet,
       stickyRowsCount: 1,
       columns: rows[0]?.map((_header, position) => ({
         width: Math.min(
