@@ -30,6 +30,9 @@ function periodFilters(table: 'programme' | 'slot' | 'appointment', { from, to }
   return [from && sql`${startsAt} >= ${from}`, to && sql`${startsAt} < ${to}`];
 }
 
+/** A column that a writer may leave out is still there when read. */
+type Whole<Row> = { [Key in keyof Row]: Exclude<Row[Key], undefined> };
+
 /** Pages by `ref`, which never changes, so no record is skipped or repeated while others are written. */
 async function readPage<Tables, From extends keyof Tables, Row extends { ref: string }>(
   table: 'programme' | 'slot' | 'appointment',
@@ -44,13 +47,13 @@ async function readPage<Tables, From extends keyof Tables, Row extends { ref: st
     ...periodFilters(table, query),
   ];
   const rows = await select
+    .select(sql<string | null>`planned`.as('planned'))
     .where(sql<boolean>`${sql.join(filters.filter(Boolean), sql` and `)}`)
     .orderBy(ref)
     .limit(sql.lit(PAGE_SIZE))
     .execute();
-  // A column that a writer may leave out is still there when read.
   return {
-    rows: rows as { [Key in keyof Row]: Exclude<Row[Key], undefined> }[],
+    rows: rows as Whole<(typeof rows)[number]>[],
     next: rows[PAGE_SIZE - 1]?.ref ?? null,
   };
 }

@@ -22,7 +22,7 @@ export type AppointmentPageQuery = z.output<typeof appointmentPageQuery>;
 export const timeReply = z.object({ serverTime: z.iso.datetime() });
 
 const next = z.string().nullable().describe('Pass as `after` for the next page; null on the last one');
-const versioned = { ref: z.string(), version: z.int() };
+const versioned = { ref: z.string(), version: z.int(), planned: z.string().nullable() };
 const ownAddress = z.string().nullable().describe("Null where it is the facility's address");
 
 const listedProgramme = programmeReply.extend({
