@@ -1,4 +1,5 @@
 import { DAY_MS } from '@rehab-sport/contract';
+import { sql } from 'kysely';
 import { iso } from '../db/tables';
 import type { Services } from '../services';
 
@@ -9,6 +10,7 @@ export async function cleanUp({ db, now }: Services) {
     await db.deleteFrom(table).where('expiresAt', '<', iso(now())).execute();
   }
   await db.deleteFrom('reminder').where('startsAt', '<', iso(now())).execute();
+  await sql`select forget_removed_appointments(${iso(now())})`.execute(db);
   await db
     .deleteFrom('account')
     .where('emailVerified', '=', false)

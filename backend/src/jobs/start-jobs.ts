@@ -1,27 +1,25 @@
 import { HOUR_MS, PUSH_KINDS } from '@rehab-sport/contract';
 import type { Hub } from '../events/hub';
-import { sendDueMail, type SendMail } from '../mail/outbox';
+import { mailOutbox, type SendMail } from '../mail/outbox';
 import { pushChannel } from '../push/channels';
-import { sendDuePushes } from '../push/outbox';
+import { pushOutbox } from '../push/outbox';
 import { queueReminders } from '../push/reminders';
 import type { Services } from '../services';
 import { cleanUp } from './clean-up';
+import { outboxJob } from './outbox';
 import { repeatingJob } from './repeating-job';
 
-// New rows wake their job at once. The timer is for retries.
-const RETRY_CHECK_MS = 2000;
 const REMINDER_CHECK_MS = 30_000;
 
 export function startJobs(services: Services, hub: Hub, sendMail: SendMail) {
   const { log } = services;
   const sendPush = pushChannel(services);
   const reminders = repeatingJob('reminders', REMINDER_CHECK_MS, log, () => queueReminders(services));
-  const mail = repeatingJob('mail', RETRY_CHECK_MS, log, () => sendDueMail(services, sendMail));
+  const mail = outboxJob(services, mailOutbox(services, sendMail));
   // A job for each kind, so that a message to everyone does not hold up a change.
-  const pushes = PUSH_KINDS.map((kind) =>
-    repeatingJob(`${kind} pushes`, RETRY_CHECK_MS, log, () => sendDuePushes(services, kind, sendPush)),
-  );
-  const all = [reminders, mail, ...pushes, repeatingJob('clean-up', HOUR_MS, log, () => cleanUp(services))];
+  const pushes = PUSH_KINDS.map((kind) => outboxJob(services, pushOutbox(services, kind, sendPush)));
+  const outboxes = [mail, ...pushes];
+  const cleaning = repeatingJob('clean-up', HOUR_MS, log, () => cleanUp(services));
 
   hub.subscribe(['outbox'], {
     receive: ({ type }) => (type === 'mail.queued' ? [mail] : pushes).forEach((job) => void job.wake()),
@@ -29,8 +27,10 @@ export function startJobs(services: Services, hub: Hub, sendMail: SendMail) {
 
   return {
     async runAll() {
-      for (const job of all) await job.wake();
+      await reminders.wake();
+      for (const outbox of outboxes) await outbox.sendAllDue();
+      await cleaning.wake();
     },
-    stop: () => Promise.all(all.map((job) => job.stop())),
+    stop: () => Promise.all([reminders, ...outboxes, cleaning].map((job) => job.stop())),
   };
 }

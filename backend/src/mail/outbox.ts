@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { claimDue, type Claimed, retryLater } from '../jobs/outbox';
+import { anyOf } from '../db/tables';
+import type { Outbox } from '../jobs/outbox';
 import type { Services } from '../services';
 import { mailToken } from './mail-tokens';
 import { MAIL_TEXTS } from './texts';
@@ -13,31 +14,29 @@ export interface Mail {
 
 export type SendMail = (mail: Mail) => Promise<void>;
 
-const BATCH = 10;
+export function mailOutbox(services: Services, sendMail: SendMail): Outbox<'mail'> {
+  const { db, settings } = services;
+  return {
+    table: 'mail',
+    only: sql`not spent`,
 
-/** Sends one batch, and says whether more may be waiting. */
-export async function sendDueMail(services: Services, send: SendMail) {
-  const { db, settings, log } = services;
-  const mails = await db
-    .with('claimed', () => claimDue(services, 'mail', BATCH, sql`not spent`))
-    .selectFrom('claimed')
-    .innerJoin('account', 'account.id', 'claimed.accountId')
-    .select(['claimed.id', 'attempts', 'purpose', 'language', 'email'])
-    .execute();
+    async take(claim) {
+      const mails = await db
+        .with('claimed', () => claim)
+        .selectFrom('claimed')
+        .innerJoin('account', 'account.id', 'claimed.accountId')
+        .select(['claimed.id', 'purpose', 'language', 'email'])
+        .execute();
+      return mails.map(({ id, purpose, language, email }) => {
+        const url = `${settings.publicUrl}/${purpose}?token=${mailToken(services, id)}`;
+        return {
+          id,
+          send: () => sendMail({ from: settings.mailFrom, to: email, ...MAIL_TEXTS[language][purpose](url) }),
+        };
+      });
+    },
 
-  const failed: Claimed[] = [];
-  await Promise.all(
-    mails.map(async (mail) => {
-      const url = `${settings.publicUrl}/${mail.purpose}?token=${mailToken(services, mail.id)}`;
-      try {
-        await send({ from: settings.mailFrom, to: mail.email, ...MAIL_TEXTS[mail.language][mail.purpose](url) });
-      } catch (err) {
-        log.warn({ err }, 'A mail was not sent, and will be tried again');
-        return void failed.push(mail);
-      }
-      await db.updateTable('mail').set({ dueAt: null }).where('id', '=', mail.id).execute();
-    }),
-  );
-  await retryLater(services, 'mail', failed);
-  return mails.length === BATCH;
+    // The row stays, since it is also the mail token.
+    finish: (ids) => db.updateTable('mail').set({ dueAt: null }).where('id', '=', anyOf(ids)).execute(),
+  };
 }

@@ -1,68 +1,45 @@
 import type { PushTarget } from '@rehab-sport/contract';
 import { sql } from 'kysely';
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { iso } from '../db/tables';
-import { claimDue, type Claimed, retryLater } from '../jobs/outbox';
+import { anyOf, iso } from '../db/tables';
+import { Undelivered } from '../jobs/delivery';
+import type { Outbox } from '../jobs/outbox';
 import type { Services } from '../services';
 import type { SendPush } from './channels';
+import { forgetReminder } from './reminders';
+import { subjectOf } from './subjects';
 import { pushText } from './texts';
 
-const BATCH = 50;
+export function pushOutbox({ db, now }: Services, kind: PushTarget['kind'], sendPush: SendPush): Outbox<'push'> {
+  return {
+    table: 'push',
+    only: sql`kind = ${kind}`,
 
-/** Decided at sending time: the appointment, the link or the preferences may have changed since it was queued. */
-function stillDue(kind: PushTarget['kind'], now: number) {
-  const aboutAppointment = sql`
-    join appointment a on a.participant_id = hearer.participant_id and a.id = claimed.subject_id`;
-  const conditions = {
-    reminder: sql`${aboutAppointment} and a.starts_at = claimed.starts_at and a.status in ('confirmed', 'rescheduled')`,
-    change: sql`${aboutAppointment} and hearer.changes and greatest(a.starts_at, a.previous_starts_at) > ${iso(now)}`,
-    message: sql`
-      join message m on m.id = claimed.subject_id and m.facility_id = hearer.facility_id and hearer.messages
-        and (m.participant_id is null or m.participant_id = hearer.participant_id)`,
+    async take(claim) {
+      const pushes = await db
+        .with('claimed', () => claim)
+        .selectFrom('claimed')
+        .leftJoin('deviceToken', 'deviceToken.sessionId', 'claimed.sessionId')
+        .leftJoinLateral(subjectOf(kind, iso(now())).as('subject'), (join) => join.onTrue())
+        .select(['claimed.id', 'claimed.sessionId', 'subjectIds', 'startsAt', 'expiresAt'])
+        .select(['accountId', 'token', 'platform', 'language', 'subject.id as subjectId', 'calledOff'])
+        .execute();
+
+      async function send({ token, platform, language, accountId, subjectId, ...push }: (typeof pushes)[number]) {
+        if (!token || !platform || !language || !accountId) return;
+        if (!subjectId) {
+          if (push.startsAt) await forgetReminder(db, accountId, push.subjectIds, push.startsAt);
+          return;
+        }
+        const text = pushText(push.calledOff ? 'calledOff' : kind, language, push.startsAt);
+        if ((await sendPush({ ...push, token, platform, payload: { kind, id: subjectId, ...text } })) === 'sent')
+          return;
+        await db.deleteFrom('deviceToken').where('token', '=', token).execute();
+        // The device may have renewed its token meanwhile. If not, the next try finds none and drops the push.
+        throw new Undelivered('failed', 'a dead token was removed');
+      }
+      return pushes.map((push) => ({ id: push.id, send: () => send(push) }));
+    },
+
+    finish: (ids) => db.deleteFrom('push').where('id', '=', anyOf(ids)).execute(),
   };
-  return sql<boolean>`(
-    select count(*) > 0 from push_audience hearer ${conditions[kind]} where hearer.device_id = claimed.device_id)`;
-}
-
-/** Sends one batch, and says whether more may be waiting. */
-export async function sendDuePushes(services: Services, kind: PushTarget['kind'], send: SendPush) {
-  const { db, log, now } = services;
-  const pushes = await db
-    .with('claimed', () => claimDue(services, 'push', BATCH, sql`kind = ${kind}`))
-    .selectFrom('claimed')
-    .innerJoin('deviceToken', 'deviceToken.id', 'claimed.deviceId')
-    .select(['claimed.id', 'deviceId', 'subjectId', 'startsAt', 'sessionId', 'token', 'platform', 'language'])
-    .select(stillDue(kind, now()).as('due'))
-    .execute();
-  if (pushes.length === 0) return false;
-
-  const finished: string[] = [];
-  const deadDevices: string[] = [];
-  const failed: Claimed[] = [];
-  let lastFailure: unknown;
-  async function sendOne(push: (typeof pushes)[number]) {
-    const payload = { kind, id: push.subjectId, ...pushText(kind, push.language, push.startsAt) };
-    try {
-      if (push.due && (await send({ ...push, payload })) === 'token_dead') deadDevices.push(push.deviceId);
-      finished.push(push.id);
-    } catch (error) {
-      lastFailure = error;
-      failed.push(push);
-    }
-  }
-
-  const sendings = [];
-  for (const push of pushes) {
-    sendings.push(sendOne(push));
-    // Starting a whole batch in one turn of the event loop would make requests wait for it.
-    await nextTurn();
-  }
-  await Promise.all(sendings);
-
-  await sql`delete from push where id = any(${finished})`.execute(db);
-  if (deadDevices.length > 0) await sql`delete from device_token where id = any(${deadDevices})`.execute(db);
-  if (failed.length > 0)
-    log.warn({ err: lastFailure, count: failed.length }, 'Pushes were not sent, and will be tried again');
-  await retryLater(services, 'push', failed);
-  return pushes.length === BATCH;
 }

@@ -10,35 +10,77 @@ $$;
 revoke execute on function register_device from public;
 grant execute on function register_device to rehab_participant;
 
--- Which device hears about which participant, and of what. Read both when a push is queued and when it is sent.
+-- Whose device hears about which participant, and of what. Read both when a push is queued and when it is sent.
 create or replace view push_audience as
-  select d.id as device_id, l.account_id, l.facility_id, l.participant_id, p.reminder_hours, p.changes, p.messages
+  select d.session_id, l.id as link_id, l.account_id, l.facility_id, l.participant_id,
+    p.reminder_hours, p.changes, p.messages
   from link l
   join notification_prefs p on p.account_id = l.account_id and p.enabled
   join device_token d on d.account_id = l.account_id;
 
--- One push a device, for the earliest of however many appointments changed.
-create or replace function queue_change_pushes(appointment_ids uuid[], at timestamptz)
-returns void language sql security definer set search_path from current as $$
-  insert into push (device_id, kind, subject_id, due_at, expires_at)
-    select distinct on (hearer.device_id) hearer.device_id, 'change', a.id, at, at + interval '24 hours'
-    from appointment a
-    join push_audience hearer on hearer.participant_id = a.participant_id and hearer.changes
-    where a.id = any(appointment_ids) and a.facility_id = current_facility()
-    order by hearer.device_id, a.starts_at;
-  select publish('outbox', 'push.queued', null);
-$$;
+-- One push of a kind for a device, however much one transaction has to tell it.
+create or replace function queue_push(session uuid, push_kind text, subjects uuid[], at timestamptz)
+returns void language plpgsql as $$
+begin
+  insert into push (session_id, kind, subject_ids, written_in, due_at, expires_at)
+    values (session, push_kind, subjects, pg_current_xact_id(), at, at + interval '24 hours')
+    on conflict (session_id, kind, written_in) do update set subject_ids = push.subject_ids || excluded.subject_ids;
+  perform publish('outbox', 'push.queued', null);
+end $$;
 
-create or replace function queue_message_pushes(message_id uuid)
-returns void language sql security definer set search_path from current as $$
-  insert into push (device_id, kind, subject_id, due_at, expires_at)
-    select distinct hearer.device_id, 'message', m.id, m.sent_at, m.sent_at + interval '24 hours'
-    from message m
-    join push_audience hearer on hearer.facility_id = m.facility_id and hearer.messages
-    where m.id = message_id and m.facility_id = current_facility()
-      and (m.participant_id is null or m.participant_id = hearer.participant_id);
-  select publish('outbox', 'push.queued', null);
-$$;
+create or replace function push_changes() returns trigger
+language plpgsql security definer set search_path from current as $$
+begin
+  perform queue_push(hearer.session_id, 'change', array_agg(added.appointment_id), max(added.changed_at))
+    from added
+    join push_audience hearer on hearer.participant_id = added.participant_id and hearer.changes
+    where added.matters_until is not null
+    group by hearer.session_id;
+  return null;
+end $$;
+create or replace trigger push after insert on appointment_change referencing new table as added
+  for each statement execute function push_changes();
 
-revoke execute on function queue_change_pushes, queue_message_pushes from public;
-grant execute on function queue_change_pushes, queue_message_pushes to rehab_facility;
+-- Erasure leaves no history, yet her coming appointments no longer take place. The push names only the ended link.
+create or replace function push_erasure() returns trigger
+language plpgsql security definer set search_path from current as $$
+begin
+  perform queue_push(hearer.session_id, 'change', array[hearer.link_id], write_time())
+    from push_audience hearer
+    where hearer.participant_id = old.id and hearer.changes and exists (
+      select from appointment a
+      where a.participant_id = old.id and a.status in ('confirmed', 'rescheduled') and a.starts_at > write_time()
+    );
+  return old;
+end $$;
+create or replace trigger push before delete on participant for each row execute function push_erasure();
+
+create or replace function push_messages() returns trigger
+language plpgsql security definer set search_path from current as $$
+begin
+  perform queue_push(session_id, 'message', array_agg(id), max(sent_at))
+    from (
+      select hearer.session_id, added.id, added.sent_at
+      from added join push_audience hearer using (participant_id) where hearer.messages
+      union
+      select hearer.session_id, added.id, added.sent_at
+      from added join push_audience hearer using (facility_id) where hearer.messages and added.participant_id is null
+    ) heard
+    group by session_id;
+  return null;
+end $$;
+create or replace trigger push after insert on message referencing new table as added
+  for each statement execute function push_messages();
+
+-- A push that is queued in this very moment is dropped when it falls due.
+create or replace function drop_pushes_of_session() returns trigger
+language plpgsql security definer set search_path from current as $$
+begin
+  delete from push where session_id = old.id;
+  return null;
+end $$;
+create or replace trigger drop_pushes after delete on session for each row execute function drop_pushes_of_session();
+
+-- The triggers above do this work now. These go with their last callers.
+create or replace function queue_change_pushes(appointment_ids uuid[], at timestamptz) returns void language sql as '';
+create or replace function queue_message_pushes(message_id uuid) returns void language sql as '';
