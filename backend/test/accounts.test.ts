@@ -1,3 +1,4 @@
+import { domainToUnicode } from 'node:url';
 import { describe, expect, test } from 'vitest';
 import { caller, DAY, HOUR, newEmail, newParticipant, ok, openSocket, PASSWORD } from './support/client';
 import { useServer } from './support/test-server';
@@ -13,6 +14,10 @@ async function mailTo(email, count = 1) {
   return server.mail.to(email).at(-1);
 }
 
+const openPage = async (path, token) => (await fetch(`${server.url}${path}?token=${token}`)).text();
+const submitPage = async (path, form) =>
+  (await fetch(`${server.url}${path}`, { method: 'POST', body: new URLSearchParams(form) })).text();
+
 describe('signing up', () => {
   test('gives no token until the mailed link is used, and the link works once', async () => {
     const email = newEmail();
@@ -21,7 +26,7 @@ describe('signing up', () => {
     expect(await signIn(email, 'wrong password')).toMatchObject({ status: 401, code: 'wrong_credentials' });
 
     const { link, token } = await mailTo(email);
-    expect(link).toMatch(/^https:\/\/termine\.example\.org\/verify\?token=/);
+    expect(link).toBe(`${server.services.settings.publicUrl}/verify?token=${token}`);
     expect(JSON.stringify(await server.dump())).not.toContain(token);
     expect((await anyone().post('/auth/verify', { token })).status).toBe(204);
     expect((await anyone().post('/auth/verify', { token })).code).toBe('link_invalid');
@@ -38,6 +43,35 @@ describe('signing up', () => {
     expect((await signIn(email)).code).toBe('email_unverified');
     await fetch(`${server.url}/verify`, { method: 'POST', body: new URLSearchParams({ token }) });
     expect((await signIn(email)).status).toBe(200);
+  });
+
+  test('a double tap on the button, and opening the link again, both say that it worked', async () => {
+    const email = newEmail();
+    await signUp(email);
+    const { token } = await mailTo(email);
+    const pages = await Promise.all([submitPage('/verify', { token }), submitPage('/verify', { token })]);
+    for (const page of [...pages, await openPage('/verify', token)]) expect(page).toContain('address confirmed');
+  });
+
+  test('signing in before confirming mails a link, at most once a minute and not for a recheck', async () => {
+    const email = newEmail();
+    await signUp(email);
+    await mailTo(email);
+    server.now += 7 * DAY - HOUR;
+    await signIn(email, 'wrong password');
+    const recheck = await anyone().post('/auth/sign-in', { email, password: PASSWORD, recheck: true });
+    expect(recheck.code).toBe('email_unverified');
+    await server.runJobs();
+    expect(server.mail.to(email)).toHaveLength(1);
+
+    expect((await signIn(email)).body).toMatchObject({ code: 'email_unverified', retryAfterSeconds: 60 });
+    server.now += 20_000;
+    expect((await signIn(email)).body).toMatchObject({ code: 'email_unverified', retryAfterSeconds: 40 });
+    // The account's seven days end, but not the day that the mail promises.
+    server.now += 2 * HOUR;
+    await server.runJobs();
+    await ok(anyone().post('/auth/verify', { token: (await mailTo(email, 2)).token }));
+    await ok(signIn(email));
   });
 
   test('a token in a page stays text', async () => {
@@ -95,6 +129,49 @@ describe('signing up', () => {
   });
 });
 
+describe('the spellings of a mail domain', () => {
+  const SPELLINGS = [
+    ['grün.example', 'xn--grn-ioa.example', 'GRU\u0308N.example'],
+    ['straße.example', 'strasse.example', 'xn--strae-oqa.example'],
+    ['xn--gre-6ka8i.example', 'größe.example', 'xn--grsse-kua.example'],
+    ['café.example', 'xn--caf-dma.example'],
+  ];
+  async function storedAs(email) {
+    const participant = await newParticipant(server);
+    await server.query(`update account set email = '${email}' where email = '${participant.email}'`);
+  }
+  const signedInAs = async (email) =>
+    (await ok(caller(server.url, (await ok(signIn(email))).token).get('/account'))).email;
+
+  test.each(SPELLINGS)('lead to the one account made with %s', async (first, ...others) => {
+    const own = `eva@${domainToUnicode(first)}`;
+    await signUp(`eva@${first}`);
+    await ok(anyone().post('/auth/verify', { token: (await mailTo(own)).token }));
+    for (const domain of others) expect(await signedInAs(`eva@${domain}`)).toBe(own);
+
+    await signUp(`eva@${others[0]}`, 'another password');
+    expect((await mailTo(own, 2)).body).toContain('already has an account');
+    await ok(anyone().post('/auth/request-reset', { email: `eva@${others[0]}` }));
+    expect((await mailTo(own, 3)).link).toContain('/reset');
+    expect((await anyone().post('/auth/request-reset', { email: `eva@${first}` })).status).toBe(429);
+  });
+
+  test('an unconfirmed spelling gives way to the next sign-up, and its link confirms nothing', async () => {
+    await signUp('ida@fuss.example');
+    const { token } = await mailTo('ida@fuss.example');
+    await signUp('ida@fuß.example');
+    await mailTo('ida@fuß.example');
+    expect((await anyone().post('/auth/verify', { token })).code).toBe('link_invalid');
+  });
+
+  test('an address stored in punycode is found, and two accounts with a spelling each keep theirs', async () => {
+    const stored = ['ute@xn--grn-ioa.example', 'ben@grün.example', 'ben@xn--grn-ioa.example'];
+    for (const email of stored) await storedAs(email);
+    for (const email of stored) expect(await signedInAs(email)).toBe(email);
+    expect(await signedInAs('ute@grün.example')).toBe(stored[0]);
+  });
+});
+
 describe('mail on request', () => {
   test('is resent once in 60 s', async () => {
     const email = newEmail();
@@ -139,6 +216,24 @@ describe('a reset', () => {
     expect((await participant.get('/appointments')).code).toBe('session_expired');
     expect(await socket.closed).toBe(4401);
     expect((await signIn(participant.email, 'new password')).status).toBe(200);
+  });
+
+  test('sent twice succeeds twice; then its page is dead before she types, and sets no other password', async () => {
+    const { email } = await newParticipant(server);
+    await anyone().post('/auth/request-reset', { email });
+    const { token } = await mailTo(email);
+    const submit = (password) => submitPage('/reset', { token, password, repeat: password });
+    expect(await openPage('/reset', token)).toContain('type="password"');
+    for (const page of await Promise.all([submit('new password'), submit('new password')])) {
+      expect(page).toContain('Password saved');
+    }
+
+    const signedIn = caller(server.url, (await ok(signIn(email, 'new password'))).token);
+    expect(await submit('new password')).toContain('Password saved');
+    expect((await signedIn.get('/account')).status).toBe(200);
+    expect(await openPage('/reset', token)).toMatch(/^(?![^]*<form)[^]*no longer works/);
+    expect(await submit('other password')).toContain('no longer works');
+    expect((await signIn(email, 'other password')).status).toBe(401);
   });
 
   test('link runs out after two hours', async () => {

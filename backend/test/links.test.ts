@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
-import { DAY, newBooking, newFacility, newParticipant, ok, programme } from './support/client';
+import { describe, expect, test } from 'vitest';
+import { DAY, newBooking, newFacility, newParticipant, ok, openSocket, programme } from './support/client';
 import { START, useServer } from './support/test-server';
 
 const server = useServer();
@@ -36,7 +36,8 @@ test('after five wrong codes in 15 minutes the account waits 15 minutes, even wi
   for (let wrong = 0; wrong < 5; wrong++) {
     server.now += 3 * MINUTE;
     expect((await guess(participant, 'short')).code).toBe('invalid_input');
-    expect((await guess(participant)).code).toBe('code_invalid');
+    const { code, body } = await guess(participant);
+    expect([code, body.retryAfterSeconds]).toEqual(['code_invalid', wrong < 4 ? undefined : 900]);
   }
   expect(await guess(participant, code)).toMatchObject({ status: 429, body: { retryAfterSeconds: 900 } });
   server.now += 15 * MINUTE - 1;
@@ -88,4 +89,74 @@ test('unlinking keeps the booking, and the code stays used', async () => {
   expect(await participant.appointments()).toEqual([]);
   expect((await facility.appointment('A')).status).toBe('confirmed');
   expect((await guess(participant, code)).code).toBe('code_used');
+});
+
+test('her own code again is the same success, however often', async () => {
+  const { code } = await (await newFacility(server.url)).issueCode('P');
+  const participant = await newParticipant(server);
+  const { body } = await guess(participant, code);
+  for (let again = 0; again < 6; again++) expect(await guess(participant, code)).toMatchObject({ status: 201, body });
+});
+
+test('a link lasts while the account holds any unrevoked code for it', async () => {
+  const facility = await newFacility(server.url);
+  const [first, second] = [await facility.issueCode('P'), await facility.issueCode('P')];
+  const participant = await newParticipant(server);
+  await newParticipant(server, [facility, 'P']);
+  await ok(participant.delete(`/links/${(await ok(guess(participant, first.code))).link.id}`));
+  await ok(guess(participant, second.code));
+
+  await ok(facility.delete(`/facility/codes/${first.id}`));
+  expect(await ok(participant.get('/links'))).toMatchObject({ links: [{ participantRef: 'P' }], ended: [] });
+  await ok(facility.delete(`/facility/codes/${second.id}`));
+  expect((await ok(participant.get('/links'))).links).toEqual([]);
+});
+
+describe('a link that the facility ends', () => {
+  async function linked() {
+    const number = crypto.randomUUID();
+    const facility = await newFacility(server.url, { phonePublic: '0341 555' });
+    const participant = await newParticipant(server, [facility, number]);
+    const [{ id }] = (await ok(participant.get('/links'))).links;
+    await ok(participant.patch(`/links/${id}`, { label: 'Helga' }));
+    return {
+      id,
+      number,
+      facility,
+      participant,
+      ended: async () => (await ok(participant.get('/links'))).ended,
+      revoke: async () => ok(facility.delete(`/facility/codes/${(await facility.all('codes'))[0].id}`)),
+      erase: () => ok(facility.delete(`/facility/participants/${number}`)),
+    };
+  }
+
+  test('leaves a notice with whom to call, until she closes it for all her devices', async () => {
+    const { id, number, facility, participant, ended, revoke } = await linked();
+    await revoke();
+    await ok((await newParticipant(server)).delete(`/links/ended/${id}`));
+    const whomToCall = { id: facility.id, name: 'Reha Lindenau', phonePublic: '0341 555' };
+    expect(await ended()).toEqual([{ id, participantRef: number, label: 'Helga', facility: whomToCall }]);
+
+    const otherDevice = await openSocket(server.url, participant.token);
+    await ok(participant.delete(`/links/ended/${id}`));
+    await ok(participant.delete(`/links/ended/${id}`));
+    expect(await ended()).toEqual([]);
+    await expect.poll(otherDevice.types).toContain('link.changed');
+  });
+
+  test('needs no notice once a new code links the same person', async () => {
+    const { number, facility, participant, ended, revoke } = await linked();
+    await revoke();
+    await ok(guess(participant, (await facility.issueCode('Werner')).code));
+    expect(await ended()).toHaveLength(1);
+    await ok(guess(participant, (await facility.issueCode(number)).code));
+    expect(await ended()).toEqual([]);
+  });
+
+  test.each([[['erase']], [['revoke', 'erase']]])('keeps no trace of her number after %j', async (steps) => {
+    const link = await linked();
+    for (const step of steps) await link[step]();
+    expect(await link.ended()).toMatchObject([{ participantRef: null, facility: { name: 'Reha Lindenau' } }]);
+    expect(JSON.stringify(await server.dump())).not.toContain(link.number);
+  });
 });
