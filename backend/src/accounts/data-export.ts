@@ -1,3 +1,4 @@
+import { listHistory, listSeenMarks } from '../appointments/history';
 import { listAppointments } from '../appointments/queries';
 import { asParticipant } from '../db/access';
 import { iso } from '../db/tables';
@@ -20,12 +21,14 @@ export async function exportAccount(services: Services, sessionId: string) {
     redeemedCodes: await tx.selectFrom('appCode').select(['facilityId', 'redeemedAt']).execute(),
     programmes: await listProgrammes(tx, now),
     appointments,
+    history: await listHistory(tx),
+    seenMarks: await listSeenMarks(tx),
     changes: await tx
       .selectFrom('participantChange')
       .select(['kind', 'changedAt', 'appointmentId', 'startsAt', 'previousStartsAt', 'cancelReason'])
       .orderBy('changedAt')
       .execute(),
-    messages: await listMessages(tx),
+    messages: (await listMessages(tx)).messages,
     readMarks: await tx.selectFrom('messageRead').select(['messageId', 'readAt']).execute(),
     calendars: await tx.selectFrom('calendar').select(['language', 'createdAt']).execute(),
     prefs: await readPrefs(tx),

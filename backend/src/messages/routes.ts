@@ -1,8 +1,9 @@
-import { idParams, messagesReply } from '@rehab-sport/contract/schemas';
+import { idParams, messagesQuery, messagesReply } from '@rehab-sport/contract/schemas';
 import { writeOwnRows } from '../accounts/own-rows';
 import { asParticipant } from '../db/access';
 import { type Db, iso } from '../db/tables';
 import { notFound } from '../errors';
+import { publish } from '../events/publish';
 import { type Api, noContent } from '../http/api';
 import type { Services } from '../services';
 import { listMessages } from './queries';
@@ -10,9 +11,11 @@ import { listMessages } from './queries';
 export function messageRoutes(api: Api, services: Services) {
   const { db, now } = services;
 
-  api.get('/messages', { schema: { response: { 200: messagesReply } } }, async ({ sessionId }) => ({
-    messages: await asParticipant(db, sessionId, listMessages),
-  }));
+  api.get(
+    '/messages',
+    { schema: { querystring: messagesQuery, response: { 200: messagesReply } } },
+    ({ sessionId, query }) => asParticipant(db, sessionId, (tx) => listMessages(tx, query.cursor)),
+  );
 
   api.post('/messages/:id/read', { schema: { params: idParams, response: noContent } }, async (request, reply) => {
     await writeOwnRows(services, request.sessionId, async (tx, accountId) => {
@@ -26,6 +29,7 @@ export function messageRoutes(api: Api, services: Services) {
         .values({ accountId, messageId: message.id, readAt: iso(now()) })
         .onConflict((conflict) => conflict.doNothing())
         .execute();
+      await publish(tx, [{ topic: `account:${accountId}`, type: 'message.read', id: message.id }]);
     });
     return reply.code(204).send();
   });

@@ -4,7 +4,7 @@ import { anyOf, type Db, iso } from '../db/tables';
 import type { Services } from '../services';
 
 /** Whether the appointment `a` is one to remind of. */
-export const expectsHer = sql`a.status in ('confirmed', 'rescheduled') and a.excused_at is null`;
+export const expectsHer = sql`is_open(a.status) and a.excused_at is null`;
 
 /** `reminder` holds the start that an account was last reminded of, so each new start gives one, however often this runs. */
 export async function queueReminders({ db, now }: Services) {

@@ -97,7 +97,14 @@ export const messageReply = z.object({
   read: z.boolean().describe('Also true for a message to everyone from more than 14 days before the link'),
 });
 export type Message = z.infer<typeof messageReply>;
-export const messagesReply = z.object({ messages: z.array(messageReply) });
+
+export const messagesReply = z.object({
+  messages: z.array(messageReply),
+  complete: z.boolean().describe('False if these are only the messages that were sent or read since the cursor'),
+  gone: z.array(id).describe('Messages that were withdrawn since the cursor'),
+  cursor: z.string(),
+});
+export type MessageList = z.infer<typeof messagesReply>;
 
 export const prefs = z.object({
   enabled: z.boolean(),

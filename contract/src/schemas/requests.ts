@@ -36,5 +36,9 @@ export const linkLabelBody = z.object({ label: line(LINK_LABEL_MAX_LENGTH).nulla
 export const idParams = z.object({ id: z.guid() });
 export const periodQuery = z.object({ from: instant.optional(), to: instant.optional() });
 
+export const messagesQuery = z.object({
+  cursor: line(8000).optional().describe('From an earlier list, to get only what changed since'),
+});
+
 export const prefsPatch = z.strictObject(prefs.shape).partial();
 export const deviceBody = z.object({ token: line(600), platform: z.enum(PLATFORMS) });

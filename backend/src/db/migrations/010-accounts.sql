@@ -34,3 +34,25 @@ create policy own on calendar to rehab_participant using (account_id = current_a
 alter table ended_link enable row level security;
 grant select, delete on ended_link to rehab_participant;
 create policy own on ended_link to rehab_participant using (account_id = current_account());
+
+-- What a cursor of the message list is compared with: new messages, read marks and withdrawals.
+alter table message add column written_in xid8 not null default pg_current_xact_id();
+create index message_by_write on message (facility_id, written_in);
+
+alter table message_read add column written_in xid8 not null default pg_current_xact_id();
+create index message_read_by_write on message_read (account_id, written_in);
+
+create table withdrawn_message (
+  id uuid primary key,
+  facility_id uuid not null references facility,
+  participant_id uuid references participant on delete cascade,
+  written_in xid8 not null default pg_current_xact_id()
+);
+create index withdrawn_message_by_write on withdrawn_message (facility_id, written_in);
+
+alter table withdrawn_message enable row level security;
+grant select on withdrawn_message to rehab_participant;
+create policy linked on withdrawn_message to rehab_participant using (
+  facility_id = any(array(select l.facility_id from link l))
+  and (participant_id is null or participant_id = any(array(select l.participant_id from link l)))
+);

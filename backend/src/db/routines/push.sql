@@ -49,7 +49,7 @@ begin
     from push_audience hearer
     where hearer.participant_id = old.id and hearer.changes and exists (
       select from appointment a
-      where a.participant_id = old.id and a.status in ('confirmed', 'rescheduled') and a.starts_at > write_time()
+      where a.participant_id = old.id and is_open(a.status) and a.starts_at > write_time()
     );
   return old;
 end $$;
