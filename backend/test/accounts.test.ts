@@ -266,12 +266,12 @@ describe('a session', () => {
       '/links': { code: 'ABCDEFGH' },
       '/account/delete': { password: PASSWORD },
       '/devices': { token: 't', platform: 'ios' },
-    };
-    Object.assign(bodies, {
       '/prefs': { enabled: true, reminderHours: 1, changes: true, messages: true },
       '/links/{id}': { label: 'x' },
-    });
-    bodies['/appointments/{id}/reschedule'] = { slotId: id };
+      '/appointments/{id}/reschedule': { slotId: id },
+      '/appointments/{id}/rebook': { slotId: id },
+      '/appointments/seen': { seen: [] },
+    };
     const { paths } = await ok(anyone().get('/openapi.json'));
     const routes = Object.entries(paths).flatMap(([path, methods]) =>
       Object.keys(methods)

@@ -1,20 +1,11 @@
-import { isOpen } from '@rehab-sport/contract';
 import { RECORD_KINDS } from '@rehab-sport/contract/schemas';
 import { sql } from 'kysely';
 import type { AppointmentRow, Db, ProgrammeRow } from '../../db/tables';
 import { type Announcement, publish } from '../../events/publish';
 import { insertParticipants } from '../participants';
 import { forEachGivingWay } from './give-way';
-import { SLOT_DETAILS } from './merge';
 import type { Plan } from './plan';
 import { writeRows } from './rows';
-
-/** A change that could send someone to the wrong place, or keep them away. */
-function deservesPush(before: AppointmentRow | undefined, after: AppointmentRow, now: string) {
-  if (!before || (before.startsAt <= now && after.startsAt <= now)) return false;
-  if (!isOpen(after.status)) return after.status === 'cancelled' && isOpen(before.status);
-  return !isOpen(before.status) || SLOT_DETAILS.some((field) => before[field] !== after[field]);
-}
 
 /** Renews the planner's statistics if the write adds much. */
 export async function analyseGrowth(db: Db, plan: Plan) {
@@ -30,7 +21,7 @@ async function announce(rows: (ProgrammeRow | AppointmentRow)[], type: 'programm
 }
 
 export async function storePlan(tx: Db, facilityId: string, plan: Plan) {
-  const { programmes, slots, appointments, now } = plan;
+  const { programmes, slots, appointments } = plan;
   function noteOf({ ref, slotId }: AppointmentRow) {
     if (appointments.fateOf(ref) !== 'updated') return null;
     const slot = slots.withId(slotId)?.after;
@@ -45,9 +36,6 @@ export async function storePlan(tx: Db, facilityId: string, plan: Plan) {
   await writeRows(tx, 'appointment', appointments.written.values(), (row) => ({ ...row, note: noteOf(row) }));
 
   const changed = appointments.changed();
-  const pushed = changed.filter((row) => deservesPush(appointments.stored.get(row.ref), row, now)).map(({ id }) => id);
-  if (pushed.length > 0) await sql`select queue_change_pushes(${pushed}, ${now})`.execute(tx);
-
   const announcements = [
     ...(await announce(programmes.changed(), 'programme.changed')),
     ...(await announce(changed, 'appointment.changed')),
