@@ -11,6 +11,8 @@ export interface FacilityRecord {
   ref: string;
   version: number;
   lastSent: Record<string, unknown>;
+  /** What `facility plan` remembers about the record. */
+  planned: string | null;
 }
 
 export interface SlotDetails {
