@@ -1,63 +1,97 @@
-import { codesReply, idParams, issueCodeBody, issuedCodeReply } from '@rehab-sport/contract/schemas';
-import { asFacility, writeAsFacility } from '../db/access';
+import {
+  codeBatchReply,
+  codesReply,
+  idParams,
+  issueCodeBody,
+  type IssuedCode,
+  issuedCodeReply,
+} from '@rehab-sport/contract/schemas';
+import { sql } from 'kysely';
+import { asFacility } from '../db/access';
+import { writeAsFacility } from '../db/facility-lock';
 import { type Db, iso } from '../db/tables';
 import { notFound } from '../errors';
 import { type Api, noContent } from '../http/api';
 import { hashAppCode, randomAppCode } from '../links/app-codes';
 import type { Services } from '../services';
+import { hasProgramme, hasUnusedCode, isLinked } from './participant-facts';
 import { ensureParticipants } from './participants';
 
-async function issueCode(services: Services, tx: Db, facilityId: string, participantRef: string) {
-  await ensureParticipants(tx, facilityId, [participantRef]);
-  const participantId = tx.selectFrom('participant').select('id').where('ref', '=', participantRef);
-  for (;;) {
-    const code = randomAppCode();
-    const unlessTaken = await tx
-      .insertInto('appCode')
-      .values({ codeHash: hashAppCode(services, code), facilityId, participantId, issuedAt: iso(services.now()) })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (unlessTaken) return { id: unlessTaken.id, code };
-  }
+interface Holder {
+  id: string;
+  ref: string;
+  hasProgramme: boolean;
+}
+
+const selectHolders = (tx: Db) => tx.selectFrom('participant').select(['id', 'ref', hasProgramme.as('hasProgramme')]);
+
+/** One code for each. Whoever draws a code that is taken draws again. */
+async function issueCodes(services: Services, tx: Db, holders: Holder[]): Promise<IssuedCode[]> {
+  if (holders.length === 0) return [];
+  const drawn = holders.map((holder) => ({ ...holder, code: randomAppCode() }));
+  const hashes = drawn.map(({ code }) => hashAppCode(services, code));
+  const { rows } = await sql<{ id: string; participantId: string }>`
+    insert into app_code (participant_id, code_hash, facility_id, issued_at)
+    select *, current_facility(), ${iso(services.now())}::timestamptz
+    from unnest(${drawn.map(({ id }) => id)}::uuid[], ${hashes}::text[])
+    on conflict do nothing
+    returning id, participant_id`.execute(tx);
+
+  const codeIds = new Map(rows.map(({ id, participantId }) => [participantId, id]));
+  const issued = drawn.flatMap(({ id: participantId, ref, ...rest }) => {
+    const id = codeIds.get(participantId);
+    return id ? { id, participantRef: ref, ...rest } : [];
+  });
+  const unlucky = holders.filter(({ id }) => !codeIds.has(id));
+  return [...issued, ...(await issueCodes(services, tx, unlucky))];
 }
 
 export function codeRoutes(api: Api, services: Services) {
-  const { db } = services;
-
   api.post(
     '/facility/codes',
     { schema: { body: issueCodeBody, response: { 201: issuedCodeReply } } },
-    async ({ facilityId, body }, reply) =>
-      reply
-        .code(201)
-        .send(await writeAsFacility(db, facilityId, (tx) => issueCode(services, tx, facilityId, body.participantRef))),
+    async (request, reply) => {
+      const { participantRef } = request.body;
+      const [issued] = await writeAsFacility(services, request, async (tx) => {
+        await ensureParticipants(tx, request.facilityId, [participantRef]);
+        return issueCodes(services, tx, await selectHolders(tx).where('ref', '=', participantRef).execute());
+      });
+      if (!issued) throw new Error('A participant was not created before her code');
+      return reply.code(201).send(issued);
+    },
+  );
+
+  api.post('/facility/codes/unlinked', { schema: { response: { 200: codeBatchReply } } }, (request) =>
+    writeAsFacility(services, request, async (tx) => {
+      const holders = await selectHolders(tx)
+        .where(({ and, not }) => and([hasProgramme, not(isLinked), not(hasUnusedCode)]))
+        .orderBy('ref')
+        .execute();
+      return { appUrl: services.settings.publicUrl, codes: await issueCodes(services, tx, holders) };
+    }),
   );
 
   api.get('/facility/codes', { schema: { response: { 200: codesReply } } }, async ({ facilityId }) => ({
-    codes: await asFacility(db, facilityId, (tx) =>
+    codes: await asFacility(services.db, facilityId, (tx) =>
       tx
         .selectFrom('appCode')
         .innerJoin('participant', 'participant.id', 'appCode.participantId')
         .select(['appCode.id', 'participant.ref as participantRef', 'status', 'issuedAt', 'redeemedAt'])
         .orderBy('issuedAt')
+        .orderBy('participant.ref')
         .execute(),
     ),
   }));
 
-  api.delete(
-    '/facility/codes/:id',
-    { schema: { params: idParams, response: noContent } },
-    async ({ facilityId, params }, reply) => {
-      await writeAsFacility(db, facilityId, (tx) =>
-        tx
-          .updateTable('appCode')
-          .set({ status: 'revoked' })
-          .where('id', '=', params.id)
-          .returning('id')
-          .executeTakeFirstOrThrow(() => notFound('code')),
-      );
-      return reply.code(204).send();
-    },
-  );
+  api.delete('/facility/codes/:id', { schema: { params: idParams, response: noContent } }, async (request, reply) => {
+    await writeAsFacility(services, request, (tx) =>
+      tx
+        .updateTable('appCode')
+        .set({ status: 'revoked' })
+        .where('id', '=', request.params.id)
+        .returning('id')
+        .executeTakeFirstOrThrow(() => notFound('code')),
+    );
+    return reply.code(204).send();
+  });
 }

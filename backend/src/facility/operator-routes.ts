@@ -1,4 +1,10 @@
-import { facilitiesReply, facilityBody, facilityKeyReply, idParams } from '@rehab-sport/contract/schemas';
+import {
+  createdFacilityReply,
+  facilitiesReply,
+  facilityBody,
+  facilityKeyReply,
+  idParams,
+} from '@rehab-sport/contract/schemas';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { newFacilityKey, replaceFacilityKey } from './keys';
@@ -10,15 +16,15 @@ export function operatorRoutes(api: Api, { db }: Services) {
 
   api.post(
     '/operator/facilities',
-    { schema: { body: facilityBody, response: { 201: facilityKeyReply } } },
+    { schema: { body: facilityBody, response: { 201: createdFacilityReply } } },
     async ({ body }, reply) => {
       const { key, keyHash } = newFacilityKey();
-      const id = await db.transaction().execute(async (tx) => {
-        const facility = await tx.insertInto('facility').values(body).returning('id').executeTakeFirstOrThrow();
+      const created = await db.transaction().execute(async (tx) => {
+        const facility = await tx.insertInto('facility').values(body).returningAll().executeTakeFirstOrThrow();
         await tx.insertInto('facilityPrivate').values({ facilityId: facility.id, keyHash }).execute();
-        return facility.id;
+        return facility;
       });
-      return reply.code(201).send({ id, key });
+      return reply.code(201).send({ ...created, key });
     },
   );
 

@@ -1,5 +1,6 @@
 import { facilityKeyReply, facilityPatch, facilityReply } from '@rehab-sport/contract/schemas';
-import { asFacility, writeAsFacility } from '../db/access';
+import { asFacility } from '../db/access';
+import { writeAsFacility } from '../db/facility-lock';
 import type { Db } from '../db/tables';
 import { publish } from '../events/publish';
 import type { Api } from '../http/api';
@@ -14,26 +15,24 @@ import { removalRoutes } from './removal-routes';
 
 const readFacility = (tx: Db) => tx.selectFrom('facility').selectAll().executeTakeFirstOrThrow();
 
-function settingsRoutes(api: Api, { db }: Services) {
+function settingsRoutes(api: Api, services: Services) {
   api.get('/facility', { schema: { response: { 200: facilityReply } } }, ({ facilityId }) =>
-    asFacility(db, facilityId, readFacility),
+    asFacility(services.db, facilityId, readFacility),
   );
 
-  api.patch(
-    '/facility',
-    { schema: { body: facilityPatch, response: { 200: facilityReply } } },
-    ({ facilityId, body }) =>
-      writeAsFacility(db, facilityId, async (tx) => {
-        if (Object.keys(body).length > 0) {
-          await tx.updateTable('facility').set(body).where('id', '=', facilityId).execute();
-          await publish(tx, [{ topic: `members:${facilityId}`, type: 'link.changed', id: facilityId }]);
-        }
-        return readFacility(tx);
-      }),
+  api.patch('/facility', { schema: { body: facilityPatch, response: { 200: facilityReply } } }, (request) =>
+    writeAsFacility(services, request, async (tx) => {
+      const { facilityId, body } = request;
+      if (Object.keys(body).length > 0) {
+        await tx.updateTable('facility').set(body).where('id', '=', facilityId).execute();
+        await publish(tx, [{ topic: `members:${facilityId}`, type: 'link.changed', id: facilityId }]);
+      }
+      return readFacility(tx);
+    }),
   );
 
-  api.post('/facility/key', { schema: { response: { 200: facilityKeyReply } } }, ({ facilityId }) =>
-    writeAsFacility(db, facilityId, (tx) => replaceFacilityKey(tx, facilityId)),
+  api.post('/facility/key', { schema: { response: { 200: facilityKeyReply } } }, (request) =>
+    writeAsFacility(services, request, (tx) => replaceFacilityKey(tx, request.facilityId)),
   );
 }
 

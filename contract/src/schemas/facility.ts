@@ -11,6 +11,7 @@ export const PAGE_SIZE = 2000;
 
 export const facilityKeyReply = z.object({ id: z.uuid(), key: z.string() });
 export type FacilityKey = z.infer<typeof facilityKeyReply>;
+export const createdFacilityReply = facilityReply.extend(facilityKeyReply.shape);
 export const facilitiesReply = z.object({ facilities: z.array(facilityReply) });
 
 export const refParams = z.object({ ref });
@@ -109,8 +110,18 @@ export const changesReply = z.object({
 export type ChangesPage = z.infer<typeof changesReply>;
 
 export const issueCodeBody = z.strictObject({ participantRef: ref });
-export const issuedCodeReply = z.object({ id: z.uuid(), code: z.string() });
+export const issuedCodeReply = z.object({
+  id: z.uuid(),
+  code: z.string(),
+  participantRef: z.string(),
+  hasProgramme: z.boolean().describe('Without one, the code opens an empty app'),
+});
 export type IssuedCode = z.infer<typeof issuedCodeReply>;
+export const codeBatchReply = z.object({
+  appUrl: z.string(),
+  codes: z.array(issuedCodeReply).describe('One for each participant with a programme, but no link and no unused code'),
+});
+export type CodeBatch = z.infer<typeof codeBatchReply>;
 const listedCode = z.object({
   id: z.uuid(),
   participantRef: z.string(),
@@ -121,5 +132,25 @@ const listedCode = z.object({
 export type ListedCode = z.infer<typeof listedCode>;
 export const codesReply = z.object({ codes: z.array(listedCode) });
 
-export const messageBody = z.strictObject({ title: line(200), body: paragraphs(5000), participantRef: ref.nullish() });
-export const sentMessageReply = z.object({ id: z.uuid() });
+export const messageBody = z.strictObject({
+  title: line(200),
+  body: paragraphs(5000),
+  participantRef: z
+    .union([ref, z.array(ref).min(1)])
+    .nullish()
+    .describe('One, several, or none for everyone'),
+});
+export const sentMessageReply = z.object({
+  id: z.uuid(),
+  reached: z.array(z.string()).describe('The recipients who have a link'),
+  unlinked: z.array(z.string()).describe('The others, who see it only once they have entered a code'),
+});
+export type SentMessage = z.infer<typeof sentMessageReply>;
+const listedMessage = z.object({
+  id: z.uuid(),
+  sentAt: z.iso.datetime(),
+  title: z.string(),
+  participantRefs: z.array(z.string()).nullable().describe('Null for a message to everyone'),
+});
+export type ListedMessage = z.infer<typeof listedMessage>;
+export const sentMessagesReply = z.object({ messages: z.array(listedMessage).describe('The latest, newest first') });
