@@ -5,7 +5,7 @@ import { plainHash } from '../secrets';
 import type { Db } from './tables';
 
 // Roles belong to the cluster and are missing from a database dump, so this runs at every start.
-const ENSURE_ROLES = `
+export const ENSURE_ROLES = `
 do $$
 declare
   name text;

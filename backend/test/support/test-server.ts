@@ -6,6 +6,8 @@ import { afterAll, afterEach, beforeAll, beforeEach, expect, inject } from 'vite
 import { createDatabase } from '../../../testing/postgres-cluster';
 import { startRelay } from '../../../testing/push-relay';
 import { SECRETS } from '../../../testing/server-process';
+import { openEmbedded } from '../../src/db/embedded';
+import { openPostgres } from '../../src/db/postgres';
 import { startServer } from '../../src/server';
 import { startMailServer } from './mail-server';
 
@@ -27,8 +29,16 @@ function checkReplies(app, faults) {
   });
 }
 
+async function beforeFirstStart({ DATABASE_URL, DATA_DIR }, work) {
+  const engine = DATABASE_URL ? openPostgres(DATABASE_URL, console) : await openEmbedded(DATA_DIR);
+  const client = await engine.pool.connect();
+  await work(client);
+  client.release();
+  await engine.close();
+}
+
 /** The real server for one test file: on PostgreSQL under `npm run test:postgres`, else on the embedded database. */
-export function useServer({ start = START, env = {} } = {}) {
+export function useServer({ start = START, env = {}, restore = undefined } = {}) {
   const faults = [];
   const dataDir = mkdtempSync(join(tmpdir(), 'rehab-test-'));
   const server = { now: start, log: [], dataDir };
@@ -56,6 +66,7 @@ export function useServer({ start = START, env = {} } = {}) {
       PUSH_RELAY_URL: server.relay.url,
     };
     settings = { ...SECRETS, ...addresses, ...database, PORT: '0', DATA_DIR: dataDir, ...env };
+    if (restore) await beforeFirstStart(settings, restore);
     await boot();
   });
   beforeEach(() => void (server.now = start));
