@@ -33,6 +33,32 @@ const JUNK = [
   ...[1e308, -1, 2 ** 31, 2 ** 53, 1.5, null, true, [], [[]], {}, { toString: 1 }],
 ];
 
+const PLAIN_TEXT = /^[ -~\ufffd]{1,40}$/;
+/** The text that a field takes, by "route field". */
+const PROPER_TEXT = [
+  [/ (name|address|title|body|label|note|group|costBearer|prescriptionNo|ref|\w+(Refs?|Name|Address))$/, PLAIN_TEXT],
+  [/(devices token|(programmes|slots|appointments) after)$/, PLAIN_TEXT],
+  [/ (from|to|startsAt|endsAt)$/, /^20\d\d-(06-01|12-31)T[\d:.]+[+-]23:59$/],
+  [/ password$/, /^.{1,40}$/],
+  [/ (phonePublic|code)$/, /^[\d-]+$/],
+  [/changes after$/, /^\d{1,15}$/],
+  // One that the server cannot read gets the whole list.
+  [/ cursor$/, /^/],
+];
+const MAY_BE_BLANK = ['reason', 'label', 'phonePublic', 'participantRef', 'body'];
+
+const isBlank = (junk) => junk === null || (typeof junk === 'string' && junk.trim() === '');
+const isEmpty = (junk) => junk instanceof Object && Object.keys(junk).length === 0;
+
+/** Where a piece of junk happens to be a proper value. Written apart from the schemas, so that a loosened one fails. */
+function mayBeAccepted({ route, field, junk, proper }) {
+  const takes = ([named, text]) => named.test(`${route} ${field}`) && text.test(junk);
+  if (typeof junk === 'string' && PROPER_TEXT.some(takes)) return true;
+  if (isBlank(junk)) return route === 'put /api/facility/records' || MAY_BE_BLANK.includes(field);
+  if (isEmpty(junk)) return proper instanceof Object && Array.isArray(junk) === Array.isArray(proper);
+  return junk === true && typeof proper === 'boolean';
+}
+
 const PLAUSIBLE = {
   email: newEmail(),
   password: 'long enough',
@@ -43,9 +69,10 @@ const PLAUSIBLE = {
 
 function example(schema, name?) {
   if (name in PLAUSIBLE) return PLAUSIBLE[name];
-  const { type, format, anyOf, properties, minimum = 0 } = schema;
+  const { type, format, anyOf, properties, items, minimum = 0 } = schema;
   if (anyOf) return example(anyOf[0], name);
   if (schema.enum ?? schema.const) return schema.enum?.[0] ?? schema.const;
+  if (items) return [example(items)];
   if (properties) return Object.fromEntries(Object.entries(properties).map(([key, part]) => [key, example(part, key)]));
   return (
     { uuid: crypto.randomUUID(), 'date-time': iso(START) }[format] ?? { integer: minimum, boolean: true }[type] ?? '1'
@@ -63,11 +90,15 @@ const spoil = (value, [key, ...rest], junk) =>
 const inUrl = (value) =>
   encodeURIComponent(JSON.stringify(value).startsWith('"') ? value.toWellFormed() : JSON.stringify(value));
 
-test('no 500, and a refusal stores nothing', async () => {
+test('junk is refused, never with a 500, and a refusal stores nothing', async () => {
   const { paths } = await ok(caller(server.url).get('/openapi.json'));
   let refusals = 0;
   // Attempts are counted even when refused, and mail is sent in the background.
-  const stored = async () => ({ ...(await server.dump()), throttle: [], mail: [] });
+  const tables = (await server.tables()).filter((table) => table !== 'throttle' && table !== 'mail');
+  // Writing a row gives it a new xmin.
+  const fingerprints = tables.map((table) => `(select sum(xmin::text::bigint) from ${table}) as ${table}`);
+  const stored = () => server.query(`select ${fingerprints.join()}`);
+  const wronglyAccepted = [];
 
   for (const [path, methods] of Object.entries(paths)) {
     for (const [method, { parameters = [], requestBody, security }] of Object.entries(methods)) {
@@ -88,7 +119,7 @@ test('no 500, and a refusal stores nothing', async () => {
         url: Object.fromEntries(
           parameters.map(({ name, schema }) => [
             name,
-            name === 'id' ? booking.id : name === 'dryRun' ? 'false' : example(schema, name),
+            name === 'id' ? booking.id : name === 'dryRun' ? false : example(schema, name),
           ]),
         ),
         ...(requestBody && {
@@ -99,7 +130,6 @@ test('no 500, and a refusal stores nothing', async () => {
       const spoilings = places.flatMap((place) => JUNK.map((junk) => [place, junk]));
 
       let before = await stored();
-      let refusedSince = 0;
       for (const [place, junk] of fc
         .sample(fc.shuffledSubarray(spoilings, { minLength: Math.min(spoilings.length, 250) }), {
           seed: 7,
@@ -118,16 +148,27 @@ test('no 500, and a refusal stores nothing', async () => {
         const label = `${method} ${path} ${place.join('.')}=${JSON.stringify(junk).slice(0, 50)}`;
         expect(response.status, label).toBeLessThan(500);
 
+        // A refusal for another reason, such as an unknown id, would hide that the junk got through.
+        const isInPath = parameters.some((part) => part.in === 'path' && place.join() === `url,${part.name}`);
+        if (response.ok || (response.status !== 400 && !isInPath)) {
+          const proper = place.reduce((value, key) => value[key], valid);
+          const field = place.findLast((key) => isNaN(key));
+          // In an address everything is text.
+          const received = place[0] === 'url' && typeof proper !== 'boolean' ? decodeURIComponent(inUrl(junk)) : junk;
+          if (!mayBeAccepted({ route: `${method} ${path}`, field, junk: received, proper }))
+            wronglyAccepted.push(label);
+        }
         if (response.ok) {
           before = await stored();
           continue;
         }
         refusals += 1;
         expect(JSON.parse(reply), label).toMatchObject({ code: expect.any(String), message: expect.any(String) });
-        if (++refusedSince % 5 === 0) expect(await stored(), label).toEqual(before);
+        expect(await stored(), label).toEqual(before);
       }
     }
   }
+  expect(wronglyAccepted).toEqual([]);
   expect(refusals).toBeGreaterThan(1500);
 }, 300_000);
 
