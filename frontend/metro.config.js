@@ -7,7 +7,6 @@ config.cacheVersion = JSON.stringify([
   readFileSync(require.resolve('./babel.config'), 'utf8'),
   process.env.EXPO_PUBLIC_SENTRY_DSN,
 ]);
-config.resolver.assetExts.push('woff2');
 
 // A module is run when it is first used, so launching does not pay for screens and libraries that come later.
 config.transformer.getTransformOptions = async () => ({

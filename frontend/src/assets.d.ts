@@ -4,7 +4,7 @@ declare module '*.ttf' {
   export default asset;
 }
 
-declare module '*.woff2' {
+declare module '*.png' {
   const asset: number;
   export default asset;
 }

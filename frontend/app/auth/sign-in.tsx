@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { EmailField, PasswordField, typedEmail } from '@/components/auth/credential-fields';
+import { EndingNotice } from '@/components/auth/ending-notice';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { FailureNotice, Notice } from '@/components/notice';
+import { FailureNotice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { useTask } from '@/hooks/use-task';
 import { t } from '@/i18n';
 import { signIn } from '@/services/account';
-import { useSession } from '@/stores/session';
 
 export default function SignIn() {
-  const expired = useSession(({ endedBy }) => endedBy === 'expired');
   const { control, handleSubmit, setFocus } = useForm({ defaultValues: { email: typedEmail(), password: '' } });
   const { busy, failure, run } = useTask();
   const submit = handleSubmit(({ email, password }) =>
@@ -23,7 +22,7 @@ export default function SignIn() {
   return (
     <Screen title={t('auth.signIn')}>
       <Card role="form">
-        {expired && <Notice tone="info" text={t('auth.expired')} />}
+        <EndingNotice />
         <EmailField control={control} name="email" enterKeyHint="next" onSubmitEditing={() => setFocus('password')} />
         <PasswordField control={control} name="password" enterKeyHint="done" onSubmitEditing={() => void submit()} />
         <FailureNotice failure={failure} />

@@ -38,7 +38,12 @@ export default function VerifyEmail() {
         <Text>{t('auth.verifyText', { email })}</Text>
         <MailboxLink />
         {pendingPassword === undefined && (
-          <PasswordField control={control} name="password" onSubmitEditing={() => void recheck()} />
+          <PasswordField
+            control={control}
+            name="password"
+            hint={t('auth.verifyPassword')}
+            onSubmitEditing={() => void recheck()}
+          />
         )}
         {notYet && <Notice tone="warning" text={t('auth.notYet')} />}
         {hasOtherPassword ? (
@@ -48,6 +53,8 @@ export default function VerifyEmail() {
         )}
         <Button label={t('auth.verified')} busy={busy} onPress={recheck} />
         <ResendButton email={email} />
+        <Button kind="quiet" label={t('auth.signIn')} onPress={() => router.dismissTo('/auth/sign-in')} />
+        <Button kind="quiet" label={t('auth.forgot')} onPress={() => router.navigate('/auth/forgot-password')} />
         <Button kind="quiet" label={t('auth.startOver')} onPress={dropPendingAccount} />
       </Card>
     </Screen>

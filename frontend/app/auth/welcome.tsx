@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
+import { AppMark } from '@/components/auth/app-mark';
+import { EndingNotice } from '@/components/auth/ending-notice';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Fact } from '@/components/lines';
-import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { t } from '@/i18n';
-import { useSession } from '@/stores/session';
 
 export default function Welcome() {
-  const deleted = useSession(({ endedBy }) => endedBy === 'deleted');
   return (
     <Screen title={t('app.name')} back={false}>
-      {deleted && <Notice tone="success" text={t('auth.deleted')} />}
+      <EndingNotice />
       <Card>
+        <AppMark />
         <Text variant="hero" level={2}>
           {t('auth.headline')}
         </Text>

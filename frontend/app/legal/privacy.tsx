@@ -10,7 +10,7 @@ const TOPICS = (['kept', 'where', 'who', 'push', 'crash', 'rights'] as const).fi
 );
 
 export default function Privacy() {
-  const email = useServerConfig()?.supportEmail;
+  const { supportEmail: email, operatorName } = useServerConfig() ?? {};
   return (
     <Screen title={t('settings.privacy')}>
       {TOPICS.map((topic) => (
@@ -19,6 +19,9 @@ export default function Privacy() {
             {t(`privacy.${topic}Title`)}
           </Text>
           <Text>{t(`privacy.${topic}`)}</Text>
+          {topic === 'where' && operatorName ? (
+            <Text selectable>{t('privacy.operator', { name: operatorName })}</Text>
+          ) : null}
           {topic === 'rights' && email ? <Text selectable>{t('privacy.contact', { email })}</Text> : null}
         </Card>
       ))}

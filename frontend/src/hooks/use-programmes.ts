@@ -4,7 +4,7 @@ import { useLinks, useSynced } from '@/stores/synced';
 import { germanDay } from '@/utils/calendar';
 import { linkOf, type NamedLink } from '@/schedule/bookings';
 
-export type ShownProgramme = Programme & ProgrammeStanding & { link: NamedLink };
+export type ShownProgramme = Programme & ProgrammeStanding & { link: NamedLink; begun: boolean };
 
 /** Their standing is worked out for today, since the cache may be days old. */
 export function useProgrammes(): ShownProgramme[] {
@@ -13,7 +13,9 @@ export function useProgrammes(): ShownProgramme[] {
   const today = germanDay(useNow());
   return programmes.flatMap((programme) => {
     const link = linkOf(links, programme);
-    return link ? [{ ...programme, ...programmeStanding(programme, link.facility.expiryWarnDays, today), link }] : [];
+    if (!link) return [];
+    const standing = programmeStanding(programme, link.facility.expiryWarnDays, today);
+    return [{ ...programme, ...standing, link, begun: programme.validFrom <= today }];
   });
 }
 

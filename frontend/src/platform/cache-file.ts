@@ -5,6 +5,8 @@ const current = () => new File(Paths.cache, 'synced.json');
 const next = () => new File(Paths.cache, 'synced.next.json');
 
 export const cacheFile = {
+  exists: () => current().exists || next().exists,
+
   read: () => [current(), next()].find(({ exists }) => exists)?.textSync() ?? null,
 
   /** Moving cannot replace a file. At every moment, though, the first of the two that exists is a whole one. */

@@ -1,8 +1,13 @@
-import type { ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { Ref } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { size, space } from '@/theme';
 
 /** Keeps the focused field, and room for its error, above the keyboard. */
-export const FormScrollView = (props: ScrollViewProps) => (
-  <KeyboardAwareScrollView bottomOffset={size.control + space.section} {...props} />
+export const FormScrollView = ({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }) => (
+  <KeyboardAwareScrollView
+    ref={ref as Ref<KeyboardAwareScrollViewRef>}
+    bottomOffset={size.control + space.section}
+    {...props}
+  />
 );

@@ -1,8 +1,5 @@
 import type { PushPayload, PushTarget } from '@rehab-sport/contract';
 
-/** `key` is the same if one tap is reported twice. */
-export type Tap = PushTarget & { key: string };
-
 export interface PushGateway {
   /** Asks the person, if the system still allows asking. */
   requestPermission(): Promise<boolean>;
@@ -10,5 +7,5 @@ export interface PushGateway {
   getToken(): Promise<string>;
   /** Each returns the way to stop listening. */
   onReceive(handler: (push: PushPayload) => void): () => void;
-  onTap(handler: (tap: Tap) => void): () => void;
+  onTap(handler: (target: PushTarget) => void): () => void;
 }

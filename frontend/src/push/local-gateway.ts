@@ -1,6 +1,6 @@
-import type { PushPayload } from '@rehab-sport/contract';
+import type { PushPayload, PushTarget } from '@rehab-sport/contract';
 import { secureStorage } from '@/platform/secure-storage';
-import type { PushGateway, Tap } from './gateway';
+import type { PushGateway } from './gateway';
 
 const TOKEN_KEY = 'local-push-token';
 
@@ -15,7 +15,7 @@ function channel<Value>() {
   };
 }
 
-const [received, tapped] = [channel<PushPayload>(), channel<Tap>()];
+const [received, tapped] = [channel<PushPayload>(), channel<PushTarget>()];
 
 /** For trials and tests: pushes are fired into it, and show inside the open app. */
 export const localGateway = {

@@ -1,16 +1,14 @@
+import type { PushTarget } from '@rehab-sport/contract';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useView } from '@/stores/view';
-import type { Tap } from './gateway';
 import { localGateway } from './local-gateway';
 import { phoneGateway } from './phone-gateway';
 
-const useTaps = create<{ waiting?: Tap; lastKey?: string }>(() => ({}));
+const useTaps = create<{ waiting?: PushTarget }>(() => ({}));
 
-/** A tap that starts the app is reported twice, and before there is a screen to open. */
-const keepTap = (tap: Tap) =>
-  useTaps.setState(({ lastKey }) => (tap.key === lastKey ? {} : { waiting: tap, lastKey: tap.key }));
+const keepTap = ({ kind, id }: PushTarget) => useTaps.setState({ waiting: { kind, id } });
 
 export function listenToPushes() {
   const stops = [localGateway, phoneGateway].flatMap((gateway) =>

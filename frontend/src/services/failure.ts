@@ -21,6 +21,9 @@ export const codeOf = (error: unknown) => (error instanceof RequestFailure ? err
 
 export const isUnreachable = (error: unknown) => codeOf(error) === 'offline' || codeOf(error) === 'no_reply';
 
+/** The request may have taken effect all the same. */
+export const mayHaveArrived = (error: unknown) => codeOf(error) === 'no_reply' || codeOf(error) === 'server_error';
+
 const WORDED = [
   'offline',
   'no_reply',

@@ -2,8 +2,8 @@ import type { ErrorReply } from '@rehab-sport/contract';
 import { type AxiosError, create } from 'axios';
 import { language } from '@/i18n';
 import { serverAddress } from '@/platform/server-address';
-import { useConnection } from '@/stores/connection';
-import { bearer, endSession, useSession } from '@/stores/session';
+import { askNetwork, useConnection } from '@/stores/connection';
+import { bearer, loseSession, useSession } from '@/stores/session';
 import { RequestFailure } from './failure';
 
 const TIMEOUT_MS = 10_000;
@@ -14,9 +14,9 @@ export const http = create({
   headers: { 'Accept-Language': language },
 });
 
-http.interceptors.request.use((request) => {
-  if (!useConnection.getState().hasNetwork) throw new RequestFailure('offline');
+http.interceptors.request.use(async (request) => {
   const { token } = useSession.getState();
+  if (!useConnection.getState().hasNetwork && !(await askNetwork())) throw new RequestFailure('offline');
   if (token) request.headers.Authorization ??= bearer(token);
   return request;
 });
@@ -33,7 +33,7 @@ http.interceptors.response.use(
     if (!code || code === 'unavailable') throw new RequestFailure('no_reply');
     // Only our server's own word about the current token ends a sign-in.
     if (code === 'session_expired' && error.config?.headers.Authorization === bearer(useSession.getState().token))
-      endSession('expired');
+      loseSession();
     throw new RequestFailure(code, message, retryAfterSeconds);
   },
 );

@@ -1,75 +1,78 @@
 import type { Appointment } from '@rehab-sport/contract';
-import type { ServerData } from '@/stores/cache-format';
-import { correctedOffset } from '@/stores/clock';
-import { useConnection } from '@/stores/connection';
+import { type Outcome, useConnection } from '@/stores/connection';
+import { type Part, PARTS, type ServerData } from '@/stores/server-data';
 import { watchSession } from '@/stores/session';
-import { changeData, useSynced } from '@/stores/synced';
-import { accounts, facilities, notifications, schedule } from './api';
+import { storeData, useSynced } from '@/stores/synced';
+import { schedule } from './api';
 import { codeOf, isUnreachable } from './failure';
+import { type Fetched, fetchPart } from './fetch-parts';
 
-export type Part = keyof ServerData;
-
-const ALL_PARTS: Part[] = ['appointments', 'links', 'programmes', 'messages', 'account', 'prefs', 'config'];
+/** Stored together, since an appointment shows only through its link. Every other part arrives, or fails, by itself. */
+const SCHEDULE: readonly Part[] = ['appointments', 'links'];
 
 // Requests are numbered as they leave. A reply counts only if nothing that left later has been stored.
 let lastTicket = 0;
-const storedTickets = new Map<Part | 'outcome', number>();
+const storedTickets = new Map<string, number>();
 
-function isNewest(subject: Part | 'outcome', ticket: number) {
+function isNewest(subject: Part | `outcome of ${Part}`, ticket: number) {
   if (ticket < (storedTickets.get(subject) ?? 0)) return false;
   storedTickets.set(subject, ticket);
   return true;
 }
 
-async function fetchParts(parts: Part[]) {
-  let { clockOffset } = useSynced.getState();
-  const fetchers: { [P in Part]: () => Promise<ServerData[P]> } = {
-    async appointments() {
-      const sentAt = Date.now();
-      const { appointments, serverTime } = await schedule.listAppointments();
-      clockOffset = correctedOffset(clockOffset, Date.parse(serverTime), sentAt, Date.now());
-      return appointments;
-    },
-    links: facilities.listLinks,
-    programmes: facilities.listProgrammes,
-    messages: facilities.listMessages,
-    account: accounts.getAccount,
-    prefs: notifications.getPrefs,
-    config: accounts.getConfig,
-  };
-  const fetched = await Promise.all(parts.map(async (part) => [part, await fetchers[part]()] as const));
-  return { fetched, clockOffset };
+function noteOutcome(parts: Part[], ticket: number, outcome: Outcome) {
+  for (const part of parts.filter((part) => isNewest(`outcome of ${part}`, ticket))) {
+    useConnection.setState(({ outcomes }) => ({
+      outcomes: { ...outcomes, [part]: outcome },
+      ...(SCHEDULE.includes(part) && { lastSync: outcome, overdue: false }),
+    }));
+  }
 }
 
-/** Fetches parts anew, and says whether that worked. After a failure it fetches all, since anything may have been missed. */
-export async function sync(wanted: Part[] = ALL_PARTS) {
-  const complete = useSynced.getState().data && useConnection.getState().lastSync === 'done';
+async function fetchAndStore(parts: Part[], held: Partial<ServerData>, waitFor?: Promise<unknown>) {
   const stillSignedIn = watchSession();
   const ticket = ++lastTicket;
   try {
-    const { fetched, clockOffset } = await fetchParts(complete ? wanted : ALL_PARTS);
+    const replies = await Promise.all(parts.map(async (part) => ({ part, fetched: await fetchPart[part](held) })));
+    await waitFor;
     if (!stillSignedIn()) return false;
 
-    const { data } = useSynced.getState();
-    // Unchanged parts keep their identity, so nothing is drawn again for them.
-    const news = fetched.filter(
-      ([part, value]) => isNewest(part, ticket) && JSON.stringify(value) !== JSON.stringify(data?.[part]),
-    );
-    const merged = news.length > 0 ? ({ ...data, ...Object.fromEntries(news) } as ServerData) : data;
-    useSynced.setState({ data: merged, clockOffset, syncedAt: Date.now() + clockOffset });
-    if (isNewest('outcome', ticket)) useConnection.setState({ lastSync: 'done' });
-    return true;
+    const newest = replies.filter(({ part }) => isNewest(part, ticket));
+    const { clockOffset, ...data } = newest.reduce<Fetched>((all, { fetched }) => ({ ...all, ...fetched }), {});
+    storeData(data, clockOffset === undefined ? undefined : { clockOffset, syncedAt: Date.now() + clockOffset });
+    const stored = useSynced.getState().data !== undefined;
+    noteOutcome(parts, ticket, stored ? 'done' : 'failed');
+    return stored;
   } catch (error) {
-    if (stillSignedIn() && isNewest('outcome', ticket))
-      useConnection.setState({ lastSync: isUnreachable(error) ? 'unreachable' : 'failed' });
+    if (stillSignedIn() && codeOf(error) !== 'session_expired')
+      noteOutcome(parts, ticket, isUnreachable(error) ? 'unreachable' : 'failed');
     return false;
   }
 }
 
+/**
+ * Fetches parts anew; after a failure all, since anything may have been missed. It says whether that worked for
+ * appointments and links, without waiting for the rest, unless only the rest was wanted.
+ */
+export async function sync(wanted: readonly Part[] = PARTS, { fromScratch = false } = {}) {
+  const { data } = useSynced.getState();
+  const parts = data && useConnection.getState().lastSync === 'done' ? wanted : PARTS;
+  const held = data && !fromScratch ? data : {};
+
+  const ofSchedule = parts.filter((part) => SCHEDULE.includes(part));
+  const scheduleStored = ofSchedule.length > 0 ? fetchAndStore(ofSchedule, held) : undefined;
+  // The very first time, the rest has nowhere to go until the schedule is there.
+  const restStored = parts
+    .filter((part) => !SCHEDULE.includes(part))
+    .map((part) => fetchAndStore([part], held, data ? undefined : scheduleStored));
+  return scheduleStored ?? (await Promise.all(restStored)).every(Boolean);
+}
+
 /** Stores what the server has just agreed to. Lists still under way are older, so they are dropped and fetched again. */
-export function storeAgreed<P extends Part>(part: P, change: (current: ServerData[P]) => ServerData[P]) {
+export function storeAgreed<P extends Part>(part: P, change: (current: NonNullable<ServerData[P]>) => ServerData[P]) {
   isNewest(part, ++lastTicket);
-  changeData((data) => ({ [part]: change(data[part]) }));
+  const current = useSynced.getState().data?.[part];
+  if (current) storeData({ [part]: change(current) });
   void sync([part]);
 }
 

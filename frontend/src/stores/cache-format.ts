@@ -1,60 +1,44 @@
-import type { Account, Appointment, Link, Message, Prefs, Programme, ServerConfig } from '@rehab-sport/contract';
+import type { OwnChange } from '@/schedule/own-change';
+import { migrateVersionOne } from './cache-version-one';
+import type { Mark, ServerData } from './server-data';
 
-/** Raise it, with a migration in `parseCache`, when a stored field changes its meaning. */
-const VERSION = 1;
-
-export interface ServerData {
-  config: ServerConfig;
-  account: Account;
-  prefs: Prefs;
-  links: Link[];
-  appointments: Appointment[];
-  programmes: Programme[];
-  messages: Message[];
-}
-
-/** A move or cancellation whose reply has not come. */
-export interface UnansweredChange {
-  appointmentId: string;
-  version: number;
-  /** Absent for a cancellation. */
-  slotId?: string;
-  reportedMissing?: boolean;
-}
+/** Raise it, with a migration in `parseCache`, when a stored field comes or changes its meaning. */
+const VERSION = 2;
 
 export interface Synced {
-  /** Absent until the first sync is through. */
+  /** Absent until links and appointments have arrived once. */
   data?: ServerData;
   syncedAt: number;
   /** The server's clock minus the phone's. */
   clockOffset: number;
-  seenVersions: Record<string, number>;
-  unsentReadMarks: string[];
-  unanswered?: UnansweredChange;
+  /** `data` shows them already. */
+  unsentMarks: Mark[];
+  ownChanges: OwnChange[];
+  /** The keys of notices that she closed, of which the server knows nothing. */
+  closedNotices: string[];
 }
 
-export const NOTHING_SYNCED: Synced = { syncedAt: 0, clockOffset: 0, seenVersions: {}, unsentReadMarks: [] };
+export const NOTHING_SYNCED: Synced = { syncedAt: 0, clockOffset: 0, unsentMarks: [], ownChanges: [], closedNotices: [] };
 
 export const serialiseCache = (synced: Synced) => JSON.stringify({ version: VERSION, synced });
 
-function isWhole({ data, syncedAt, clockOffset, seenVersions, unsentReadMarks }: Synced) {
+function isWhole({ data, syncedAt, clockOffset, unsentMarks, ownChanges, closedNotices }: Synced) {
+  if (!data) return false;
+  const { links, endedLinks, appointments, removed, programmes = [], messages = [] } = data;
   return (
-    data?.config &&
-    data.account &&
-    data.prefs &&
-    seenVersions &&
     Number.isFinite(syncedAt + clockOffset) &&
-    [data.programmes, data.messages, unsentReadMarks].every(Array.isArray) &&
-    data.links.every(({ facility }) => facility.id) &&
-    data.appointments.every(({ startsAt, endsAt, actions }) => startsAt < endsAt && actions.reschedule)
+    [endedLinks, removed, programmes, messages, unsentMarks, ownChanges, closedNotices].every(Array.isArray) &&
+    links.every(({ facility }) => facility.id) &&
+    appointments.every(({ startsAt, endsAt, actions, history }) => startsAt < endsAt && actions.reschedule && history)
   );
 }
 
 /** A damaged cache counts as none, and is fetched anew. */
 export function parseCache(read: () => string | null): Synced {
   try {
-    const { version, synced } = JSON.parse(read() ?? '');
-    return version === VERSION && isWhole(synced) ? synced : NOTHING_SYNCED;
+    const { version, synced: stored } = JSON.parse(read() ?? '');
+    const synced = version === 1 ? migrateVersionOne(stored) : stored;
+    return version <= VERSION && isWhole(synced) ? synced : NOTHING_SYNCED;
   } catch {
     return NOTHING_SYNCED;
   }

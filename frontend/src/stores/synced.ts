@@ -1,8 +1,11 @@
 import { create } from 'zustand';
 import { cacheFile } from '@/platform/cache-file';
 import { removeDataCopy } from '@/platform/save-file';
-import { type Booking, type NamedLink, nameLinks, toBookings } from '@/schedule/bookings';
-import { NOTHING_SYNCED, parseCache, serialiseCache, type ServerData, type Synced } from './cache-format';
+import { type Booking, toBookings } from '@/schedule/bookings';
+import type { OwnChange } from '@/schedule/own-change';
+import { type NamedLink, nameLinks } from '@/schedule/people';
+import { NOTHING_SYNCED, parseCache, serialiseCache, type Synced } from './cache-format';
+import { type Mark, type Part, type ServerData, withMarks, withoutUnlinked } from './server-data';
 
 /** Read before the first render, so that the first screen already has the appointments. */
 export const useSynced = create<Synced>(() => parseCache(cacheFile.read));
@@ -22,9 +25,33 @@ export function forgetSynced() {
   removeDataCopy();
 }
 
-export function changeData(change: (data: ServerData) => Partial<ServerData>) {
-  useSynced.setState(({ data }) => (data ? { data: { ...data, ...change(data) } } : {}));
+const isSame = (a: unknown, b: unknown) => a === b || JSON.stringify(a) === JSON.stringify(b);
+
+/** Puts parts in place of those held. Unchanged ones keep their identity, so nothing is drawn or saved again for them. */
+export function storeData(parts: Partial<ServerData>, besides?: Partial<Synced>) {
+  const { data: held, unsentMarks, ownChanges } = { ...useSynced.getState(), ...besides };
+  const { links, endedLinks = [], appointments, removed = [], ...rest } = { ...held, ...parts };
+  if (!links || !appointments) return;
+
+  const marked = withMarks({ links, endedLinks, appointments, removed, ...rest }, unsentMarks);
+  const lostLink = held?.links.some(({ id }) => !links.some((link) => link.id === id));
+  const fresh = lostLink ? withoutUnlinked(marked) : marked;
+  const news = Object.entries(fresh).filter(([name, value]) => !isSame(value, held?.[name as keyof ServerData]));
+  if (news.length === 0 && !besides) return;
+
+  const isHeld = ({ appointmentId }: OwnChange) => fresh.appointments.some(({ id }) => id === appointmentId);
+  useSynced.setState({
+    ...besides,
+    data: news.length > 0 ? { ...fresh, ...held, ...Object.fromEntries(news) } : held,
+    ownChanges: lostLink ? ownChanges.filter(isHeld) : ownChanges,
+  });
 }
+
+export const addMarks = (marks: Mark[]) =>
+  storeData({}, { unsentMarks: [...useSynced.getState().unsentMarks, ...marks] });
+
+export const closeNotice = (key: string) =>
+  useSynced.setState(({ closedNotices }) => ({ closedNotices: [...closedNotices, key] }));
 
 let derived: { from: Partial<ServerData>; links: NamedLink[]; bookings: Booking[] } = {
   from: {},
@@ -45,9 +72,9 @@ export const useLinks = () => useSynced((synced) => scheduleOf(synced).links);
 export const useBookings = () => useSynced((synced) => scheduleOf(synced).bookings);
 export const useBooking = (id: string) => useBookings().find((booking) => booking.id === id);
 export const useIsLoaded = () => useSynced(({ data }) => data !== undefined);
+export const useHasPart = (part: Part) => useSynced(({ data }) => data?.[part] !== undefined);
+export const useClosedNotices = () => useSynced(({ closedNotices }) => closedNotices);
 
-export function markSeen({ id, version, changedBy }: Booking) {
-  const { seenVersions } = useSynced.getState();
-  if (changedBy === 'facility' && seenVersions[id] !== version)
-    useSynced.setState({ seenVersions: { ...seenVersions, [id]: version } });
-}
+const NONE: never[] = [];
+export const useRemovedAppointments = () => useSynced(({ data }) => data?.removed ?? NONE);
+export const useEndedLinks = () => useSynced(({ data }) => data?.endedLinks ?? NONE);

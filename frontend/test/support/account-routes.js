@@ -26,7 +26,12 @@ export function accountRoutes(server) {
       server.sessionEnded = true;
     },
     'GET /prefs': () => server.data.prefs,
-    'PUT /prefs': ({ body }) => (server.data.prefs = body),
+    'PATCH /prefs': ({ body }) => Object.assign(server.data.prefs, body),
+    'POST /calendar': () => {
+      server.data.account.hasCalendar = true;
+      return { url: `https://rehab.example/calendar/secret-${server.calls.length}.ics` };
+    },
+    'DELETE /calendar': () => void (server.data.account.hasCalendar = false),
     'POST /devices': ({ body }) => void server.devices.push(body),
   };
 }

@@ -1,5 +1,6 @@
 // Starts the real routes from nothing, as a phone does, and works them as a person does.
 import { dirname } from 'node:path';
+import { NOTHING_SYNCED, serialiseCache } from '@/stores/cache-format';
 import { CACHE_FILE, disk } from './disk';
 import { connectReactNative, phone } from './phone';
 import { PASSWORD, tokenLasting } from './records';
@@ -18,9 +19,9 @@ export const storedToken = () => JSON.parse(phone.keychain.get('session')).state
 
 /** Leaves what an earlier sign-in and sync would have left on the phone. */
 export function signedInBefore({ token = tokenLasting(90), cache } = {}) {
-  const synced = { data: server.data, syncedAt: Date.now(), clockOffset: 0, seenVersions: {}, unsentReadMarks: [] };
+  const synced = { ...NOTHING_SYNCED, data: server.data, syncedAt: Date.now() };
   phone.keychain.set('session', JSON.stringify({ version: 1, state: { token, owedSignOuts: [] } }));
-  disk.files.set(CACHE_FILE, cache ?? JSON.stringify({ version: 1, synced }));
+  disk.files.set(CACHE_FILE, cache ?? serialiseCache(synced));
 }
 
 export const wait = (ms) => library.act(() => jest.advanceTimersByTimeAsync(ms));

@@ -7,6 +7,7 @@ export const disk = {
   /** How many more changes succeed before the power is cut. */
   stepsLeft: Infinity,
   full: false,
+  cached: () => [...disk.files].flatMap(([uri, text]) => (uri.startsWith('cache/') ? text : [])),
   reset() {
     Object.assign(disk, { files: new Map(), stepsLeft: Infinity, full: false });
   },
@@ -56,4 +57,4 @@ class File {
 }
 
 export const CACHE_FILE = 'cache/synced.json';
-export const fileSystem = { File, Paths: { cache: 'cache' } };
+export const fileSystem = { File, Paths: { cache: 'cache', document: 'documents' } };

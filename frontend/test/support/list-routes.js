@@ -1,18 +1,44 @@
+import { lastSeenVersion, MAX_SEEN_MARKS } from '@rehab-sport/contract';
 import { refuse, withId } from './refusal';
 
 export function listRoutes(server) {
+  const listsSent = [];
+
+  /** With a cursor, only what differs from the list that it came with. */
+  function changesOf(name, cursor) {
+    const [list, held] = [server.data[name], listsSent[cursor]];
+    listsSent.push(new Map(list.map((row) => [row.id, JSON.stringify(row)])));
+    return {
+      [name]: list.filter((row) => held?.get(row.id) !== JSON.stringify(row)),
+      gone: [...(held?.keys() ?? [])].filter((id) => !listsSent.at(-1).has(id)),
+      complete: !held,
+      cursor: String(listsSent.length - 1),
+    };
+  }
+  const drop = (name, id) => void (server.data[name] = server.data[name].filter((row) => row.id !== id));
+
   return {
-    'GET /links': () => ({ links: server.data.links }),
+    'GET /links': () => ({ links: server.data.links, ended: server.data.endedLinks }),
     'POST /links': () => refuse('code_invalid'),
     'PATCH /links/:id': ({ id, body }) => void Object.assign(withId(server.data.links, id), body),
-    'DELETE /links/:id': ({ id }) => void (server.data.links = server.data.links.filter((link) => link.id !== id)),
+    'DELETE /links/:id': ({ id }) => drop('links', id),
+    'DELETE /links/ended/:id': ({ id }) => drop('endedLinks', id),
     'GET /programmes': () => ({ programmes: server.data.programmes }),
-    'GET /messages': () => ({ messages: server.data.messages }),
+    'GET /messages': ({ query }) => changesOf('messages', query.cursor),
     'POST /messages/:id/read': ({ id }) => void (withId(server.data.messages, id).read = true),
-    'GET /appointments': () => ({
-      appointments: server.data.appointments,
+    'GET /appointments': ({ query }) => ({
+      ...changesOf('appointments', query.cursor),
+      removed: server.data.removed.filter(({ version, seenVersions }) => !seenVersions.includes(version)),
       serverTime: new Date(Date.now() + server.clockAhead).toISOString(),
     }),
+    'POST /appointments/seen': ({ body }) => {
+      if (body.seen.length > MAX_SEEN_MARKS) refuse('invalid_input');
+      const all = [...server.data.appointments, ...server.data.removed];
+      for (const { id, version } of body.seen) {
+        const marked = all.find((appointment) => appointment.id === id);
+        if (marked && version > lastSeenVersion(marked)) marked.seenVersions.push(version);
+      }
+    },
     'GET /appointments/:id': ({ id }) => server.find(id),
   };
 }

@@ -1,5 +1,5 @@
 // What the server holds at the start of each test. German time is two hours ahead of these.
-import { allowedActions, DAY_MS, HOUR_MS } from '@rehab-sport/contract';
+import { allowedActions, DAY_MS, HOUR_MS, SLOT_DETAILS } from '@rehab-sport/contract';
 
 export const PASSWORD = 'correct horse';
 
@@ -17,6 +17,9 @@ export const LINK = {
     address: 'Parkweg 3, 04109 Leipzig',
     phonePublic: '0341 555 0100',
     allowsCancel: true,
+    allowsReschedule: true,
+    allowsRebooking: false,
+    acceptsLateNotice: false,
     cancelDeadlineHours: 24,
     rescheduleDeadlineHours: 24,
     expiryWarnDays: 28,
@@ -28,10 +31,29 @@ export const hourFrom = (start) => ({
   endsAt: new Date(new Date(start).getTime() + HOUR_MS).toISOString(),
 });
 
-export const withActions = (record) => ({
+export const withActions = (record, facility = LINK.facility) => ({
   ...record,
-  actions: allowedActions({ ...record, hasAlternative: true }, LINK.facility, Date.now()),
+  actions: allowedActions(
+    { ...record, hasAlternative: true, hasUnitsLeft: true, programmeEndsAt: '2028-09-07T22:00:00.000Z' },
+    facility,
+    Date.now(),
+  ),
 });
+
+const FACTS = [...SLOT_DETAILS, 'status', 'cancelReason', 'excused', 'excuseReason'];
+
+export function withHistory(stored, edited, about) {
+  const { version, changedBy, status, history, seenVersions } = edited;
+  const changed = FACTS.filter((name) => stored[name] !== edited[name]);
+  const [before, after] = [stored, edited].map((side) => Object.fromEntries(changed.map((name) => [name, side[name]])));
+  const hers = changedBy === 'participant';
+  const what = hers ? { kind: about ?? status, note: null } : { kind: 'edited', note: about ?? null };
+  return {
+    ...edited,
+    history: [...history, { version, ...what, changedAt: new Date().toISOString(), changedBy, before, after }],
+    seenVersions: hers ? [...seenVersions, version] : seenVersions,
+  };
+}
 
 const PLACE = { trainerName: 'Jana Vogt', locationName: 'Hall 2', locationAddress: LINK.facility.address };
 
@@ -49,8 +71,12 @@ export const appointment = (id, start, title = id) =>
     movedBy: null,
     changedBy: null,
     cancelReason: null,
+    excused: false,
+    excuseReason: null,
     updatedAt: LONG_AGO,
     version: 1,
+    history: [],
+    seenVersions: [],
   });
 
 export const startingSlots = () => [
@@ -59,9 +85,17 @@ export const startingSlots = () => [
 
 export const startingData = () => ({
   config: { supportEmail: 'help@example.org', push: 'relay', mailbox: false },
-  account: { id: 'account-1', email: 'erika@example.org', emailVerified: true, createdAt: LONG_AGO },
+  account: {
+    id: 'account-1',
+    email: 'erika@example.org',
+    emailVerified: true,
+    createdAt: LONG_AGO,
+    hasCalendar: false,
+  },
   prefs: { enabled: false, reminderHours: 3, changes: true, messages: true },
-  links: [{ ...LINK }],
+  links: [{ ...LINK, facility: { ...LINK.facility } }],
+  endedLinks: [],
+  removed: [],
   appointments: [
     appointment('water', '2027-06-09T08:00:00Z', 'Water gym'),
     appointment('back', '2027-06-15T08:00:00Z', 'Back school'),
@@ -90,6 +124,7 @@ export const startingData = () => ({
     {
       id: 'pool',
       facilityId: OWNER.facilityId,
+      participantRef: null,
       title: 'Pool closed in July',
       body: 'We meet in the hall instead.',
       sentAt: LONG_AGO,

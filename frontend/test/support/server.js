@@ -2,7 +2,7 @@
 import { accountRoutes } from './account-routes';
 import { changeRoutes } from './change-routes';
 import { listRoutes } from './list-routes';
-import { hourFrom, startingData, startingSlots, withActions } from './records';
+import { hourFrom, startingData, startingSlots, withActions, withHistory } from './records';
 import { Refusal, withId } from './refusal';
 
 export const server = {
@@ -26,13 +26,27 @@ export const server = {
   dropSockets: () => server.sockets.forEach(({ onDrop }) => onDrop()),
 
   find: (id) => withId(server.data.appointments, id),
-  edit(id, changedBy, change) {
+  /** Writes the history too. `about` is the facility's note, or the kind of her own change. */
+  edit(id, changedBy, change, about) {
     const stored = server.find(id);
     const moved = change.startsAt && { status: 'rescheduled', previousStartsAt: stored.startsAt, movedBy: changedBy };
-    return Object.assign(
-      stored,
-      withActions({ ...stored, ...moved, ...change, changedBy, version: stored.version + 1 }),
-    );
+    const edited = { ...stored, ...moved, ...change, changedBy, version: stored.version + 1 };
+    const { facility } = server.data.links.find((link) => link.facility.id === stored.facilityId);
+    return Object.assign(stored, withActions(withHistory(stored, edited, about), facility));
+  },
+  removeAsFacility(id) {
+    const removed = server.edit(id, 'facility', {});
+    removed.history.at(-1).kind = 'removed';
+    server.data.appointments = server.data.appointments.filter((appointment) => appointment !== removed);
+    server.data.removed.push(removed);
+  },
+  revokeAsFacility(linkId) {
+    const { data } = server;
+    const link = withId(data.links, linkId);
+    data.links = data.links.filter((other) => other !== link);
+    data.endedLinks.push(link);
+    for (const list of ['appointments', 'programmes', 'messages'])
+      data[list] = data[list].filter(({ facilityId }) => facilityId !== link.facility.id);
   },
   moveAsFacility: (id, start) => server.edit(id, 'facility', hourFrom(start)),
   cancelAsFacility: (id) => server.edit(id, 'facility', { status: 'cancelled' }),
@@ -62,7 +76,7 @@ class BrokenConnection extends Error {}
 function routeOf({ method, url }) {
   const asked = `${method.toUpperCase()} ${url}`;
   if (asked in server.routes) return { route: asked };
-  const id = url.split('/')[2];
+  const id = url.replace('/ended', '').split('/')[2];
   return { route: asked.replace(`/${id}`, '/:id'), id };
 }
 

@@ -1,25 +1,33 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
+import { Button } from '@/components/button';
 import { LinkCard } from '@/components/card';
 import { Chip } from '@/components/chip';
+import { MissingPart, StalePart } from '@/components/part-state';
 import { TabScreen } from '@/components/screen';
-import { MissingCard, StateCard } from '@/components/state-card';
+import { StateCard } from '@/components/state-card';
 import { Text } from '@/components/text';
 import { useMessages } from '@/hooks/use-messages';
 import { t } from '@/i18n';
 import { useNow } from '@/stores/clock';
-import { useIsLoaded } from '@/stores/synced';
-import { joined, spokenMoment } from '@/utils/wording';
+import { useHasPart } from '@/stores/synced';
+import { originText } from '@/utils/message-texts';
+import { joined } from '@/utils/wording';
+
+const PAGE = 30;
 
 export default function Messages() {
-  const [loaded, messages, now] = [useIsLoaded(), useMessages(), useNow()];
+  const [loaded, messages, now] = [useHasPart('messages'), useMessages(), useNow()];
+  const [shown, setShown] = useState(PAGE);
   return (
     <TabScreen title={t('tabs.messages')}>
-      {!loaded && <MissingCard />}
+      {loaded ? <StalePart part="messages" /> : <MissingPart parts={['messages']} />}
       {loaded && messages.length === 0 && (
         <StateCard icon="chatbubbles-outline" title={t('messages.empty')} text={t('messages.emptyHint')} />
       )}
-      {messages.map(({ id, title, facility, sentAt, read }) => {
-        const origin = joined([facility.name, spokenMoment(Date.parse(sentAt), now)]);
+      {messages.slice(0, shown).map((message) => {
+        const { id, title, read } = message;
+        const origin = originText(message, now);
         return (
           <LinkCard
             key={id}
@@ -34,6 +42,9 @@ export default function Messages() {
           </LinkCard>
         );
       })}
+      {messages.length > shown && (
+        <Button kind="outline" label={t('messages.older')} onPress={() => setShown(shown + PAGE)} />
+      )}
     </TabScreen>
   );
 }

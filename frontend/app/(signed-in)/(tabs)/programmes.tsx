@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import { LinkCard } from '@/components/card';
+import { MissingPart, StalePart } from '@/components/part-state';
 import { badgeOf, ProgrammeSummary } from '@/components/programmes/programme-summary';
 import { TabScreen } from '@/components/screen';
-import { MissingCard, StateCard } from '@/components/state-card';
+import { StateCard } from '@/components/state-card';
 import { Text } from '@/components/text';
 import { type ShownProgramme, useProgrammes } from '@/hooks/use-programmes';
 import { t } from '@/i18n';
-import { useIsLoaded } from '@/stores/synced';
-import { progressText } from '@/utils/programme-texts';
+import { useHasPart } from '@/stores/synced';
+import { periodText, progressText, typeText } from '@/utils/programme-texts';
 import { joined } from '@/utils/wording';
 
 function Section({ title, programmes }: { title: string; programmes: ShownProgramme[] }) {
@@ -22,8 +23,9 @@ function Section({ title, programmes }: { title: string; programmes: ShownProgra
           key={programme.id}
           label={joined(
             [
-              t(`programme.${programme.type}`),
+              typeText(programme),
               programme.link.title,
+              periodText(programme),
               progressText(programme),
               badgeOf(programme)?.label,
             ],
@@ -39,14 +41,18 @@ function Section({ title, programmes }: { title: string; programmes: ShownProgra
 }
 
 export default function Programmes() {
-  const [loaded, programmes] = [useIsLoaded(), useProgrammes()];
+  const [loaded, programmes] = [useHasPart('programmes'), useProgrammes()];
+  // The one that she is using up stands first, and a follow-up after it.
+  const current = programmes
+    .filter(({ state }) => state === 'active')
+    .sort((a, b) => a.validFrom.localeCompare(b.validFrom));
   return (
     <TabScreen title={t('tabs.programmes')}>
-      {!loaded && <MissingCard />}
+      {loaded ? <StalePart part="programmes" /> : <MissingPart parts={['programmes']} />}
       {loaded && programmes.length === 0 && (
         <StateCard icon="document-text-outline" title={t('programme.empty')} text={t('programme.emptyHint')} />
       )}
-      <Section title={t('programme.current')} programmes={programmes.filter(({ state }) => state === 'active')} />
+      <Section title={t('programme.current')} programmes={current} />
       <Section title={t('programme.past')} programmes={programmes.filter(({ state }) => state !== 'active')} />
     </TabScreen>
   );

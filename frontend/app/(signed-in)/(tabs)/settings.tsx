@@ -15,8 +15,8 @@ import { useSynced } from '@/stores/synced';
 const go = (href: Href) => () => router.navigate(href);
 
 export default function Settings() {
-  const email = useSynced(({ data }) => data?.account.email);
-  const supportEmail = useSynced(({ data }) => data?.config.supportEmail);
+  const email = useSynced(({ data }) => data?.account?.email);
+  const supportEmail = useSynced(({ data }) => data?.config?.supportEmail);
   const [copying, mailing] = [useTask(), useTask()];
   const copyData = () => copying.run(async () => saveDataCopy(JSON.stringify(await accounts.exportData(), null, 2)));
 
@@ -30,6 +30,7 @@ export default function Settings() {
       <Card>
         <SettingsRow icon="business" title={t('settings.facilities')} onPress={go('/account/facilities')} />
         <SettingsRow icon="notifications" title={t('settings.notifications')} onPress={go('/account/notifications')} />
+        <SettingsRow icon="calendar" title={t('settings.calendar')} onPress={go('/account/calendar')} />
       </Card>
       <Card>
         {supportEmail ? (

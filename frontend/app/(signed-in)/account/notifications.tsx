@@ -1,21 +1,22 @@
+import { MissingPart } from '@/components/part-state';
 import { Screen } from '@/components/screen';
 import { NotificationSettings } from '@/components/settings/notification-settings';
-import { MissingCard, StateCard } from '@/components/state-card';
+import { StateCard } from '@/components/state-card';
 import { t } from '@/i18n';
 import { gatewayFor } from '@/push/registration';
 import { useSynced } from '@/stores/synced';
 
 export default function Notifications() {
-  const data = useSynced((synced) => synced.data);
-  const gateway = data && gatewayFor(data.config);
+  const { config, prefs } = useSynced(({ data }) => data) ?? {};
+  const gateway = config && gatewayFor(config);
   return (
     <Screen title={t('settings.notifications')}>
-      {!data && <MissingCard />}
-      {data && gateway && <NotificationSettings gateway={gateway} prefs={data.prefs} />}
-      {data && !gateway && (
+      {!(config && prefs) && <MissingPart parts={['config', 'prefs']} />}
+      {prefs && gateway && <NotificationSettings gateway={gateway} prefs={prefs} />}
+      {config && !gateway && (
         <StateCard
           icon="notifications-off-outline"
-          title={t(data.config.push === 'none' ? 'push.noneOnServer' : 'push.phoneOnly')}
+          title={t(config.push === 'relay' ? 'push.phoneOnly' : 'push.noneOnServer')}
         />
       )}
     </Screen>

@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { Card, Divider } from '@/components/card';
+import { MissingPart } from '@/components/part-state';
 import { Screen } from '@/components/screen';
-import { MissingCard } from '@/components/state-card';
 import { Text } from '@/components/text';
 import { useMessages } from '@/hooks/use-messages';
 import { useRouteId } from '@/hooks/use-route-id';
 import { t } from '@/i18n';
-import { markRead } from '@/services/read-marks';
+import { markRead } from '@/services/marks';
 import { useNow } from '@/stores/clock';
-import { joined, spokenMoment } from '@/utils/wording';
+import { originText } from '@/utils/message-texts';
 
 export default function MessagePage() {
   const [id, now] = [useRouteId(), useNow()];
@@ -25,12 +25,12 @@ export default function MessagePage() {
           <Text variant="heading" level={2}>
             {message.title}
           </Text>
-          <Text colour="muted">{joined([message.facility.name, spokenMoment(Date.parse(message.sentAt), now)])}</Text>
+          <Text colour="muted">{originText(message, now)}</Text>
           <Divider />
           <Text selectable>{message.body}</Text>
         </Card>
       ) : (
-        <MissingCard />
+        <MissingPart parts={['messages']} />
       )}
     </Screen>
   );

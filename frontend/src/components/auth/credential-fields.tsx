@@ -1,23 +1,25 @@
 import { isEmail, PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from '@rehab-sport/contract';
 import type { FieldValues } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { t } from '@/i18n';
-import { useSession } from '@/stores/session';
+import { useSession, useTypedEmail } from '@/stores/session';
 import { Field, type FieldProps } from '../field';
 
 type Props<Values extends FieldValues> = Omit<FieldProps<Values>, 'label' | 'icon'> & { label?: string };
 
-export const typedEmail = () => useSession.getState().typedEmail;
+export const typedEmail = () => useTypedEmail.getState() || (useSession.getState().pendingEmail ?? '');
 
 export function EmailField<Values extends FieldValues>(props: Props<Values>) {
   return (
     <Field
       label={t('fields.email')}
       icon="mail-outline"
-      inputMode="email"
+      // A browser's own e-mail field would turn a domain's ß into ss, which is another domain.
+      inputMode={Platform.OS === 'web' ? 'text' : 'email'}
       autoComplete="username"
       textContentType="username"
       check={(text) => (isEmail(text) ? undefined : t('fields.emailInvalid'))}
-      onChangeText={(text) => useSession.setState({ typedEmail: text })}
+      onChangeText={(text) => useTypedEmail.setState(text)}
       {...props}
     />
   );

@@ -2,13 +2,13 @@ import { RESEND_WAIT_SECONDS } from '@rehab-sport/contract';
 import { useEffect, useState } from 'react';
 import { useTask } from '@/hooks/use-task';
 import { t } from '@/i18n';
-import { accounts } from '@/services/api';
+import { resendVerification } from '@/services/account';
 import { useSession } from '@/stores/session';
 import { Button } from '../button';
 import { FailureNotice, Notice } from '../notice';
 
 export function ResendButton({ email }: { email: string }) {
-  const sentAt = useSession(({ mailSentAt }) => mailSentAt) ?? 0;
+  const resendAt = useSession((session) => session.resendAt) ?? 0;
   const [now, setNow] = useState(Date.now);
   const [resent, setResent] = useState(false);
   const { busy, failure, run } = useTask();
@@ -16,13 +16,12 @@ export function ResendButton({ email }: { email: string }) {
     const timer = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
-  const seconds = RESEND_WAIT_SECONDS - Math.floor(Math.max(now - sentAt, 0) / 1000);
+  const seconds = Math.min(Math.ceil((resendAt - now) / 1000), RESEND_WAIT_SECONDS);
 
   const resend = () =>
     run(async () => {
       setResent(false);
-      await accounts.resendVerification(email);
-      useSession.setState({ mailSentAt: Date.now() });
+      await resendVerification(email);
       setResent(true);
     });
 

@@ -1,10 +1,13 @@
+import { isOpen } from '@rehab-sport/contract';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@/hooks/use-layout';
 import type { ShownProgramme } from '@/hooks/use-programmes';
 import { t } from '@/i18n';
 import { useNow } from '@/stores/clock';
 import { useBookings } from '@/stores/synced';
 import { space } from '@/theme';
+import { germanDay } from '@/utils/calendar';
 import { expiryText } from '@/utils/programme-texts';
 import { fullDate, shortMoment } from '@/utils/wording';
 import { Card } from '../card';
@@ -13,18 +16,35 @@ import { Notice } from '../notice';
 import { Text } from '../text';
 import { ProgrammeSummary } from './programme-summary';
 
-const Pair = ({ name, children }: PropsWithChildren<{ name: string }>) => (
-  <View accessible style={styles.pair}>
-    <Text colour="muted">{name}</Text>
-    {children}
-  </View>
-);
+/** All pairs stand side by side, or all are stacked, whatever the length of each. */
+function Pair({ name, children }: PropsWithChildren<{ name: string }>) {
+  const { cramped } = useLayout();
+  return (
+    <View accessible style={!cramped && styles.pair}>
+      <Text colour="muted" style={!cramped && styles.name}>
+        {name}
+      </Text>
+      <View style={!cramped && styles.value}>{children}</View>
+    </View>
+  );
+}
+
+function unitsLeft({ state, remaining }: ShownProgramme, booked: number): [string, string | number][] {
+  if (state === 'expired') return remaining === null ? [] : [[t('programme.unused'), remaining]];
+  if (state === 'completed') return [[t('programme.remaining'), 0]];
+  return [
+    [t('programme.remaining'), remaining ?? t('programme.unlimited')],
+    [t('programme.booked'), Math.min(booked, remaining ?? booked)],
+  ];
+}
 
 export function ProgrammeDetail({ programme }: { programme: ShownProgramme }) {
   const now = useNow();
-  const attendance = useBookings()
-    .filter(({ programmeId, status }) => programmeId === programme.id && (status === 'attended' || status === 'missed'))
-    .reverse();
+  const bookings = useBookings().filter(({ programmeId }) => programmeId === programme.id);
+  const attendance = bookings.filter(({ status }) => status === 'attended' || status === 'missed').reverse();
+  const booked = bookings.filter(
+    ({ status, start }) => isOpen(status) && germanDay(start) <= programme.validUntil,
+  ).length;
   const facts = [
     [t('programme.number'), programme.prescriptionNo],
     [t('programme.issuedOn'), fullDate(programme.issuedOn)],
@@ -32,7 +52,7 @@ export function ProgrammeDetail({ programme }: { programme: ShownProgramme }) {
     [t('programme.validUntil'), fullDate(programme.validUntil)],
     [t('programme.approved'), programme.unitsApproved ?? t('programme.unlimited')],
     [t('programme.unitsDone'), programme.unitsDone],
-    [t('programme.remaining'), programme.remaining ?? t('programme.unlimited')],
+    ...unitsLeft(programme, booked),
     [t('programme.costBearer'), programme.costBearer],
     [t('programme.perWeek'), programme.perWeek],
   ] as const;
@@ -66,11 +86,7 @@ export function ProgrammeDetail({ programme }: { programme: ShownProgramme }) {
 }
 
 const styles = StyleSheet.create({
-  pair: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.gap,
-  },
+  pair: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+  name: { flex: 1 },
+  value: { maxWidth: '55%' },
 });

@@ -3,16 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import type { ShownProgramme } from '@/hooks/use-programmes';
 import { t } from '@/i18n';
 import { space, statusColours } from '@/theme';
-import { progressText } from '@/utils/programme-texts';
+import { periodText, progressText, typeText } from '@/utils/programme-texts';
 import { Chip } from '../chip';
 import { Text } from '../text';
 import { ProgressBar } from './progress-bar';
 
-export function badgeOf({ state, expiryWarning }: ShownProgramme) {
+export function badgeOf({ state, begun, expiryWarning }: ShownProgramme) {
   if (state === 'completed')
     return { icon: 'checkmark-done', label: t('programme.completed'), ...statusColours.attended } as const;
   if (state === 'expired')
     return { icon: 'hourglass', label: t('programme.expired'), ...statusColours.missed } as const;
+  if (!begun) return { icon: 'calendar', label: t('programme.notBegun'), ...statusColours.confirmed } as const;
   return expiryWarning
     ? ({ icon: 'warning', label: t('programme.expiring'), ...statusColours.rescheduled } as const)
     : undefined;
@@ -30,8 +31,9 @@ export function ProgrammeSummary({ programme }: { programme: ShownProgramme }) {
   return (
     <View style={styles.summary}>
       <View>
-        <Text variant="heading">{t(`programme.${programme.type}`)}</Text>
+        <Text variant="heading">{typeText(programme)}</Text>
         <Text colour="muted">{programme.link.title}</Text>
+        <Text colour="muted">{periodText(programme)}</Text>
       </View>
       <ProgressBar percent={100 * shareDone(programme)} />
       <Text variant="strong">{progressText(programme)}</Text>
@@ -40,6 +42,4 @@ export function ProgrammeSummary({ programme }: { programme: ShownProgramme }) {
   );
 }
 
-const styles = StyleSheet.create({
-  summary: { gap: space.small },
-});
+const styles = StyleSheet.create({ summary: { gap: space.small } });

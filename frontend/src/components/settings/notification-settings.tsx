@@ -1,10 +1,10 @@
 import { type Prefs, REMINDER_HOURS } from '@rehab-sport/contract';
 import { useState } from 'react';
 import { Linking } from 'react-native';
-import { useTask } from '@/hooks/use-task';
 import { t } from '@/i18n';
 import type { PushGateway } from '@/push/gateway';
-import { savePrefs, switchOn, usePermission } from '@/push/registration';
+import { savePrefs, useShownPrefs } from '@/push/prefs';
+import { switchOn, usePermission } from '@/push/registration';
 import { Button } from '../button';
 import { Card, Divider } from '../card';
 import { FailureNotice, Notice } from '../notice';
@@ -12,13 +12,19 @@ import { Pills } from '../pills';
 import { Text } from '../text';
 import { Toggle } from '../toggle';
 
-export function NotificationSettings({ gateway, prefs }: { gateway: PushGateway; prefs: Prefs }) {
+export function NotificationSettings({ gateway, prefs: saved }: { gateway: PushGateway; prefs: Prefs }) {
+  const prefs = useShownPrefs(saved);
   const on = usePermission(({ granted }) => granted) && prefs.enabled;
   const [denied, setDenied] = useState(false);
-  const { failure, run } = useTask();
-  const save = (change: Partial<Prefs>) => run(() => savePrefs({ ...prefs, ...change }));
+  const [failure, setFailure] = useState<unknown>();
+
+  function attempt(work: Promise<unknown>) {
+    setFailure(undefined);
+    work.catch(setFailure);
+  }
+  const save = (choice: Partial<Prefs>) => attempt(savePrefs(choice));
   const flip = (wanted: boolean) =>
-    wanted ? run(async () => setDenied(!(await switchOn(gateway, prefs)))) : save({ enabled: false });
+    wanted ? attempt(switchOn(gateway).then((granted) => setDenied(!granted))) : save({ enabled: false });
 
   return (
     <Card>

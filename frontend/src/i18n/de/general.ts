@@ -14,6 +14,7 @@ export const general: typeof english = {
     offline: 'Offline',
     offlineSince: 'Offline · Stand {{when}}',
     staleSince: 'Aktualisieren fehlgeschlagen · Stand {{when}}',
+    stalePart: 'Diese Liste konnte nicht aktualisiert werden. Vielleicht fehlt etwas.',
     needsInternet: 'Dafür brauchen Sie eine Internetverbindung.',
     gone: 'Das ist nicht mehr verfügbar',
     toAppointments: 'Zu den Terminen',
@@ -69,11 +70,13 @@ export const general: typeof english = {
     verifyTitle: 'E-Mail bestätigen',
     verifyText:
       'Wir haben einen Link an {{email}} geschickt. Öffnen und bestätigen Sie ihn, und kommen Sie dann hierher zurück. So kann niemand sonst Ihren App-Code nutzen.',
+    verifyPassword:
+      'Das Passwort, das Sie für diese App gewählt haben. Es meldet Sie an, sobald Ihre Adresse bestätigt ist.',
     verified: 'Ich habe bestätigt',
     notYet:
       'Die Adresse ist noch nicht bestätigt. Bitte öffnen Sie den Link in der E-Mail. Sehen Sie auch im Spam-Ordner nach.',
     maybeRegistered:
-      'Zu dieser Adresse gehört ein anderes Passwort. Bitte melden Sie sich an oder wählen Sie dort „Passwort vergessen“.',
+      'Zu dieser Adresse gehört ein anderes Passwort. Bitte melden Sie sich an oder wählen Sie „Passwort vergessen“.',
     resend: 'Erneut senden',
     resendIn: 'Erneut senden in {{seconds}} s',
     resent: 'Ein neuer Link ist unterwegs.',
@@ -111,6 +114,7 @@ export const general: typeof english = {
     until: 'gültig bis {{date}}',
     completed: 'Abgeschlossen',
     expired: 'Abgelaufen',
+    notBegun: 'Beginnt später',
     expiring: 'Läuft bald ab',
     lastDay: 'Heute ist der letzte Tag Ihrer Verordnung.',
     days_one: 'Ihre Verordnung endet morgen.',
@@ -126,6 +130,8 @@ export const general: typeof english = {
     unlimited: 'Keine feste Anzahl',
     unitsDone: 'Absolviert',
     remaining: 'Übrig',
+    booked: 'Davon gebucht',
+    unused: 'Nicht genutzt',
     costBearer: 'Kostenträger',
     perWeek: 'Termine pro Woche',
     attendance: 'Teilnahme',
@@ -135,12 +141,15 @@ export const general: typeof english = {
     title: 'Nachricht',
     empty: 'Keine Nachrichten',
     emptyHint: 'Was Ihre Einrichtung Ihnen schreibt, erscheint hier.',
+    for: 'Für {{name}}',
+    older: 'Ältere Nachrichten zeigen',
     unread: 'Neu',
   },
   settings: {
     signedInAs: 'Angemeldet als',
     facilities: 'Einrichtungen',
     notifications: 'Mitteilungen',
+    calendar: 'Kalender',
     support: 'Hilfe',
     noSupport: 'Bitte wenden Sie sich an Ihre Einrichtung.',
     noMailApp: 'Es hat sich keine E-Mail-App geöffnet. Bitte schreiben Sie an {{email}}.',
@@ -174,6 +183,20 @@ export const general: typeof english = {
     noneOnServer: 'Dieser Server verschickt keine Mitteilungen. Änderungen sehen Sie, wenn Sie die App öffnen.',
     phoneOnly: 'Mitteilungen kommen in die Telefon-App. Bitte schalten Sie sie dort ein.',
   },
+  calendar: {
+    intro:
+      'Ihr eigener Kalender kann Ihre Termine zeigen. Er erhält nur die Zeiten, nicht Einrichtung, Übungsleitung oder Behandlung.',
+    caution:
+      'Der Anbieter Ihres Kalenders sieht diese Zeiten und übernimmt Änderungen oft erst nach Stunden. Den aktuellen Plan zeigt diese App.',
+    master: 'Kalender-Abo',
+    ready: 'Fügen Sie das Abo jetzt Ihrem Kalender hinzu.',
+    open: 'Im Kalender öffnen',
+    noApp: 'Es hat sich keine Kalender-App geöffnet.',
+    byHand:
+      'Oder kopieren Sie diese Adresse in Ihren Kalender, unter „Abonnieren“ oder „Per URL“. Geben Sie sie nicht weiter: Wer sie hat, sieht Ihre Zeiten.',
+    renewHint: 'Die Adresse wird nur einmal gezeigt. Wenn Sie eine neue anfordern, gilt die alte nicht mehr.',
+    renew: 'Neue Adresse anfordern',
+  },
   deletion: {
     text: 'Damit werden Ihr Konto, seine Verbindungen zu Einrichtungen und seine Einstellungen endgültig gelöscht. Ihre Termine bleiben gebucht, und jede Einrichtung behält ihre eigenen Unterlagen. Ihre App-Codes gelten nicht noch einmal.',
     word: 'Zur Bestätigung LÖSCHEN eintippen',
@@ -182,12 +205,13 @@ export const general: typeof english = {
   },
   privacy: {
     keptTitle: 'Was gespeichert wird',
-    kept: 'Ihre E-Mail-Adresse, Ihr Passwort in nicht lesbarer Form, Ihre Verbindungen zu Einrichtungen, Ihre Einstellungen und welche Nachrichten Sie gelesen haben. Ihre Einrichtung trägt Termine und Verordnungen unter Ihrer Teilnehmernummer ein. Das sind Gesundheitsdaten; die App zeigt sie mit Ihrer Einwilligung.',
+    kept: 'Ihre E-Mail-Adresse, Ihr Passwort in nicht lesbarer Form, Ihre Verbindungen zu Einrichtungen, Ihre Einstellungen und welche Nachrichten und Änderungen Sie gesehen haben. Ihre Einrichtung trägt Termine und Verordnungen unter Ihrer Teilnehmernummer ein. Das sind Gesundheitsdaten; die App zeigt sie mit Ihrer Einwilligung.',
     whereTitle: 'Wo',
     where:
       'Auf dem Server des Betreibers in Deutschland, nach der DSGVO. Eine Kopie liegt für die Nutzung ohne Internet auf diesem Telefon, bis Sie sich abmelden.',
+    operator: 'Betreiber: {{name}}',
     whoTitle: 'Wer es sieht',
-    who: 'Ihre Einrichtung sieht, dass Ihr Code eingelöst wurde und was Sie verschieben oder absagen, mit Grund, falls Sie einen nennen. Ihre E-Mail-Adresse und Ihre anderen Einrichtungen sieht sie nicht. Es gibt keine Werbung und kein Tracking, und nichts wird für Werbung weitergegeben.',
+    who: 'Ihre Einrichtung sieht, dass Ihr Code eingelöst wurde, was Sie verschieben, absagen oder neu buchen und wann Sie sich entschuldigen, mit Grund, falls Sie einen nennen. Ihre E-Mail-Adresse und Ihre anderen Einrichtungen sieht sie nicht. Mit einem Kalender-Abo sieht der Anbieter Ihres Kalenders die Zeiten Ihrer Termine. Es gibt keine Werbung und kein Tracking, und nichts wird für Werbung weitergegeben.',
     pushTitle: 'Mitteilungen',
     push: 'Sie sind aus, bis Sie sie einschalten. Dann wird eine Kennung dieses Telefons gespeichert, und die Mitteilungen laufen über den Dienst von Apple oder Google. Eine Erinnerung nennt die Uhrzeit eines Termins, aber nie die Einrichtung oder die Behandlung.',
     crashTitle: 'Absturzberichte',

@@ -1,7 +1,8 @@
-import type { Appointment, AppointmentList } from '@rehab-sport/contract';
-import { get, one } from './request';
+import type { Appointment, AppointmentList, SeenMark } from '@rehab-sport/contract';
+import { get, one, post } from './request';
 
 export const schedule = {
-  listAppointments: (from?: string, to?: string) => get<AppointmentList>('/appointments', { from, to }),
+  listAppointments: (query: { from?: string; to?: string; cursor?: string }) => get<AppointmentList>('/appointments', query),
   getAppointment: (id: string) => get<Appointment>(one('appointments', id)),
+  markSeen: (seen: SeenMark[]) => post('/appointments/seen', { seen }),
 };
