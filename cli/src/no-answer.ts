@@ -22,7 +22,7 @@ const AFTER_CONNECTING = new Set([
 const unsure = ({ ifUnsure }: Attempt, known: string) =>
   new Failure(
     'unreachable',
-    `${known} ${ifUnsure ? `The server may have stored it all the same: all of it, or nothing. ${ifUnsure}` : 'Try again in a moment.'}`,
+    ifUnsure ? `${known} The server may have stored it all the same: all of it, or nothing. ${ifUnsure}` : known,
   );
 
 export function brokenOff(attempt: Attempt, error: unknown) {

@@ -1,4 +1,4 @@
-import { InvalidArgumentError } from 'commander';
+import { InvalidArgumentError, Option } from 'commander';
 import { CellFault } from './sheets/cells';
 
 /** Options are typed as cells are. */
@@ -11,3 +11,5 @@ export const asOption =
       throw fault instanceof CellFault ? new InvalidArgumentError(`It ${fault.message}.`) : fault;
     }
   };
+
+export const noteOption = () => new Option('--note <text>', 'a reason, which the app shows with the change');

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { newFacility } from '../../backend/test/support/client';
@@ -47,6 +48,19 @@ test.each([
   expect([exit, err]).toEqual([3, expect.stringMatching(`${known}.* may have stored it.* again is safe`)]);
   expect(err).not.toContain('REHAB_URL');
   expect(JSON.parse((await run(server.url, 'import', ...FIXTURES, '--json')).out)).toMatchObject({ unchanged: 6 });
+});
+
+test('what would act twice is not called safe, and the advice for lost codes works', async () => {
+  await run(server.url, 'import', ...FIXTURES);
+  const proxy = await startProxy(page(504));
+  expect((await run(proxy, 'message', '--title', 'a', '--body', 'b')).err).toMatch(
+    /`messages` before you send it again/,
+  );
+
+  const issueAll = (url) => run(url, 'codes', 'issue', '--all-unlinked', '--out', join(server.dataDir, 'codes.csv'));
+  const [, advice] = /`(codes revoke .+)`/.exec((await issueAll(proxy)).err);
+  await run(server.url, ...advice.split(' '));
+  expect((await issueAll(server.url)).out).toContain('2 codes');
 });
 
 test('only an address without the server blames REHAB_URL', async () => {

@@ -3,18 +3,24 @@ import type { Command } from 'commander';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { call } from '../client';
 import { Failure } from '../failure';
-import { print, showTime } from '../output';
+import { print, showReason, showTime } from '../output';
 
 const POLL_MS = 1000;
 
-function describe(change: ParticipantChange) {
-  const { number, changedAt, participantRef, appointmentRef, startsAt, previousStartsAt, slotRef, cancelReason } =
-    change;
-  const what = previousStartsAt
-    ? `moved ${appointmentRef} from ${showTime(previousStartsAt)} to ${showTime(startsAt)} (${slotRef})`
-    : `cancelled ${appointmentRef} on ${showTime(startsAt)}${cancelReason ? ` (${cancelReason.replace('_', ' ')})` : ''}`;
-  return `#${number}  ${showTime(changedAt)}  ${participantRef} ${what}`;
+function whatHappened({ kind, appointmentRef, startsAt, previousStartsAt, slotRef, cancelReason }: ParticipantChange) {
+  const it = `${appointmentRef} on ${showTime(startsAt)}`;
+  const fromTo = `${appointmentRef} from ${showTime(previousStartsAt ?? startsAt)} to ${showTime(startsAt)}`;
+  return {
+    rescheduled: `moved ${fromTo} (${slotRef})`,
+    rebooked: `rebooked ${previousStartsAt === startsAt ? it : fromTo} (${slotRef})`,
+    cancelled: `cancelled ${it}${showReason(cancelReason)}`,
+    excused: `is excused from ${it}${showReason(cancelReason)}`,
+    excuse_withdrawn: `withdrew the excuse, and comes to ${it}`,
+  }[kind];
 }
+
+const describe = (change: ParticipantChange) =>
+  `#${change.number}  ${showTime(change.changedAt)}  ${change.participantRef} ${whatHappened(change)}`;
 
 async function readAll(after: string): Promise<ChangesPage> {
   const page = await call<ChangesPage>('GET', `/facility/changes?after=${encodeURIComponent(after)}`);
@@ -42,7 +48,7 @@ async function follow(command: Command, first: ChangesPage) {
 export function addChangeCommands(facility: Command) {
   const changes = facility
     .command('changes')
-    .description("list participants' moves and cancellations, oldest first")
+    .description("list participants' moves, cancellations, rebookings and excuses, oldest first")
     .option('--after <number>', 'only those after this change', '0')
     .option('--follow', 'keep running and print each new one');
   changes.action(async (options: { after: string; follow?: boolean }) => {
