@@ -24,8 +24,15 @@ const STATUS_ICONS: Record<AppointmentStatus, IconName> = {
   missed: 'remove-circle',
 };
 
+/** A status from a newer server shows in its own word. */
+export const statusWord = (status: AppointmentStatus) => (status in STATUS_ICONS ? t(`status.${status}`) : status);
+
 export const StatusChip = ({ status }: { status: AppointmentStatus }) => (
-  <Chip icon={STATUS_ICONS[status]} label={t(`status.${status}`)} {...statusColours[status]} />
+  <Chip
+    icon={STATUS_ICONS[status] ?? 'information-circle'}
+    label={statusWord(status)}
+    {...(statusColours[status] ?? { fill: 'well', text: 'ink' })}
+  />
 );
 
 const styles = StyleSheet.create({
@@ -35,8 +42,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.tight,
-    paddingVertical: space.tight,
-    paddingHorizontal: space.small,
+    paddingVertical: space.hair,
+    paddingHorizontal: space.snug,
     borderRadius: radius.chip,
   },
 });

@@ -5,11 +5,18 @@ import { type Colour, space } from '@/theme';
 import { Icon, IconDisc, type IconName } from './icon';
 import { Text } from './text';
 
-/** A short remark behind a small icon. */
-export function Remark({ icon, text, colour = 'ink' }: { icon: IconName; text: string; colour?: Colour }) {
+export interface RemarkProps {
+  icon: IconName;
+  text: string;
+  colour?: Colour;
+}
+
+/** A short remark behind a small icon, which gives way when the text is large. */
+export function Remark({ icon, text, colour = 'ink' }: RemarkProps) {
+  const { cramped } = useLayout();
   return (
     <View style={styles.remark}>
-      <Icon name={icon} colour={colour} scale="small" />
+      {!cramped && <Icon name={icon} colour={colour} scale="small" />}
       <Text variant="strong" colour={colour}>
         {text}
       </Text>
@@ -35,7 +42,7 @@ export function Fact({ icon, title, text, plain, children }: FactProps) {
 }
 
 const styles = StyleSheet.create({
-  remark: { flexDirection: 'row', alignItems: 'center', gap: space.small },
+  remark: { flexDirection: 'row', alignItems: 'center', gap: space.snug },
   fact: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
   plain: { alignItems: 'flex-start' },
   words: { flex: 1 },

@@ -1,11 +1,16 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLayout } from '@/hooks/use-layout';
+import { t } from '@/i18n';
 import { failureText } from '@/services/failure';
-import { colours, radius, space, type Tone, toneColours } from '@/theme';
+import { type Colour, colours, radius, space, type Tone, toneColours } from '@/theme';
+import { joined } from '@/utils/wording';
+import { Button, RoundButton } from './button';
 import { Icon, type IconName } from './icon';
+import { holdTaps } from './tap-guard';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 const ICONS: Record<Tone, IconName> = {
   info: 'information-circle',
@@ -14,25 +19,75 @@ const ICONS: Record<Tone, IconName> = {
   error: 'alert-circle',
 };
 
-/** Screen readers announce it when it appears. Children stand at its end. */
-export function Notice({
-  tone,
-  title,
-  text,
-  children,
-}: PropsWithChildren<{ tone: Tone; title?: string; text: string }>) {
+interface Closable {
+  onClose?(): void;
+  /** A button under the text. */
+  action?: ReactNode;
+}
+
+/** Large text needs the whole width, so there the cross becomes a button below. */
+function Frame({ fill, onClose, action, children }: PropsWithChildren<Closable & { fill: Colour }>) {
+  const { cramped } = useLayout();
+  function close() {
+    // The next notice's cross slides under the finger.
+    holdTaps();
+    onClose?.();
+  }
+  return (
+    <View style={[styles.frame, { backgroundColor: colours[fill] }]}>
+      <View style={styles.row}>
+        {children}
+        {onClose && !cramped && <RoundButton icon="close" label={t('app.close')} fill={fill} onPress={close} />}
+      </View>
+      {action || (onClose && cramped) ? (
+        <View style={styles.buttons}>
+          {action}
+          {onClose && cramped && <Button kind="outline" label={t('app.close')} onPress={close} />}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+type NoticeProps = PropsWithChildren<Closable & { tone: Tone; title?: string; text: string }>;
+
+/** Screen readers announce it when it appears. It has no timer: some read slowly. Children stand at its end. */
+export function Notice({ tone, title, text, children, ...closable }: NoticeProps) {
   const { fill, icon } = toneColours[tone];
   const { cramped } = useLayout();
-  useAnnouncement(title ? `${title}. ${text}` : text);
+  useAnnouncement(joined([title, text], '. '));
   return (
-    <View style={[styles.notice, { backgroundColor: colours[fill] }]}>
-      {!cramped && <Icon name={ICONS[tone]} colour={icon} />}
-      <View role="alert" aria-live="polite" style={styles.words}>
-        {title ? <Text variant="cardTitle">{title}</Text> : null}
-        <Text variant={title ? 'body' : 'strong'}>{text}</Text>
+    <Frame fill={fill} {...closable}>
+      <View style={[styles.row, styles.body]}>
+        {!cramped && <Icon name={ICONS[tone]} colour={icon} />}
+        <View role="alert" style={styles.words}>
+          {title ? <Text variant="cardTitle">{title}</Text> : null}
+          <Text variant={title ? 'body' : 'strong'}>{text}</Text>
+        </View>
+        {children}
       </View>
-      {children}
-    </View>
+    </Frame>
+  );
+}
+
+type NoticeLineProps = Closable & { icon: IconName; text: string; more?: string; onPress(): void };
+
+/** A short notice that leads to the whole story. */
+export function NoticeLine({ icon, text, more, onPress, ...closable }: NoticeLineProps) {
+  const { cramped } = useLayout();
+  const label = joined([text, more], ', ');
+  useAnnouncement(label);
+  return (
+    <Frame fill={toneColours.warning.fill} {...closable}>
+      <Touchable aria-label={label} onPress={onPress} style={[styles.row, styles.body, styles.line]}>
+        {!cramped && <Icon name={icon} />}
+        <View role="alert" style={styles.words}>
+          <Text variant="strong">{text}</Text>
+          {more ? <Text variant="small">{more}</Text> : null}
+        </View>
+        {!cramped && !closable.onClose && <Icon name="chevron-forward" scale="small" />}
+      </Touchable>
+    </Frame>
   );
 }
 
@@ -40,12 +95,10 @@ export const FailureNotice = ({ failure }: { failure: unknown }) =>
   failure ? <Notice tone="error" text={failureText(failure)} /> : null;
 
 const styles = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.small,
-    padding: space.gap,
-    borderRadius: radius.control,
-  },
+  frame: { borderRadius: radius.control },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: { flex: 1, gap: space.small, paddingHorizontal: space.gap, paddingVertical: space.gap },
+  line: { paddingVertical: space.tight },
   words: { flex: 1 },
+  buttons: { gap: space.small, paddingHorizontal: space.gap, paddingBottom: space.gap },
 });

@@ -39,7 +39,7 @@ export function Pills<Value>({ label, options, chosen, onChoose, onGround }: Pro
 }
 
 const styles = StyleSheet.create({
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small - space.hair },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.snug },
   pill: {
     flexGrow: 1,
     maxWidth: '100%',

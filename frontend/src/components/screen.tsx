@@ -10,8 +10,9 @@ import { FormScrollView } from '@/platform/form-scroll-view';
 import { catchUp } from '@/services/stay-in-sync';
 import { colours, gradients, space } from '@/theme';
 import { goBack } from '@/utils/navigation';
-import { ConnectionBanner, PushBanner } from './banners';
+import { ConnectionBanner, ConnectionNote, PushBanner } from './banners';
 import { RoundButton } from './button';
+import { ChangeNotes } from './changes/change-notes';
 import { Text } from './text';
 
 export function Ground({ children }: PropsWithChildren) {
@@ -45,13 +46,16 @@ export function useColumnStyle() {
 
 export function Header({ title, back = true, children }: PropsWithChildren<{ title: string; back?: boolean }>) {
   return (
-    <View style={styles.header}>
-      {back && <RoundButton icon="arrow-back" label={t('app.back')} onPress={goBack} />}
-      <Text variant={back ? 'subtitle' : 'title'} level={1} style={styles.title}>
-        {title}
-      </Text>
-      {children}
-    </View>
+    <>
+      <ConnectionNote />
+      <View style={styles.header}>
+        {back && <RoundButton icon="arrow-back" label={t('app.back')} onPress={goBack} />}
+        <Text variant={back ? 'subtitle' : 'title'} level={1} style={styles.title}>
+          {title}
+        </Text>
+        {children && <View style={styles.tools}>{children}</View>}
+      </View>
+    </>
   );
 }
 
@@ -68,20 +72,27 @@ export function Screen({ title, back, scrollRef, children }: ScreenProps & { bac
   );
 }
 
+interface TabScreenProps extends ScreenProps {
+  /** Buttons beside the title. */
+  tools?: ReactNode;
+  /** With small gaps, so that more is on the first screen. */
+  dense?: boolean;
+}
+
 /** A tab's list, refreshed by pulling. A browser cannot pull, so it gets a button. */
-export function TabScreen({ title, pinned, scrollRef, children }: ScreenProps & { pinned?: ReactNode }) {
+export function TabScreen({ title, tools, dense, scrollRef, children }: TabScreenProps) {
   const { busy, run } = useTask();
   const refresh = () => void run(() => catchUp());
   const pull = <RefreshControl refreshing={busy} onRefresh={refresh} tintColor={colours.ink} colors={[colours.ink]} />;
   return (
     <Ground>
-      {pinned}
       <ScrollView
         ref={scrollRef}
         refreshControl={Platform.OS === 'web' ? undefined : pull}
-        contentContainerStyle={useColumnStyle()}
+        contentContainerStyle={[useColumnStyle(), dense && styles.dense]}
       >
         <Header title={title} back={false}>
+          {tools}
           {Platform.OS === 'web' && (
             <RoundButton
               icon={busy ? 'hourglass-outline' : 'refresh'}
@@ -91,6 +102,7 @@ export function TabScreen({ title, pinned, scrollRef, children }: ScreenProps & 
             />
           )}
         </Header>
+        <ChangeNotes />
         {children}
       </ScrollView>
     </Ground>
@@ -100,6 +112,8 @@ export function TabScreen({ title, pinned, scrollRef, children }: ScreenProps & 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { alignSelf: 'center', gap: space.gap, paddingTop: space.gap },
+  dense: { gap: space.snug, paddingTop: space.snug },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.gap, rowGap: space.tight },
   title: { flexGrow: 1 },
+  tools: { flexDirection: 'row', gap: space.snug },
 });

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.hair,
-    paddingVertical: space.small + space.hair,
+    paddingVertical: space.snug,
   },
   half: { width: '50%', paddingVertical: space.hair },
   picture: { flexDirection: 'row', alignItems: 'center', gap: space.hair },

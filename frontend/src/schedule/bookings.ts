@@ -1,16 +1,20 @@
-import { type Appointment, isOpen, nextAppointment } from '@rehab-sport/contract';
+import { type Appointment, nextAppointment, type RemovedAppointment } from '@rehab-sport/contract';
 import { joined } from '@/utils/wording';
 import type { NamedLink } from './people';
 
 export { type NamedLink, nameLinks } from './people';
 
-/** An appointment with its times as numbers, and the link that it is seen through. */
-export interface Booking extends Appointment {
+/** An appointment's times as numbers, and the link that it is seen through. */
+interface Placement {
   start: number;
   end: number;
-  previousStart: number | undefined;
   link: NamedLink;
 }
+
+export type Booking = Appointment & Placement;
+
+/** What has a history: a booking, or one that the facility has removed. */
+export type Remembered = RemovedAppointment & Placement & Partial<Pick<Appointment, 'changedBy'>>;
 
 type Owned = Pick<Booking, 'link'>;
 
@@ -27,14 +31,12 @@ export const linkOf = (
 ) => links.find((link) => link.facility.id === facilityId && link.participantRef === participantRef);
 
 /** By start. What no link leads to any more is left out. */
-export function toBookings(appointments: Appointment[], links: NamedLink[]): Booking[] {
-  const bookings: Booking[] = [];
+export function toBookings<Listed extends RemovedAppointment>(appointments: Listed[], links: NamedLink[]) {
+  const bookings: (Listed & Placement)[] = [];
   for (const appointment of appointments) {
-    const { startsAt, endsAt, previousStartsAt } = appointment;
+    const { startsAt, endsAt } = appointment;
     const link = linkOf(links, appointment);
-    const previousStart = previousStartsAt ? Date.parse(previousStartsAt) : undefined;
-    if (link)
-      bookings.push({ ...appointment, start: Date.parse(startsAt), end: Date.parse(endsAt), previousStart, link });
+    if (link) bookings.push({ ...appointment, start: Date.parse(startsAt), end: Date.parse(endsAt), link });
   }
   return bookings.sort((a, b) => a.start - b.start);
 }
@@ -45,29 +47,13 @@ export const overlap = (a: { start: number; end: number }, b: { start: number; e
 export const isRunning = ({ start, end, status }: Booking, now: number) =>
   start <= now && now < end && status !== 'cancelled' && status !== 'missed';
 
-export function isUnseenChange(booking: Booking, seenVersions: Record<string, number>, now: number) {
-  const { id, version, changedBy, status, end } = booking;
-  const matters = end > now && (isOpen(status) || status === 'cancelled');
-  return changedBy === 'facility' && matters && version > (seenVersions[id] ?? 0);
-}
+const goTogether = (a: Booking, b: Booking) =>
+  a.start === b.start && a.facilityId === b.facilityId && a.title === b.title && a.locationName === b.locationName;
 
-/** What the top of the Appointments screen says, across all links. */
-export function outlook(bookings: Booking[], now: number) {
+/** The next appointment, and those of the account's other people in the same session. */
+export function nextTogether(bookings: Booking[], now: number) {
   const next = nextAppointment(bookings, now);
-  const nextStart = next?.start ?? Infinity;
-  const calledOff = bookings.flatMap((booking) => {
-    const { status, changedBy, movedBy, start, end, previousStart = 0 } = booking;
-    if (status === 'cancelled')
-      return changedBy === 'facility' && end > now && start <= nextStart ? [{ booking, was: start }] : [];
-    return movedBy === 'facility' && previousStart > now && previousStart < nextStart
-      ? [{ booking, was: previousStart }]
-      : [];
-  });
-  return {
-    next,
-    running: bookings.filter((booking) => isRunning(booking, now)),
-    calledOff: calledOff.sort((a, b) => a.was - b.was),
-  };
+  return next ? bookings.filter((booking) => goTogether(booking, next) && booking.status !== 'cancelled') : [];
 }
 
 /** The next instant at which something on screen changes by itself: a deadline, a start or an end. */

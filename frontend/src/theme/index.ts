@@ -46,7 +46,7 @@ export const toneColours = {
 
 export type Tone = keyof typeof toneColours;
 
-export const space = { hair: 2, tight: 4, small: 8, gap: 12, card: 18, gutter: 20, section: 24 } as const;
+export const space = { hair: 2, tight: 4, snug: 6, small: 8, gap: 12, card: 18, gutter: 20, section: 24 } as const;
 export const radius = { bar: 4, chip: 10, control: 14, card: 18, sheet: 26, round: 999 } as const;
 export const size = {
   touch: 48,
@@ -67,7 +67,7 @@ export const pressedLook = { opacity: 0.7 } as const;
 export const textStyles = {
   title: { weight: 800, size: 28, maxScale: 1.15 },
   subtitle: { weight: 800, size: 23, maxScale: 1.2 },
-  hero: { weight: 800, size: 26, maxScale: 1.4 },
+  hero: { weight: 800, size: 24, maxScale: 1.5 },
   heading: { weight: 800, size: 20, maxScale: 1.6 },
   cardTitle: { weight: 800, size: 17, maxScale: 3 },
   strong: { weight: 600, size: 16, maxScale: 3 },
@@ -75,9 +75,16 @@ export const textStyles = {
   small: { weight: 400, size: 14, maxScale: 3 },
   pill: { weight: 600, size: 14, maxScale: 3 },
   label: { weight: 600, size: 14, maxScale: 1.4 },
-  caps: { weight: 800, size: 13, maxScale: 2 },
+  caps: { weight: 800, size: 13, maxScale: 1.8 },
   tab: { weight: 600, size: 13, maxScale: 1.5 },
 } as const;
 
 export type TextVariant = keyof typeof textStyles;
 export const LINE_HEIGHT = 1.32;
+
+const sizeAt = (variant: TextVariant, textScale: number) =>
+  textStyles[variant].size * Math.min(textScale, textStyles[variant].maxScale);
+
+/** For a day or a time: its cap must not leave it smaller than the appointment's title. */
+export const notBelowTitle = (variant: TextVariant, textScale: number) =>
+  sizeAt(variant, textScale) < sizeAt('cardTitle', textScale) ? 'cardTitle' : variant;

@@ -11,13 +11,11 @@ export const weekdayIndex = (day: string) => (new Date(day).getUTCDay() + 6) % 7
 
 export const mondayOf = (day: string) => addDays(day, -weekdayIndex(day));
 
-export const withNeighbours = (week: string) => [addDays(week, -7), week, addDays(week, 7)];
-
 export const daysOfWeek = (week: string) => [0, 1, 2, 3, 4, 5, 6].map((days) => addDays(week, days));
 
 // Asking a zone is slow on a phone, and every row and week asks the same several times.
 const offsetAt = remembered((instant: number, zone: string) => DateTime.fromMillis(instant, { zone }).offset);
-const startOfDay = remembered((day: string, zone: string) => DateTime.fromISO(day, { zone }).toMillis());
+export const startOfDay = remembered((day: string, zone: string) => DateTime.fromISO(day, { zone }).toMillis());
 
 export const weekNumber = (week: string) => DateTime.fromISO(week, { zone: 'utc' }).weekNumber;
 

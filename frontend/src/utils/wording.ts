@@ -20,6 +20,10 @@ const dayAndMonth = (day: string, months = MONTHS) => `${dayNumber(day)} ${month
 export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 export const joined = (parts: (string | false | null | undefined)[], separator = ' · ') =>
   parts.filter(Boolean).join(separator);
+
+/** "Helga, Otto and Werner" */
+export const listed = (names: string[]) => joined([names.slice(0, -1).join(', '), names.at(-1)], ` ${t('week.and')} `);
+
 export const shortWeekday = (day: string) => SHORT_WEEKDAYS[weekdayIndex(day)] ?? '';
 
 /** "8 June 2027" */
@@ -42,6 +46,12 @@ export const shortDay = (day: string, now: number) =>
 export function nearDay(day: string, now: number) {
   const word = (['time.yesterday', 'time.today', 'time.tomorrow'] as const)[daysBetween(germanDay(now), day) + 1];
   return word && t(word);
+}
+
+/** "Today, 8 June" or "Friday 11 June" */
+export function dayHeadline(day: string, now: number) {
+  const near = nearDay(day, now);
+  return near ? `${capitalised(near)}, ${dateNear(day, now)}` : longDay(day, now);
 }
 
 /** "Tuesday 8 June, 10:00" */
@@ -93,6 +103,9 @@ export function weekRange(week: string, now: number, namesOfTwoMonths = MONTHS) 
 /** "27 Sep – 3 Oct", which fits one line between two arrows. */
 export const shortWeekRange = (week: string, now: number) => weekRange(week, now, SHORT_MONTHS);
 
-/** "08:42", with the date when that is not today. */
-export const updatedAt = (instant: number, now: number) =>
-  germanDay(instant) === germanDay(now) ? germanClock(instant) : shortMoment(instant, now);
+/** "08:42", with the date when that is not today. If `brief`, the date then stands alone. */
+export function updatedAt(instant: number, now: number, brief: boolean) {
+  const day = germanDay(instant);
+  if (day === germanDay(now)) return germanClock(instant);
+  return brief ? dayAndMonth(day, SHORT_MONTHS) : shortMoment(instant, now);
+}

@@ -8,7 +8,8 @@ import { showThisWeekFromTop } from '@/stores/view';
 export default function TabsLayout() {
   const loaded = useIsLoaded();
   useEffect(() => {
-    if (!loaded || useSynced.getState().data?.links.length) return;
+    const { links = [], endedLinks = [] } = useSynced.getState().data ?? {};
+    if (!loaded || links.length + endedLinks.length > 0) return;
     // The navigator above finishes mounting after this effect.
     const timer = setTimeout(() => router.navigate('/add-code'));
     return () => clearTimeout(timer);

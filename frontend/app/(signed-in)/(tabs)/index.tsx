@@ -1,23 +1,27 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useDeferredValue } from 'react';
-import { dismissReport, Report, UnseenChanges } from '@/components/appointments/list-notices';
-import { NextCard } from '@/components/appointments/next-card';
+import { EndedLinkNotices, ExpiryLine, NewsNotice, Report } from '@/components/appointments/list-notices';
+import { LOST_TIMES_SHOWN, NextCard } from '@/components/appointments/next-card';
+import { WeekFilter } from '@/components/appointments/week-filter';
 import { WeekList } from '@/components/appointments/week-list';
+import { AwayButton } from '@/components/changes/away-button';
 import { TabScreen } from '@/components/screen';
 import { AddCodeButton } from '@/components/settings/add-code-button';
 import { MissingCard, StateCard } from '@/components/state-card';
+import { useNews } from '@/hooks/use-news';
 import { useScrollToDay } from '@/hooks/use-scroll-to-day';
 import { t } from '@/i18n';
 import { useIsLoaded, useLinks } from '@/stores/synced';
 import { useView } from '@/stores/view';
 
-const dismissReportOnLeaving = () => dismissReport;
-
 export default function Appointments() {
-  const [loaded, links] = [useIsLoaded(), useLinks()];
-  const { scrollRef, onDayView, scrollToDay } = useScrollToDay();
+  const [loaded, linked, { news, lost }] = [useIsLoaded(), useLinks().length > 0, useNews()];
+  const onCard = lost.slice(0, LOST_TIMES_SHOWN).flatMap(({ appointment, seen }) => (seen ? [] : appointment));
+  const untold = news.find(({ appointment }) => !onCard.includes(appointment));
   // The next appointment is painted without waiting for the week below it.
   const painted = useDeferredValue(true, false);
+
+  const { scrollRef, onDayView, scrollToDay } = useScrollToDay();
   const toTop = useView((view) => view.toTop);
   useFocusEffect(
     useCallback(() => {
@@ -26,23 +30,22 @@ export default function Appointments() {
       scrollToDay();
     }, [toTop, scrollToDay]),
   );
-  useFocusEffect(dismissReportOnLeaving);
 
   return (
-    <TabScreen title={t('tabs.index')} pinned={<Report />} scrollRef={scrollRef}>
+    <TabScreen dense title={t('tabs.index')} tools={<AwayButton />} scrollRef={scrollRef}>
       {!loaded && <MissingCard />}
-      {loaded && links.length === 0 && (
+      <Report />
+      {linked && <NextCard lost={lost} />}
+      <EndedLinkNotices />
+      {loaded && !linked && (
         <StateCard icon="key-outline" title={t('code.none')} text={t('code.text')}>
           <AddCodeButton />
         </StateCard>
       )}
-      {links.length > 0 && (
-        <>
-          <NextCard />
-          <UnseenChanges />
-          {painted && <WeekList onDayView={onDayView} onDay={scrollToDay} />}
-        </>
-      )}
+      {/* Above the week there is room for one line, and a change comes first. */}
+      {untold ? <NewsNotice first={untold} more={news.length - 1} /> : <ExpiryLine />}
+      <WeekFilter />
+      {linked && painted && <WeekList {...{ onDayView, scrollToDay }}>{untold && <ExpiryLine />}</WeekList>}
     </TabScreen>
   );
 }

@@ -1,24 +1,30 @@
+import { isOpen } from '@rehab-sport/contract';
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLayout } from '@/hooks/use-layout';
+import { useOpenStep } from '@/hooks/use-news';
+import { useRemarks } from '@/hooks/use-remarks';
 import { t } from '@/i18n';
+import { deadlineRemarks } from '@/schedule/action-texts';
+import { type Booking, isRunning, nextTogether, whose, withName } from '@/schedule/bookings';
+import { isCallOff, type Step } from '@/schedule/last-seen';
 import { useNow, useZone } from '@/stores/clock';
 import { useBookings } from '@/stores/synced';
-import { colours, gradients, radius, shadow, size, space } from '@/theme';
-import { deadlineLines } from '@/schedule/action-texts';
+import { colours, gradients, notBelowTitle, radius, shadow, size, space } from '@/theme';
 import { differsFromGermanTime, germanClock } from '@/utils/calendar';
 import { openAppointment } from '@/utils/navigation';
-import { actionsAt } from '@/schedule/actions';
-import { type Booking, outlook } from '@/schedule/bookings';
-import { headline, joined, spokenMoment } from '@/utils/wording';
+import { headline, joined, listed, spokenMoment } from '@/utils/wording';
 import { LinkCard } from '../card';
-import { Chip } from '../chip';
+import { Chip, StatusChip, statusWord } from '../chip';
 import { Remark } from '../lines';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 
-const CALLED_OFF_SHOWN = 3;
+export const LOST_TIMES_SHOWN = 2;
+/** The letters that one line holds in the largest type. */
+const HERO_LETTERS = 24;
+const POSTCODE_AND_TOWN = /,\s*\d{5}\s[^,]+$/;
 
 function RunningCard({ booking: { id, end, title, locationName, link } }: { booking: Booking }) {
   const until = t('next.nowUntil', { clock: germanClock(end) });
@@ -37,72 +43,87 @@ const Label = () => (
   </Text>
 );
 
-function Upcoming({ booking, now }: { booking: Booking; now: number }) {
-  const { id, start, title, locationName, link } = booking;
+/** She knows her facility's town. Any other address is given whole. */
+const placeOf = ({ locationAddress: address, link: { facility } }: Booking) =>
+  joined([facility.name, address === facility.address ? address.replace(POSTCODE_AND_TOWN, '') : address], ', ');
+
+function Upcoming({ booking, together, now }: { booking: Booking; together: Booking[]; now: number }) {
+  const { id, start, title, locationName, status } = booking;
+  const [remarksOf, { textScale }] = [useRemarks(), useLayout()];
   const when = headline(start, now);
   const zoneNote = differsFromGermanTime(start, useZone()) && t('time.german');
-  const deadlines = deadlineLines(actionsAt(booking, now), now);
-  const remarks = deadlines.length > 0 ? deadlines : [t('next.locked')];
-  const label = joined([t('next.title'), when, zoneNote, title, locationName, link.title, ...remarks], ', ');
+  const names = listed([...new Set(together.flatMap((one) => whose(one) ?? []))].sort());
+  const remarks = [
+    ...together.flatMap((one) =>
+      remarksOf(one).map(({ icon, text }) => ({ icon, text: together.length > 1 ? withName(one, text) : text })),
+    ),
+    ...(isOpen(status) ? deadlineRemarks(booking, now) : []),
+  ];
+  const facts = [when, zoneNote, names, title, locationName, placeOf(booking), !isOpen(status) && statusWord(status)];
   return (
-    <Touchable aria-label={label} onPress={() => openAppointment(id)} style={styles.body}>
+    <Touchable
+      aria-label={joined([t('next.title'), ...facts, ...remarks.map(({ text }) => text)], ', ')}
+      onPress={() => openAppointment(id)}
+      style={styles.body}
+    >
+      <View style={styles.corner} />
       <Label />
-      <Text variant="hero" colour="paper">
+      <Text variant={notBelowTitle(when.length > HERO_LETTERS ? 'heading' : 'hero', textScale)} colour="paper">
         {when}
       </Text>
       {zoneNote && <Remark icon="globe-outline" colour="paper" text={zoneNote} />}
+      {names ? <Remark icon={together.length > 1 ? 'people' : 'person'} colour="paper" text={names} /> : null}
       <Text colour="paper">
         <Text variant="cardTitle" colour="paper">
           {title}
         </Text>
-        {` · ${locationName}\n${link.title}`}
+        {` · ${locationName}\n${placeOf(booking)}`}
       </Text>
-      {remarks.map((text) => (
-        <Remark key={text} icon={deadlines.length > 0 ? 'time-outline' : 'lock-closed'} colour="amber" text={text} />
+      {!isOpen(status) && <StatusChip status={status} />}
+      {remarks.map(({ icon, text }) => (
+        <Remark key={text} icon={icon} colour="amber" text={text} />
       ))}
     </Touchable>
   );
 }
 
-/** So that nobody travels in vain. */
-function CalledOff({ entries, now }: { entries: ReturnType<typeof outlook>['calledOff']; now: number }) {
-  const lines = entries.slice(0, CALLED_OFF_SHOWN).map(({ booking, was }) => ({
-    id: booking.id,
-    text: t(booking.status === 'cancelled' ? 'next.cancelledBefore' : 'next.movedBefore', {
-      when: spokenMoment(was, now),
-    }),
-  }));
-  useAnnouncement(lines[0]?.text);
+/** So that nobody travels in vain. It stands first, as it does in time, and so is in view at any text size. */
+function LostTime({ step, more, now }: { step: Step; more: number; now: number }) {
+  const openStep = useOpenStep();
+  const lost = t(isCallOff(step) ? 'next.cancelledBefore' : 'next.movedBefore', { when: spokenMoment(step.was, now) });
+  const text = joined([withName(step.appointment, lost), more > 0 && t('next.more', { count: more })], ' ');
+  useAnnouncement(step.seen ? undefined : text);
   return (
-    <View aria-live="polite">
-      {lines.map(({ id, text }, index) => {
-        const more = index === lines.length - 1 ? entries.length - lines.length : 0;
-        return (
-          <Touchable key={id} onPress={() => openAppointment(id)} style={styles.calledOff}>
-            <Remark
-              icon="alert-circle"
-              colour="red"
-              text={joined([text, more > 0 && t('next.more', { count: more })], ' ')}
-            />
-          </Touchable>
-        );
-      })}
-    </View>
+    <Touchable onPress={() => openStep(step)} style={styles.lost}>
+      <View role="alert">
+        <Remark icon="alert-circle" colour="red" text={text} />
+      </View>
+    </Touchable>
   );
 }
 
-export const NextCard = memo(function NextCard() {
-  const now = useNow();
-  const { next, running, calledOff } = outlook(useBookings(), now);
+export function NextCard({ lost }: { lost: Step[] }) {
+  const [now, bookings] = [useNow(), useBookings()];
+  const together = nextTogether(bookings, now);
+  const next = together.find(({ status }) => isOpen(status)) ?? together[0];
   return (
     <>
-      {running.map((booking) => (
-        <RunningCard key={booking.id} booking={booking} />
-      ))}
+      {bookings
+        .filter((booking) => isRunning(booking, now))
+        .map((booking) => (
+          <RunningCard key={booking.id} booking={booking} />
+        ))}
       <LinearGradient colors={gradients.feature} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
-        <View style={styles.corner} />
+        {lost.slice(0, LOST_TIMES_SHOWN).map((step, position) => (
+          <LostTime
+            key={step.appointment.id}
+            step={step}
+            more={position === LOST_TIMES_SHOWN - 1 ? lost.length - LOST_TIMES_SHOWN : 0}
+            now={now}
+          />
+        ))}
         {next ? (
-          <Upcoming booking={next} now={now} />
+          <Upcoming booking={next} together={together} now={now} />
         ) : (
           <View style={styles.body}>
             <Label />
@@ -111,29 +132,28 @@ export const NextCard = memo(function NextCard() {
             </Text>
           </View>
         )}
-        <CalledOff entries={calledOff} now={now} />
       </LinearGradient>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colours.ink, ...shadow },
   corner: {
     position: 'absolute',
-    top: -size.corner / 3,
-    right: -size.corner / 4,
+    top: -size.corner / 2,
+    right: -size.corner / 3,
     width: size.corner,
     height: size.corner,
     borderRadius: radius.round,
     backgroundColor: colours.cornerCircle,
   },
-  body: { padding: space.card, gap: space.tight },
-  label: { letterSpacing: 1 },
-  calledOff: {
+  body: { paddingHorizontal: space.gap, paddingVertical: space.small + space.hair, overflow: 'hidden' },
+  label: { letterSpacing: 0.5 },
+  lost: {
     justifyContent: 'center',
-    paddingHorizontal: space.card,
-    paddingVertical: space.small,
+    paddingHorizontal: space.gap,
+    paddingVertical: space.tight,
     backgroundColor: colours.redWash,
   },
 });

@@ -1,53 +1,60 @@
 import { StyleSheet } from 'react-native';
 import { t } from '@/i18n';
+import { type Booking, isRunning, whose } from '@/schedule/bookings';
+import { isCallOff, newsOf, type Step } from '@/schedule/last-seen';
 import { colours, radius, space } from '@/theme';
 import { germanClock } from '@/utils/calendar';
 import { openAppointment } from '@/utils/navigation';
-import { isRunning } from '@/schedule/bookings';
-import type { WeekEntry } from '@/schedule/week-plan';
 import { joined, shortMoment } from '@/utils/wording';
-import { StatusChip } from '../chip';
-import { Remark } from '../lines';
+import { StatusChip, statusWord } from '../chip';
+import { Remark, type RemarkProps } from '../lines';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { TimeRow } from './time-row';
 
-interface Props {
-  entry: WeekEntry;
-  now: number;
-  /** The facility has changed it since it was last opened. */
-  unseen: boolean;
+/** At the time and under the title that she knew. */
+export function PointerRow({ step, now }: { step: Step; now: number }) {
+  const { appointment, kind, was, before } = step;
+  return (
+    <Touchable onPress={() => openAppointment(appointment.id)} style={styles.pointer}>
+      <Text>{joined([germanClock(was), before.title, whose(appointment)])}</Text>
+      {isCallOff(step) ? (
+        <Remark icon="close-circle" text={t(kind === 'removed' ? 'week.removed' : 'status.cancelled')} />
+      ) : (
+        <Remark icon="arrow-redo" text={t('week.movedTo', { when: shortMoment(appointment.start, now) })} />
+      )}
+    </Touchable>
+  );
 }
 
-export function WeekEntryRow({ entry: { kind, at, booking, overlaps }, now, unseen }: Props) {
+interface Props {
+  booking: Booking;
+  now: number;
+  overlaps: boolean;
+  remarks: RemarkProps[];
+}
+
+export function BookingRow({ booking, now, overlaps, remarks }: Props) {
   const { id, start, end, title, status, link } = booking;
-  const open = () => openAppointment(id);
-
-  if (kind === 'pointer') {
-    return (
-      <Touchable onPress={open} style={styles.pointer}>
-        <Text>{joined([germanClock(at), title])}</Text>
-        <Remark icon="arrow-redo" text={t('week.movedTo', { when: shortMoment(start, now) })} />
-      </Touchable>
-    );
-  }
-
-  const running = isRunning(booking, now) && t('next.now');
-  const changed = unseen && t('week.changed');
-  const overlapping = overlaps && t('week.overlaps');
+  const unseen = newsOf([booking], now).length > 0;
+  const lines: RemarkProps[] = [];
+  if (isRunning(booking, now)) lines.push({ icon: 'play', colour: 'green', text: t('next.now') });
+  if (unseen) lines.push({ icon: 'notifications', text: t('week.changed') });
+  lines.push(...remarks);
+  if (overlaps) lines.push({ icon: 'warning', colour: 'red', text: t('week.overlaps') });
   return (
     <TimeRow
       {...{ start, end, now, title }}
       subtitle={link.title}
-      spoken={[t(`status.${status}`), running, changed, overlapping]}
+      aside={<StatusChip status={status} />}
+      spoken={[statusWord(status), ...lines.map(({ text }) => text)]}
       struck={status === 'cancelled'}
       highlighted={unseen}
-      onPress={open}
+      onPress={() => openAppointment(id)}
     >
-      <StatusChip status={status} />
-      {running && <Remark icon="play" colour="green" text={running} />}
-      {changed && <Remark icon="notifications" text={changed} />}
-      {overlapping && <Remark icon="warning" colour="red" text={overlapping} />}
+      {lines.map((line) => (
+        <Remark key={line.text} {...line} />
+      ))}
     </TimeRow>
   );
 }
@@ -55,8 +62,8 @@ export function WeekEntryRow({ entry: { kind, at, booking, overlaps }, now, unse
 const styles = StyleSheet.create({
   pointer: {
     justifyContent: 'center',
-    paddingHorizontal: space.card,
-    paddingVertical: space.small,
+    paddingHorizontal: space.gap,
+    paddingVertical: space.tight,
     borderRadius: radius.card,
     backgroundColor: colours.tealWash,
   },

@@ -1,49 +1,63 @@
-import { memo, useMemo } from 'react';
+import { type PropsWithChildren, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRemovedBookings } from '@/hooks/use-news';
 import { t } from '@/i18n';
+import { daysToFold, daysWithAppointments, filtered, weekPlan } from '@/schedule/week-plan';
 import { useNow, useZone } from '@/stores/clock';
-import { useBookings, useLinks, useSynced } from '@/stores/synced';
-import { showWeek, useView } from '@/stores/view';
-import { weekOf } from '@/utils/calendar';
-import type { NamedLink } from '@/schedule/bookings';
-import { daysWithAppointments, throughLink } from '@/schedule/week-plan';
-import { Pills } from '../pills';
+import { useBookings } from '@/stores/synced';
+import { showWeek, usePagedWeek } from '@/stores/view';
+import { space } from '@/theme';
+import { differsFromGermanTime, germanDay, weekOf } from '@/utils/calendar';
+import { Remark } from '../lines';
+import { EmptyWeek } from './empty-week';
+import { PastDaysLine } from './past-days-line';
+import { useFilter } from './week-filter';
 import { WeekRows, type WeekRowsProps } from './week-rows';
 import { WeekSwitcher } from './week-switcher';
 
-const LinkFilter = memo(function LinkFilter({ links, chosen }: { links: NamedLink[]; chosen: string | undefined }) {
+type Props = PropsWithChildren<Pick<WeekRowsProps, 'onDayView'> & { scrollToDay(day: string): void }>;
+
+/** Drawn from the store alone, so switching weeks needs no request. Children follow its last row. */
+export function WeekList({ onDayView, scrollToDay, children }: Props) {
+  const [now, zone, bookings, removed] = [useNow(), useZone(), useBookings(), useRemovedBookings()];
+  const { filter } = useFilter();
+  const [today, thisWeek] = [germanDay(now), weekOf(now, zone)];
+  const week = usePagedWeek() ?? thisWeek;
+  const { days, marked } = useMemo(
+    () => ({
+      days: weekPlan(bookings, week, zone, { filter, removed }),
+      marked: daysWithAppointments(filtered(bookings, filter), week, zone),
+    }),
+    [bookings, removed, week, zone, filter],
+  );
+  const entries = days.flatMap((day) => day.entries);
+
+  const past = week === thisWeek ? daysToFold(days, now) : [];
+  const [unfoldedOn, setUnfoldedOn] = useState<string>();
+  const unfolded = unfoldedOn === today;
+  function goToDay(day: string) {
+    if (past.some((folded) => folded.day === day)) setUnfoldedOn(today);
+    scrollToDay(day);
+  }
+
+  // A page that got shorter would scroll back, and pull the switcher from under her finger.
+  const [tallest, setTallest] = useState(0);
+  const minHeight = Math.min(tallest, useWindowDimensions().height);
+
   return (
-    <Pills
-      onGround
-      label={t('week.filter')}
-      options={[
-        { value: undefined, label: t('week.all') },
-        ...links.map(({ id, title }) => ({ value: id, label: title })),
-      ]}
-      chosen={chosen}
-      onChoose={(linkFilter) => useView.setState({ linkFilter })}
-    />
+    <View onLayout={({ nativeEvent }) => setTallest(nativeEvent.layout.height)} style={[styles.list, { minHeight }]}>
+      <WeekSwitcher {...{ week, thisWeek, now, marked }} onWeek={showWeek} onDay={goToDay} />
+      {entries.some(({ at }) => differsFromGermanTime(at, zone)) && (
+        <Remark icon="globe-outline" text={t('time.allGerman')} />
+      )}
+      {past.length > 0 && (
+        <PastDaysLine days={past} open={unfolded} onPress={() => setUnfoldedOn(unfolded ? undefined : today)} />
+      )}
+      <WeekRows days={unfolded ? days : days.filter((day) => !past.includes(day))} now={now} onDayView={onDayView} />
+      {!entries.some(({ kind }) => kind === 'booking') && <EmptyWeek week={week} />}
+      {children}
+    </View>
   );
-});
+}
 
-type Props = Pick<WeekRowsProps, 'onDayView'> & { onDay(day: string): void };
-
-/** Drawn from the store alone, so switching weeks needs no request. */
-export const WeekList = memo(function WeekList({ onDayView, onDay }: Props) {
-  const [now, zone, bookings, links] = [useNow(), useZone(), useBookings(), useLinks()];
-  const seenVersions = useSynced((synced) => synced.seenVersions);
-  const thisWeek = weekOf(now, zone);
-  const week = useView((view) => view.week) ?? thisWeek;
-  const linkId = useView(({ linkFilter }) => links.find(({ id }) => id === linkFilter)?.id);
-  const marked = useMemo(
-    () => daysWithAppointments(throughLink(bookings, linkId), week, zone),
-    [bookings, week, zone, linkId],
-  );
-
-  return (
-    <>
-      {links.length > 1 && <LinkFilter links={links} chosen={linkId} />}
-      <WeekSwitcher {...{ week, thisWeek, now, marked, onDay }} onWeek={showWeek} />
-      <WeekRows {...{ week, now, zone, bookings, seenVersions, linkId, onDayView }} />
-    </>
-  );
-});
+const styles = StyleSheet.create({ list: { gap: space.snug } });

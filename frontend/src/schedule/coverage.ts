@@ -1,0 +1,35 @@
+import { GERMAN_ZONE, isOpen, type Programme, type ProgrammeStanding } from '@rehab-sport/contract';
+import { addDays, germanDay, startOfDay } from '@/utils/calendar';
+import type { Booking } from './bookings';
+
+type Prescription = Programme & ProgrammeStanding & Pick<Booking, 'link'>;
+
+/** Later prescriptions that carry on the same training at the same facility. */
+const followUpsOf = (programme: Prescription, all: Prescription[]) =>
+  all.filter(
+    ({ link, type, group, state, validFrom, validUntil }) =>
+      link.id === programme.link.id &&
+      type === programme.type &&
+      (!group || !programme.group || group.toLowerCase() === programme.group.toLowerCase()) &&
+      state === 'active' &&
+      (validFrom === programme.validFrom ? validUntil > programme.validUntil : validFrom > programme.validFrom),
+  );
+
+export const runningOut = <Shown extends Prescription>(programmes: Shown[]) =>
+  programmes.filter((programme) => programme.expiryWarning && followUpsOf(programme, programmes).length === 0);
+
+/** The ids of coming appointments after their prescription's last day or beyond its units, with no follow-up by then. */
+export function uncoveredIds(bookings: Booking[], programmes: Prescription[], now: number) {
+  const coming = bookings.filter(({ status, end }) => isOpen(status) && end > now);
+  const uncovered = programmes.flatMap((programme) => {
+    const endsAt = startOfDay(addDays(programme.validUntil, 1), GERMAN_ZONE);
+    const followUps = followUpsOf(programme, programmes);
+    const isFollowedUp = ({ start }: Booking) =>
+      followUps.some(({ validFrom, validUntil }) => validFrom <= germanDay(start) && germanDay(start) <= validUntil);
+    return coming
+      .filter(({ programmeId }) => programmeId === programme.id)
+      .filter(({ start }, position) => start >= endsAt || position >= (programme.remaining ?? Infinity))
+      .filter((booking) => !isFollowedUp(booking));
+  });
+  return new Set(uncovered.map(({ id }) => id));
+}
