@@ -29,6 +29,22 @@ export default defineConfig([
     languageOptions: { parserOptions: { projectService: true } },
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
   },
+  {
+    files: ['frontend/src/platform/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(@|\\.\\.)/(components|services|stores|hooks|push|schedule)(/|$)',
+              message: 'platform/ wraps the system, and knows nothing of the app.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   { files: ['frontend/*.js', 'frontend/plugins/*.js'], languageOptions: { globals: readonly('__dirname') } },
   {
     files: ['frontend/test/**'],

@@ -52,11 +52,11 @@ const web = () =>
       rmSync(target, { recursive: true, force: true });
       cpSync(join(ROOT, 'frontend/dist/web'), target, { recursive: true });
       const files = filesIn(target).map((file) => `/${relative(target, file).replaceAll(sep, '/')}`);
-      const fonts = files.filter((file) => /\.(ttf|woff2)$/.test(file));
+      const fonts = files.filter((file) => file.endsWith('.ttf'));
       const page = join(target, 'index.html');
       const preloads = fonts.map((font) => `<link rel="preload" as="font" href="${font}" crossorigin />`).join('');
       writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${preloads}</head>`));
-      const kept = [...fonts, ...files.filter((file) => /^\/(_expo\/|index\.html)/.test(file))];
+      const kept = files.filter((file) => /^\/(_expo\/|assets\/|index\.html)/.test(file));
       const worker = join(target, 'offline-worker.js');
       writeFileSync(
         worker,
