@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { asParticipant } from '../db/access';
+import { codeOf } from '../db/failures';
 import type { Db } from '../db/tables';
 import type { Services } from '../services';
 
@@ -26,7 +27,7 @@ export async function writeOwnRows<T>(
         return work(tx, accountId);
       });
     } catch (error) {
-      if (tried === TRIES || !OVERTAKEN.includes(Reflect.get(Object(error), 'code'))) throw error;
+      if (tried === TRIES || !OVERTAKEN.includes(codeOf(error))) throw error;
       await sleep(PAUSE_MS);
     }
   }
