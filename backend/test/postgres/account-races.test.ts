@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { afterAll, afterEach, beforeAll, expect, inject, test } from 'vitest';
-import { ok, PASSWORD, slot } from '../support/client';
+import { newParticipant, ok, PASSWORD, slot } from '../support/client';
 import { deploy, NEXT_WEEK } from '../support/deployment';
 
 let site;
@@ -41,7 +41,7 @@ async function interleave(table, first, second) {
 /** A participant with notifications on, and all that she or her facility might do next. */
 async function newActions() {
   const { facility, people } = await site.populate(1, [slot('S', NEXT_WEEK)], () => 'S');
-  const [she] = people;
+  const [she, carer] = [people[0], await newParticipant(site.on(0))];
   await ok(she.put('/prefs', { enabled: true, reminderHours: 3, changes: true, messages: true }));
   await ok(she.post('/devices', { token: she.id, platform: 'ios' }));
   const [redeemed] = await facility.all('codes');
@@ -55,6 +55,7 @@ async function newActions() {
     'deleting the account': () => she.post('/account/delete', { password: PASSWORD }),
     'a new token': () => she.post('/devices', { token: `new-${she.id}`, platform: 'ios' }),
     'a second code': () => she.post('/links', { code }),
+    "a carer's code": () => carer.post('/links', { code }),
     'a read mark': () => she.post(`/messages/${messageId}/read`),
     'an import': () => facility.edit('slots', 'S', { trainerName: 'Jo' }).then(() => ({ status: 200 })),
     'a message': message,
@@ -72,7 +73,7 @@ test.each([
   ['deleting the account', 'a read mark', 'account', 'session_expired'],
   ['deleting the account', 'revoking', 'account', 204],
   ['deleting the account', 'erasure', 'account', 204],
-  ['erasure', 'a second code', 'participant', 'code_invalid'],
+  ['erasure', "a carer's code", 'participant', 'code_invalid'],
   ['a withdrawal', 'a read mark', 'message', 'not_found'],
 ])('in the middle of %s, %s breaks neither', async (first, second, table, outcome) => {
   const actions = await newActions();

@@ -80,7 +80,3 @@ begin
   return null;
 end $$;
 create or replace trigger drop_pushes after delete on session for each row execute function drop_pushes_of_session();
-
--- The triggers above do this work now. These go with their last callers.
-create or replace function queue_change_pushes(appointment_ids uuid[], at timestamptz) returns void language sql as '';
-create or replace function queue_message_pushes(message_id uuid) returns void language sql as '';
