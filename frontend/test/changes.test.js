@@ -1,5 +1,6 @@
-import { happen, launch, press, screen, signedInBefore } from './support/app';
+import { happen, launch, press, screen, signedInBefore, wait } from './support/app';
 import { haptics } from './support/phone';
+import { refuse } from './support/refusal';
 import { server } from './support/server';
 
 beforeEach(async () => {
@@ -8,7 +9,14 @@ beforeEach(async () => {
   await press(/^Next appointment/);
 });
 
-const stored = () => server.data.appointments.find(({ id }) => id === 'water');
+const CANCEL = 'POST /appointments/:id/cancel';
+const stored = () => server.find('water');
+const hearOfChange = () => happen(() => server.fire({ type: 'appointment.changed', id: 'water' }));
+
+async function cancel() {
+  await press('Cancel appointment');
+  await press('Yes, cancel it');
+}
 
 async function chooseFriday() {
   await press('Reschedule');
@@ -64,5 +72,71 @@ test('a long drag closes the sheet and sends nothing, and a short one leaves it 
 
   await dragSheet(200);
   expect(screen.getPathname()).toBe('/appointment/water');
-  expect(server.calls).not.toContain('cancel');
+  expect(server.calls).not.toContain(CANCEL);
+});
+
+describe('a newer server', () => {
+  const message = 'Please pay the open invoice first';
+
+  test('refuses an action for a reason of its own: it is not offered, and its words are shown', async () => {
+    const { actions } = server.edit('water', 'facility', {});
+    actions.cancel = { ...actions.cancel, allowed: false, reason: 'invoice_open', message };
+    actions.reschedule = { ...actions.reschedule, allowed: false, reason: 'no_words_given' };
+    await hearOfChange();
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(screen.getByText('This is not possible in the app')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^(Reschedule|Cancel appointment)$/ })).toBeNull();
+  });
+
+  test('refuses a request with a code of its own: its words are shown, also after a restart', async () => {
+    server.routes[CANCEL] = () => refuse('invoice_open', message);
+    await cancel();
+    await launch();
+    expect(screen.getByText(new RegExp(`^${message}. Your appointment stands.*0341 555 0100`))).toBeOnTheScreen();
+  });
+});
+
+test('a busy facility has changed nothing, and she can send it again', async () => {
+  const answer = server.routes[CANCEL];
+  server.routes[CANCEL] = () => refuse('facility_busy');
+  await cancel();
+  await press('Keep appointment');
+  await wait(30_000);
+  expect(screen.getByText(/^The facility is updating its plan. Nothing was changed/)).toBeOnTheScreen();
+  expect(server.calls.filter((call) => call === CANCEL)).toHaveLength(1);
+
+  server.routes[CANCEL] = answer;
+  await press('Send again');
+  expect(screen.getByText('Appointment cancelled: Wednesday 9 June, 10:00')).toBeOnTheScreen();
+});
+
+test('a request that arrives after it was given up for lost, and its note closed, is told too', async () => {
+  const answer = server.routes[CANCEL];
+  let delayed;
+  server.routes[CANCEL] = (request) => {
+    delayed = request;
+    refuse('unavailable');
+  };
+  await cancel();
+  await wait(3000);
+  await press('Keep appointment');
+  expect(screen.getByText(/^Your change did not arrive/)).toBeOnTheScreen();
+  await press('Close');
+  expect(screen.queryByText(/^Your change did not arrive/)).toBeNull();
+
+  answer(delayed);
+  await hearOfChange();
+  expect(screen.getByText('Appointment cancelled: Wednesday 9 June, 10:00')).toBeOnTheScreen();
+});
+
+test('a sign-in that ends stops the rest of Away', async () => {
+  await launch('/away');
+  await press(/^Wednesday 9 June/);
+  await press(/^Tuesday 29 June/);
+  server.sessionEnded = true;
+  await press('Cancel 3 appointments');
+
+  expect(screen.getPathname()).toBe('/auth/sign-in');
+  expect(server.calls.filter((call) => call === CANCEL)).toHaveLength(1);
 });

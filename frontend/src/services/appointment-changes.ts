@@ -7,7 +7,7 @@ import { type ChangeKind, type OwnChange, settled, type SlotAction, stillMatters
 import { watchSession } from '@/stores/session';
 import { useSynced } from '@/stores/synced';
 import { changes } from './api';
-import { codeOf, failureText, RequestFailure } from './failure';
+import { codeOf, failureText, mayHaveArrived, RequestFailure } from './failure';
 import { storeAppointment, sync } from './sync';
 
 const RESEND_AFTER_MS = [500, 1500];
@@ -75,8 +75,6 @@ function request({ appointment: { id, version }, kind, slot, reason }: Wish) {
     : changes[kind](id, { reason, version });
 }
 
-const mayHaveArrived = (error: unknown) => codeOf(error) === 'no_reply' || codeOf(error) === 'server_error';
-
 /** The server takes a repeat as the same request, so sending again is the sure way to learn the outcome. */
 async function sendUntilAnswered(
   wish: Wish,
@@ -106,7 +104,7 @@ async function attempt(wish: Wish, stillSignedIn: () => boolean): Promise<OwnCha
     return { ...change, state: 'done' };
   } catch (error) {
     const known = mayHaveArrived(error) ? change : failed(change, codeOf(error) ?? 'other', failureText(error));
-    const appointment = stillSignedIn() && (await sync()) && appointmentOf(change);
+    const appointment = stillSignedIn() && (await sync(['appointments', 'links'])) && appointmentOf(change);
     return appointment ? settled(known, appointment) : known;
   }
 }

@@ -1,7 +1,5 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useLayout } from '@/hooks/use-layout';
 import { useOwnChanges } from '@/hooks/use-own-changes';
 import { t } from '@/i18n';
 import { isAllowed } from '@/schedule/actions';
@@ -11,9 +9,8 @@ import { dismissChanges, submitChanges, type Wish } from '@/services/appointment
 import { useNow } from '@/stores/clock';
 import { useOffline } from '@/stores/connection';
 import { useBookings } from '@/stores/synced';
-import { colours, radius, space, toneColours } from '@/theme';
 import { openAppointment, openReplacement, openSlot } from '@/utils/navigation';
-import { Button, RoundButton } from '../button';
+import { Button } from '../button';
 import { Notice } from '../notice';
 import { holdTaps } from '../tap-guard';
 import { dial } from './refusal';
@@ -43,32 +40,21 @@ function wayOn(alike: Alike, now: number, onItsScreen: boolean) {
     : { label: t('rebook.replace'), onPress: () => openReplacement(id), needsInternet: true };
 }
 
-/** It has no timer: some read slowly. One that is still open cannot be closed. */
+/** One that is still open cannot be closed. */
 function Note({ alike, onItsScreen = false }: { alike: Alike; onItsScreen?: boolean }) {
-  const [now, offline, { cramped }] = [useNow(), useOffline(), useLayout()];
-  const note = noteText(alike, now);
+  const [now, offline] = [useNow(), useOffline()];
   const next = wayOn(alike, now, onItsScreen);
-  const { fill } = toneColours[note.tone];
-  const closable = alike[0].change.state !== 'open';
-  function close() {
-    holdTaps();
-    dismissChanges((change) => alike.some((told) => told.change === change));
-  }
-
+  const close = () => dismissChanges((change) => alike.some((told) => told.change === change));
   return (
-    <View style={[styles.note, { backgroundColor: colours[fill] }]}>
-      <Notice {...note}>
-        {closable && !cramped && <RoundButton icon="close" label={t('app.close')} fill={fill} onPress={close} />}
-      </Notice>
-      {(next || (closable && cramped)) && (
-        <View style={styles.buttons}>
-          {next && (
-            <Button kind="outline" label={next.label} disabled={offline && next.needsInternet} onPress={next.onPress} />
-          )}
-          {closable && cramped && <Button kind="outline" label={t('app.close')} onPress={close} />}
-        </View>
-      )}
-    </View>
+    <Notice
+      {...noteText(alike, now)}
+      onClose={alike[0].change.state === 'open' ? undefined : close}
+      action={
+        next && (
+          <Button kind="outline" label={next.label} disabled={offline && next.needsInternet} onPress={next.onPress} />
+        )
+      }
+    />
   );
 }
 
@@ -95,8 +81,3 @@ export function ChangeNote({ booking }: { booking: Booking }) {
   useSuccessSeenOnLeaving(booking.id);
   return told ? <Note onItsScreen alike={[told]} /> : null;
 }
-
-const styles = StyleSheet.create({
-  note: { borderRadius: radius.control },
-  buttons: { gap: space.small, paddingHorizontal: space.gap, paddingBottom: space.gap },
-});

@@ -5,6 +5,8 @@ import { useSlots } from '@/hooks/use-slots';
 import { t } from '@/i18n';
 import { refusalApartFromSlots } from '@/schedule/action-texts';
 import { type Booking, withName } from '@/schedule/bookings';
+import { notesOf } from '@/schedule/history';
+import { lostTime } from '@/schedule/last-seen';
 import type { SlotAction } from '@/schedule/own-change';
 import { useNow, useZone } from '@/stores/clock';
 import { differsFromGermanTime } from '@/utils/calendar';
@@ -17,6 +19,23 @@ import { Text } from '../text';
 import { ChangeNote } from './change-notes';
 import { ReachFacility, Refusal } from './refusal';
 import { SlotWeeks } from './slot-weeks';
+
+/** A facility's cancellation notice leads straight to the replacements, so she learns the rest of it here. */
+function InsteadOf({ booking, now }: { booking: Booking; now: number }) {
+  const cancellation = booking.status === 'cancelled' ? lostTime(booking) : undefined;
+  const when = shortMoment(cancellation?.was ?? booking.start, now);
+  return (
+    <>
+      <Text variant="cardTitle">{withName(booking, t('offers.insteadOf', { when }))}</Text>
+      {cancellation && (
+        <Remark
+          icon="close-circle"
+          text={joined([t('rebook.cancelled', { title: cancellation.before.title }), ...notesOf(cancellation)])}
+        />
+      )}
+    </>
+  );
+}
 
 /** The screen on which she finds another slot: to move to, or as a replacement. */
 export function SlotList({ booking, action }: { booking: Booking; action: SlotAction }) {
@@ -49,17 +68,10 @@ export function SlotList({ booking, action }: { booking: Booking; action: SlotAc
     );
   }
 
-  // A facility's cancellation notice leads straight here, so this says why too.
-  const note = booking.history.findLast(({ after }) => after.status === 'cancelled')?.note;
   return (
     <Screen title={t(action === 'rebook' ? 'rebook.title' : 'actions.reschedule')} scrollRef={scrollRef}>
       <ChangeNote booking={booking} />
-      <Text variant="cardTitle">
-        {withName(booking, t('offers.insteadOf', { when: shortMoment(booking.start, now) }))}
-      </Text>
-      {booking.status === 'cancelled' && (
-        <Remark icon="close-circle" text={joined([t('rebook.cancelled', { title: booking.title }), note], ': ')} />
-      )}
+      <InsteadOf booking={booking} now={now} />
       {differsFromGermanTime(booking.start, zone) && <Remark icon="globe-outline" text={t('time.allGerman')} />}
       {offers()}
     </Screen>
