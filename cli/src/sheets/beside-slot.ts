@@ -1,15 +1,12 @@
 // An appointment's row may repeat its slot's date, time and details. The slot is what counts.
-import { germanDate } from '@rehab-sport/contract';
 import { listAll } from '../client';
 import { CellFault, sameWords } from './cells';
 import { readEnd } from './combine-times';
 import { columnName } from './header';
 import { type Entry, problemAt } from './read-lists';
-import { readTimeSpan, remembering } from './times';
+import { dayOf, readTimeSpan } from './times';
 
 type Slot = Record<string, unknown>;
-
-const dayOf = remembering((instant) => germanDate(Date.parse(instant)));
 
 function agrees(slot: Slot, field: string, text: string) {
   const day = dayOf(String(slot.startsAt));

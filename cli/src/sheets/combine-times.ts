@@ -3,11 +3,12 @@ import { CellFault } from './cells';
 import type { RowReading } from './read-row';
 import { asEnd, instantOn, readTimes, readTimeSpan, showDate } from './times';
 
-export const OTHER_END = 'is not the end that stands with the start';
+const OTHER_END = 'is not the end that stands with the start';
+const NO_RANGE = 'must be one time, not a range';
 
 export function readEnd(text: string, startDay: string | undefined) {
   const { day, start: time, end } = readTimes(text);
-  if (end) throw new CellFault('must be one time, not a range');
+  if (end) throw new CellFault(NO_RANGE);
   if (day) return instantOn(day, time);
   if (!startDay) throw new CellFault('needs a date');
   return instantOn(startDay, asEnd(time));
@@ -33,4 +34,25 @@ export function combineTimes(row: RowReading) {
     return instant;
   });
   Object.assign(row.fields, { startsAt: span?.startsAt, endsAt: endsAt ?? span?.endsAt });
+}
+
+function readWeeklyTimes(text: string) {
+  const { day, start, end } = readTimes(text);
+  if (day || start.zone) throw new CellFault('must be a time of day, without a date or an offset');
+  return { start, end };
+}
+
+/** Turns a timetable's start and end cells into two times of day. */
+export function combineWeeklyTimes(row: RowReading) {
+  const times = row.attempt('startsAt', row.take('startsAt'), readWeeklyTimes);
+  const endOfRange = times?.end && asEnd(times.end).clock;
+  const ownEnd = row.attempt('endsAt', row.take('endsAt'), (text) => {
+    const { start: time, end } = readWeeklyTimes(text);
+    if (end) throw new CellFault(NO_RANGE);
+    if (endOfRange && endOfRange !== asEnd(time).clock) throw new CellFault(OTHER_END);
+    return asEnd(time).clock;
+  });
+  const [startsAt, endsAt] = [times?.start.clock, ownEnd ?? endOfRange];
+  if (startsAt && endsAt && endsAt <= startsAt) row.faults.push({ field: 'endsAt', cause: 'must be after the start' });
+  Object.assign(row.fields, { startsAt, endsAt });
 }

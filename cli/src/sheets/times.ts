@@ -1,4 +1,4 @@
-import { DAY_MS, GERMAN_ZONE } from '@rehab-sport/contract';
+import { DAY_MS, GERMAN_ZONE, germanDate } from '@rehab-sport/contract';
 import { DateTime } from 'luxon';
 import { CellFault, tidy, unguarded } from './cells';
 import { findMonth, findWeekday, WEEKDAY_WORDS } from './words';
@@ -15,6 +15,8 @@ export function remembering<Result>(compute: (text: string) => Result) {
 
 export const addDays = (day: string, days: number) =>
   new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+
+export const dayOf = remembering((instant) => germanDate(Date.parse(instant)));
 
 export const showDate = (day: string) => day.split('-').reverse().join('.');
 
@@ -137,5 +139,3 @@ export function readTimeSpan(text: string, onDay?: string): { startsAt: string; 
   if (endsAt <= startsAt) throw new CellFault('must end after it starts');
   return { startsAt, endsAt };
 }
-
-export const readInstant = (text: string) => readTimeSpan(text).startsAt;
