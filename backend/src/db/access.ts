@@ -27,11 +27,3 @@ export function readAsFacility<T>(db: Db, facilityId: string, work: (tx: Db) => 
     return work(tx);
   });
 }
-
-/** As `asFacility`, after every other write to this facility has finished. */
-export function writeAsFacility<T>(db: Db, facilityId: string, work: (tx: Db) => Promise<T>) {
-  return asFacility(db, facilityId, async (tx) => {
-    await sql`select lock_facility(${facilityId})`.execute(tx);
-    return work(tx);
-  });
-}

@@ -149,8 +149,6 @@ export function appointmentRules(
       const cancelledWithSlot = Boolean(slot?.cancelled) && isOpen(asked);
       const status = cancelledWithSlot ? 'cancelled' : asked;
       const row: AppointmentRow = {
-        ...identity,
-        ...place,
         programmeId: programme.id,
         participantId: programme.participantId,
         status,
@@ -161,6 +159,8 @@ export function appointmentRules(
         cancelReason: null,
         touchedByParticipant: false,
         updatedAt: now,
+        ...identity,
+        ...place,
       };
       return given.cancelledBy ? asHerCancellation(row, given, now) : row;
     },

@@ -13,11 +13,11 @@ export async function loadConcerned(tx: Db, { programmes, slots, appointments }:
     await appointments.addStored(await loadAppointments(tx, refs));
   }
 
-  const updatedSlots = slots.changed().filter(({ ref }) => slots.stored.has(ref));
+  const updatedSlots = [...slots.changed.values()].filter(({ ref }) => slots.stored.has(ref));
   await addAppointments('slotId', await valuesOf(updatedSlots, 'id'));
 
   // All of hers, where her prescription has new limits, or where she may have a replacement for a reopened slot.
-  const newlyLimited = programmes.changed().filter((row) => {
+  const newlyLimited = [...programmes.changed.values()].filter((row) => {
     const before = programmes.stored.get(row.ref);
     return before && LIMITS.some((field) => row[field] !== before[field]);
   });

@@ -14,7 +14,10 @@ export async function outcomeOf(plan: Plan, withPreview: boolean): Promise<Recor
     const tally = plan[kind];
     await forEachGivingWay<SentRecord>(tally.accepted, ({ ref }) => refs[tally.fateOf(ref)][kind].push(ref));
   }
-  const people = await valuesOf([...plan.programmes.changed(), ...plan.appointments.changed()], 'participantId');
+  const people = await valuesOf(
+    [...plan.programmes.changed.values(), ...plan.appointments.changed.values()],
+    'participantId',
+  );
 
   return {
     created: countOf(refs.created),

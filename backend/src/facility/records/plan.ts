@@ -16,7 +16,7 @@ import { loadInBatches, valuesOf } from './give-way';
 import { mergeRecords } from './merge';
 import { type Participants, programmeRules } from './programme-rules';
 import { loadConcerned } from './concerned';
-import { type CountedSlot, loadAppointments, loadProgrammes, loadSlots } from './rows';
+import { type CountedSlot, loadAppointments, loadProgrammes, loadSlots, type RecordTable } from './rows';
 import { slotRules } from './slot-rules';
 import { type SentRecord, Tally } from './tally';
 
@@ -34,7 +34,7 @@ export interface Plan extends Tallies {
 
 async function openTally<Row extends FacilityRecord, Sent extends SentRecord>(
   tx: Db,
-  table: 'programme' | 'slot' | 'appointment',
+  table: RecordTable,
   refs: string[],
   load: (refs: string[]) => Promise<Row[]>,
 ) {

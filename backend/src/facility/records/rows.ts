@@ -1,10 +1,13 @@
 import { type Selectable, sql } from 'kysely';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { anyOf, type AppointmentRow, type Db, type ProgrammeRow, type Tables } from '../../db/tables';
 import { batchesOf, loadInBatches } from './give-way';
 import { SLOT_DETAILS } from './merge';
 
 /** With the places that its appointments held before the write. Only the database counts them. */
 export type CountedSlot = Selectable<Tables['slot']>;
+
+export type RecordTable = 'programme' | 'slot' | 'appointment';
 
 const RECORD_FIELDS = ['id', 'facilityId', 'ref', 'version', 'lastSent', 'planned'] as const;
 const APPOINTMENT_FIELDS = [
@@ -70,26 +73,34 @@ export async function fingerprint(tx: Db) {
   return text;
 }
 
-/** Inserts or replaces whole rows, as `toStore` gives them. */
-export async function writeRows<Row>(
-  tx: Db,
-  table: 'programme' | 'slot' | 'appointment',
-  rows: Iterable<Row>,
-  toStore: (row: Row) => object,
-) {
-  const list = (columns: string[], prefix = '') => sql.raw(columns.map((name) => `${prefix}"${name}"`).join(', '));
+const columnOf = (field: string) => field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+const listOf = (columns: string[], prefix = '') => sql.raw(columns.map((name) => `${prefix}"${name}"`).join(', '));
 
+function upsert(table: RecordTable, rows: object[]) {
+  const names = Object.keys(rows[0] ?? {})
+    .sort()
+    .map((field) => ({ field, column: columnOf(field) }));
+  const columns = names.map(({ column }) => column);
+  const changing = columns.filter((column) => !KEY_COLUMNS.includes(column));
+  // One object serves all rows: making one for each takes longer than all the rest.
+  const renamed: Record<string, unknown> = {};
+  const texts = rows.map((row) => {
+    for (const { field, column } of names) renamed[column] = Reflect.get(row, field);
+    return JSON.stringify(renamed);
+  });
+  return sql`
+    insert into ${sql.table(table)} (${listOf(columns)})
+    select ${listOf(columns)} from json_populate_recordset(null::${sql.table(table)}, ${`[${texts.join()}]`})
+    on conflict (id) do update set (${listOf(changing)}) = (${listOf(changing, 'excluded.')})`;
+}
+
+/** Inserts or replaces whole rows, as `toStore` gives them. */
+export async function writeRows<Row>(tx: Db, table: RecordTable, rows: Iterable<Row>, toStore: (row: Row) => object) {
+  let statement: ReturnType<typeof upsert> | undefined;
   for (const batch of batchesOf([...rows])) {
-    const stored = batch.map(toStore);
-    const fields = Object.keys(stored[0] ?? {}).sort();
-    const columns = fields.map((field) => field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`));
-    const changing = columns.filter((column) => !KEY_COLUMNS.includes(column));
-    const json = JSON.stringify(
-      stored.map((row) => Object.fromEntries(fields.map((field, index) => [columns[index], Reflect.get(row, field)]))),
-    );
-    await sql`
-      insert into ${sql.table(table)} (${list(columns)})
-      select ${list(columns)} from json_populate_recordset(null::${sql.table(table)}, ${json})
-      on conflict (id) do update set (${list(changing)}) = (${list(changing, 'excluded.')})`.execute(tx);
+    // Each is built while the database works on the one before.
+    const building = nextTurn().then(() => upsert(table, batch.map(toStore)));
+    [statement] = await Promise.all([building, statement?.execute(tx)]);
   }
+  await statement?.execute(tx);
 }

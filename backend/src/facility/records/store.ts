@@ -14,7 +14,10 @@ export async function analyseGrowth(db: Db, plan: Plan) {
 }
 
 /** One for each participant. */
-async function announce(rows: (ProgrammeRow | AppointmentRow)[], type: 'programme.changed' | 'appointment.changed') {
+async function announce(
+  rows: Iterable<ProgrammeRow | AppointmentRow>,
+  type: 'programme.changed' | 'appointment.changed',
+) {
   const ids = new Map<string, string>();
   await forEachGivingWay(rows, ({ participantId, id }) => ids.set(participantId, id));
   return [...ids].map(([participantId, id]): Announcement => ({ topic: `participant:${participantId}`, type, id }));
@@ -35,13 +38,13 @@ export async function storePlan(tx: Db, facilityId: string, plan: Plan) {
   await analyseGrowth(tx, plan);
   await writeRows(tx, 'appointment', appointments.written.values(), (row) => ({ ...row, note: noteOf(row) }));
 
-  const changed = appointments.changed();
   const announcements = [
-    ...(await announce(programmes.changed(), 'programme.changed')),
-    ...(await announce(changed, 'appointment.changed')),
+    ...(await announce(programmes.changed.values(), 'programme.changed')),
+    ...(await announce(appointments.changed.values(), 'appointment.changed')),
   ];
-  if (changed[0]) announcements.push({ topic: `desk:${facilityId}`, type: 'appointment.changed', id: changed[0].id });
-  if (changed[0] || slots.changed()[0])
+  const [first] = appointments.changed.values();
+  if (first) announcements.push({ topic: `desk:${facilityId}`, type: 'appointment.changed', id: first.id });
+  if (first || slots.changed.size > 0)
     announcements.push({ topic: `members:${facilityId}`, type: 'slots.changed', id: facilityId });
   await publish(tx, announcements);
 }

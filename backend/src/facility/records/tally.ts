@@ -16,6 +16,8 @@ export class Tally<Row extends FacilityRecord, Sent extends SentRecord = SentRec
   readonly stored = new Map<string, Row>();
   /** By ref. Includes rows of which only the bookkeeping is new. */
   readonly written = new Map<string, Row>();
+  /** By ref, the written rows that are new or have a new version. */
+  readonly changed = new Map<string, Row>();
   /** The records that were merged: not kept, skipped or faulty. */
   readonly accepted: Sent[] = [];
   readonly kept: string[] = [];
@@ -37,8 +39,10 @@ export class Tally<Row extends FacilityRecord, Sent extends SentRecord = SentRec
   }
 
   write(row: Row) {
+    const before = this.stored.get(row.ref);
     this.written.set(row.ref, row);
-    this.refsById.set(row.id, row.ref);
+    if (row.version !== before?.version) this.changed.set(row.ref, row);
+    if (!before) this.refsById.set(row.id, row.ref);
   }
 
   current(ref: string) {
@@ -62,14 +66,8 @@ export class Tally<Row extends FacilityRecord, Sent extends SentRecord = SentRec
   }
 
   fateOf(ref: string) {
-    const before = this.stored.get(ref);
-    if (!before) return 'created';
-    return this.current(ref)?.version === before.version ? 'unchanged' : 'updated';
-  }
-
-  /** Written rows that are new, or differ from what was stored. */
-  changed() {
-    return [...this.written.values()].filter((row) => row.version !== this.stored.get(row.ref)?.version);
+    if (!this.changed.has(ref)) return 'unchanged';
+    return this.stored.has(ref) ? 'updated' : 'created';
   }
 
   /** A note counts only with a change. */
