@@ -1,92 +1,126 @@
-// Replies are JSON text: the database writes most of it, and parsing it only to write it again would double the work.
 import {
-  type ActionFacts,
   allowedActions,
   type Appointment,
   type AppointmentList,
+  type Facility,
   type FacilityRules,
+  lastSeenVersion,
+  type RemovedAppointment,
 } from '@rehab-sport/contract';
 import { CompiledQuery, sql } from 'kysely';
 import { type Db, iso } from '../db/tables';
 import { notFound } from '../errors';
 import type { Services } from '../services';
 
+type Remembered = 'history' | 'seenVersions';
+
+/** What the SQL function `appointment_memory` gives. */
+type Memory = { [Part in Remembered]: Record<string, Appointment[Part]> };
+
 /** A row of the SQL function `booking_terms`. */
 interface Terms {
-  programme_id: string;
-  rules: FacilityRules & Pick<ActionFacts, 'programmeEndsAt'>;
-  has_units_left: boolean;
-  slot_for_all: boolean;
-  with_own_slot: string[];
+  id: string;
+  participantRef: string;
+  facility: FacilityRules & Pick<Facility, 'id' | 'address'>;
+  endsAt: string;
+  hasUnitsLeft: boolean;
+  hasSlotForAll: boolean;
+  withOwnSlot: string[];
 }
 
-/** A row of the SQL function `list_appointments`. */
-export type ListRow = Pick<Appointment, 'id' | 'programmeId' | 'status' | 'startsAt' | 'excused'> & { rest: string };
-
-type ListHead = Omit<AppointmentList, 'appointments' | 'serverTime'> & { terms: Terms[] };
-
-interface ListQuery {
-  from?: string;
-  to?: string;
-  cursor?: string;
+interface ListHead extends Pick<AppointmentList, 'complete' | 'gone' | 'cursor'> {
+  terms: Terms[];
+  memory: Memory;
+  removed: Omit<RemovedAppointment, Remembered>[];
 }
 
-const withFields = (fields: object, objectJson: string) =>
-  `${JSON.stringify(fields).slice(0, -1)},${objectJson.slice(1)}`;
+/** A row of the view `shown_appointment`. */
+export interface ShownRow extends Omit<
+  Appointment,
+  Remembered | 'facilityId' | 'participantRef' | 'locationAddress' | 'actions'
+> {
+  head: ListHead | null;
+  locationAddress: string | null;
+}
 
-function appointmentJson(
-  { id, programmeId, status, startsAt, excused, rest }: ListRow,
-  terms: Terms | undefined,
-  now: number,
-) {
+function toAppointment(row: ShownRow, terms: Terms | undefined, memory: Memory, now: number): Appointment {
   if (!terms) throw new Error('An appointment was read without its programme');
-  const { rules, has_units_left: hasUnitsLeft } = terms;
-  const hasAlternative = terms.slot_for_all || terms.with_own_slot.includes(id);
-  const facts = { status, startsAt, excused, hasAlternative, hasUnitsLeft, programmeEndsAt: rules.programmeEndsAt };
-  return withFields({ id, programmeId, status, startsAt, excused, actions: allowedActions(facts, rules, now) }, rest);
+  const { id, status, startsAt, excused } = row;
+  const { facility, hasUnitsLeft } = terms;
+  const hasAlternative = terms.hasSlotForAll || terms.withOwnSlot.includes(id);
+  const facts = { status, startsAt, excused, hasAlternative, hasUnitsLeft, programmeEndsAt: terms.endsAt };
+  // Field by field: a spread of the driver's row takes longer than all the rest.
+  return {
+    id,
+    programmeId: row.programmeId,
+    facilityId: facility.id,
+    participantRef: terms.participantRef,
+    slotId: row.slotId,
+    startsAt,
+    endsAt: row.endsAt,
+    title: row.title,
+    trainerName: row.trainerName,
+    locationName: row.locationName,
+    locationAddress: row.locationAddress ?? facility.address,
+    status,
+    previousStartsAt: row.previousStartsAt,
+    movedBy: row.movedBy,
+    changedBy: row.changedBy,
+    cancelReason: row.cancelReason,
+    excused,
+    excuseReason: row.excuseReason,
+    updatedAt: row.updatedAt,
+    version: row.version,
+    history: memory.history[id] ?? [],
+    seenVersions: memory.seenVersions[id] ?? [],
+    actions: allowedActions(facts, facility, now),
+  };
 }
 
-export function listJson([head, ...rows]: ListRow[], now: number) {
-  if (!head) throw new Error('A list was read without its head');
-  const { terms, ...fields } = JSON.parse(head.rest) as ListHead;
-  const termsOf = new Map(terms.map((entry) => [entry.programme_id, entry]));
-  const appointments = rows.map((row) => appointmentJson(row, termsOf.get(row.programmeId), now));
-  return withFields({ ...fields, serverTime: iso(now) }, `{"appointments":[${appointments.join()}]}`);
+export function toList([first, ...rows]: ShownRow[], now: number): AppointmentList {
+  if (!first?.head) throw new Error('A list was read without its head');
+  const { terms, memory, removed, ...head } = first.head;
+  const termsOf = new Map(terms.map((entry) => [entry.id, entry]));
+  return {
+    appointments: rows.map((row) => toAppointment(row, termsOf.get(row.programmeId), memory, now)),
+    removed: removed
+      .map((one) => ({
+        ...one,
+        history: memory.history[one.id] ?? [],
+        seenVersions: memory.seenVersions[one.id] ?? [],
+      }))
+      .filter((one) => lastSeenVersion(one) < one.version),
+    ...head,
+    serverTime: iso(now),
+  };
 }
 
-export async function listAppointmentsJson(services: Services, sessionId: string, { from, to, cursor }: ListQuery) {
+export async function listAppointments(
+  services: Services,
+  sessionId: string,
+  { from, to, cursor }: { from?: string; to?: string; cursor?: string },
+) {
   const now = services.now();
-  // What has left a period could not be told from what never was in it, so a period is always answered whole.
-  const usableCursor = from || to ? null : (cursor ?? null);
+  const query = 'select * from list_appointments(enter_as_participant($1), $2, $3, $4, $5)';
+  // The columns have their names already, and the plugin would copy every row.
   const { rows } = await services.db
     .withoutPlugins()
-    .executeQuery<ListRow>(
-      CompiledQuery.raw('select * from list_appointments(enter_as_participant($1), $2, $3, $4, $5)', [
-        sessionId,
-        iso(now),
-        from ?? '-infinity',
-        to ?? 'infinity',
-        usableCursor,
-      ]),
-    );
-  return listJson(rows, now);
+    .executeQuery<ShownRow>(CompiledQuery.raw(query, [sessionId, iso(now), from, to, cursor]));
+  return toList(rows, now);
 }
-
-export const listAppointments = async (services: Services, sessionId: string, query: ListQuery) =>
-  JSON.parse(await listAppointmentsJson(services, sessionId, query)) as AppointmentList;
 
 export async function readAppointment(tx: Db, id: string, now: number): Promise<Appointment> {
-  const {
-    rows: [row],
-  } = await sql<ListRow & { terms: Terms }>`
-    select a.*, (select to_json(t) from booking_terms(${iso(now)}, a.id) t where t.programme_id = a.programme_id) as terms
-    from shown_appointments() a
+  const { rows } = await sql<ShownRow & { terms: Terms; memory: Memory }>`
+    select a.*, to_json(t) as terms, appointment_memory(array[a.id]) as memory
+    from shown_appointment a
+    join booking_terms(${iso(now)}, ${id}) t on t.id = a."programmeId"
     where a.id = ${id}`.execute(tx);
-  if (!row) throw notFound('appointment');
-  return JSON.parse(appointmentJson(row, row.terms, now)) as Appointment;
+  if (!rows[0]) throw notFound('appointment');
+  return toAppointment(rows[0], rows[0].terms, rows[0].memory, now);
 }
 
-export async function listSlotsJson({ db, now }: Services, sessionId: string, appointmentId: string) {
+/** The reply as JSON text: there may be thousands of slots, and nothing here needs to look at them. */
+export async function listSlots({ db, now }: Services, sessionId: string, appointmentId: string) {
   const { rows } = await sql<{ slots: string | null }>`
     select list_slots(${sessionId}, ${iso(now())}, ${appointmentId}) as slots`.execute(db);
   if (!rows[0]?.slots) throw notFound('appointment');

@@ -17,9 +17,7 @@ import { type Api, noContent } from '../http/api';
 import type { Services } from '../services';
 import { cancel, excuse, makeChange, rebook, reschedule, withdrawExcuse } from './changes';
 import { markSeen } from './history';
-import { listAppointmentsJson, listSlotsJson, readAppointment } from './queries';
-
-const sendJson = (reply: FastifyReply, json: string) => reply.type('application/json; charset=utf-8').send(json);
+import { listAppointments, listSlots, readAppointment } from './queries';
 
 export function appointmentRoutes(api: Api, services: Services) {
   const one = { params: idParams, response: { 200: appointmentReply } };
@@ -27,7 +25,7 @@ export function appointmentRoutes(api: Api, services: Services) {
   api.get(
     '/appointments',
     { schema: { querystring: appointmentsQuery, response: { 200: appointmentsReply } } },
-    async ({ sessionId, query }, reply) => sendJson(reply, await listAppointmentsJson(services, sessionId, query)),
+    ({ sessionId, query }) => listAppointments(services, sessionId, query),
   );
 
   api.post('/appointments/seen', { schema: { body: seenBody, response: noContent } }, async (request, reply) => {
@@ -45,7 +43,10 @@ export function appointmentRoutes(api: Api, services: Services) {
   api.get(
     '/appointments/:id/slots',
     { schema: { params: idParams, response: { 200: slotsReply } } },
-    async ({ sessionId, params }, reply) => sendJson(reply, await listSlotsJson(services, sessionId, params.id)),
+    async ({ sessionId, params }, reply) => {
+      const json = await listSlots(services, sessionId, params.id);
+      return (reply as FastifyReply).type('application/json; charset=utf-8').send(json);
+    },
   );
 
   api.post('/appointments/:id/reschedule', { schema: { ...one, body: slotChoiceBody } }, (request) =>
