@@ -1,9 +1,10 @@
 import { cacheFile } from '@/platform/cache-file';
-import { NOTHING_SYNCED, parseCache } from '@/stores/cache-format';
-import fixture from './fixtures/cache-v1.json';
+import { NOTHING_SYNCED, parseCache, serialiseCache } from '@/stores/cache-format';
 import { disk, PowerCut } from './support/disk';
+import { startingData } from './support/records';
 
-const cacheAt = (syncedAt) => JSON.stringify({ ...fixture, synced: { ...fixture.synced, syncedAt } });
+const cacheAt = (syncedAt, data) =>
+  serialiseCache({ ...NOTHING_SYNCED, data: { ...startingData(), ...data }, syncedAt });
 const readBack = () => parseCache(cacheFile.read).syncedAt;
 
 /** Writes from the present files once for each step at which the power can fail, and lastly to the end. */
@@ -53,24 +54,19 @@ test('on a full disk, no outdated cache stays', () => {
   disk.full = true;
   useSynced.setState({ syncedAt: 2 });
   expect(disk.files.size).toBe(0);
-  expect(useSynced.getState().data).toEqual(fixture.synced.data);
+  expect(useSynced.getState().data).toEqual(startingData());
 });
-
-test('every field of a version-1 cache is read', () => {
-  expect(parseCache(() => JSON.stringify(fixture))).toMatchObject(fixture.synced);
-});
-
-const withData = (data) =>
-  JSON.stringify({ ...fixture, synced: { ...fixture.synced, data: { ...fixture.synced.data, ...data } } });
 
 test.each([
   ['empty', ''],
   ['zeros', '\0'.repeat(64)],
   ['other JSON', 'null'],
-  ['from a later version', JSON.stringify({ ...fixture, version: 99 })],
-  ['without its messages', withData({ messages: undefined })],
-  ['with a hollow appointment', withData({ appointments: [{}] })],
-  ['with a hollow link', withData({ links: [{}] })],
+  ['from a later version', JSON.stringify({ ...JSON.parse(cacheAt(1)), version: 99 })],
+  ['without its links', cacheAt(1, { links: undefined })],
+  ['with messages that are no list', cacheAt(1, { messages: {} })],
+  ['a hollow one of version 1', JSON.stringify({ version: 1, synced: {} })],
+  ['with a hollow appointment', cacheAt(1, { appointments: [{}] })],
+  ['with a hollow link', cacheAt(1, { links: [{}] })],
 ])('a cache that is %s counts as none', (_, text) => {
   expect(parseCache(() => text)).toBe(NOTHING_SYNCED);
 });

@@ -1,9 +1,7 @@
-import { Platform } from 'react-native';
-import { happen, launch, press, screen, signedInBefore, signInOnScreen } from './support/app';
-import { notifications, phone } from './support/phone';
+import { happen, launch, press, quit, screen, signedInBefore, signInOnScreen } from './support/app';
+import { notifications, OS, phone } from './support/phone';
 import { server } from './support/server';
 
-const { OS } = Platform;
 const MASTER = 'Allow notifications';
 const HINT = 'Your phone does not allow notifications from this app.';
 const CHANGE = { kind: 'change', id: 'back', title: 'Appointment changed', message: 'Open the app for details.' };
@@ -54,7 +52,70 @@ describe('permission', () => {
   });
 });
 
+test('a new installation that needs no permission gets its channel, and registers once', async () => {
+  server.data.prefs.enabled = phone.permissionGranted = true;
+  await launch('/auth/sign-in');
+  await signInOnScreen();
+
+  expect([...phone.channels]).toEqual(OS === 'android' ? ['default'] : []);
+  expect(server.devices).toEqual([{ token: 'native-token', platform: OS }]);
+});
+
+describe('the switches', () => {
+  const [CHANGES, MESSAGES] = ['Changes by the facility', 'Messages'];
+  const shown = () => [CHANGES, MESSAGES].map((name) => screen.queryByRole('switch', { name, checked: true }) !== null);
+
+  beforeEach(() => {
+    server.data.prefs.enabled = phone.permissionGranted = true;
+    return openNotificationSettings();
+  });
+
+  test('all hold on a slow network, and the last tap on one counts', async () => {
+    const deliver = await server.delayRepliesTo(async () => {
+      for (const name of [CHANGES, MESSAGES, CHANGES, CHANGES]) await press(name, 'switch');
+    });
+    expect(shown()).toEqual([false, false]);
+    await happen(deliver);
+    expect(shown()).toEqual([false, false]);
+    expect(server.data.prefs).toMatchObject({ changes: false, messages: false });
+  });
+
+  test('follow another device, and never undo its choice', async () => {
+    server.data.prefs.changes = false;
+    await happen(() => server.fire({ type: 'account.changed' }));
+    expect(shown()).toEqual([false, true]);
+
+    server.data.prefs.messages = false;
+    await press('24 h', 'radio');
+    expect(server.data.prefs).toEqual({ enabled: true, reminderHours: 24, changes: false, messages: false });
+  });
+
+  test('move back if saving fails, and say why', async () => {
+    server.reachable = false;
+    await press(CHANGES, 'switch');
+    expect(shown()).toEqual([true, true]);
+    expect(screen.getByText(/^The server cannot be reached/)).toBeOnTheScreen();
+  });
+});
+
 describe('a tap', () => {
+  test('is not followed again when the system restores the killed app with it, but a new one is', async () => {
+    signedInBefore();
+    function launchBy(push) {
+      quit();
+      phone.tapNotification(push);
+      return launch();
+    }
+    await launchBy(CHANGE);
+    await happen(() => phone.tapNotification({ ...CHANGE, id: 'heart' }));
+    expect(screen.getPathname()).toBe('/appointment/heart');
+
+    await launchBy(CHANGE);
+    expect(screen.getPathname()).toBe('/');
+    await launchBy({ ...CHANGE, date: 2 });
+    expect(screen.getPathname()).toBe('/appointment/back');
+  });
+
   test('that starts the app and is reported twice navigates once', async () => {
     signedInBefore();
     phone.tapNotification(CHANGE);

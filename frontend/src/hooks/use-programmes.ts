@@ -1,8 +1,9 @@
 import { type Programme, type ProgrammeStanding, programmeStanding } from '@rehab-sport/contract';
+import { linkOf } from '@/schedule/bookings';
+import type { NamedLink } from '@/schedule/people';
 import { useNow } from '@/stores/clock';
 import { useLinks, useSynced } from '@/stores/synced';
 import { germanDay } from '@/utils/calendar';
-import { linkOf, type NamedLink } from '@/schedule/bookings';
 
 export type ShownProgramme = Programme & ProgrammeStanding & { link: NamedLink; begun: boolean };
 

@@ -5,7 +5,7 @@ import { watchSession } from '@/stores/session';
 import { addMarks, useSynced } from '@/stores/synced';
 import { facilities, schedule } from './api';
 import { codeOf } from './failure';
-import { storeAgreed } from './sync';
+import { sync } from './sync';
 
 /** A mark for what no longer exists counts as delivered. Any other failure is tried again after a later sync. */
 async function deliver(part: Mark['part'], marks: Mark[], request: Promise<unknown>) {
@@ -14,8 +14,8 @@ async function deliver(part: Mark['part'], marks: Mark[], request: Promise<unkno
     () => true,
     (failure) => codeOf(failure) === 'not_found',
   );
-  if (!delivered || !stillSignedIn()) return;
-  storeAgreed(part, (alreadyMarked) => alreadyMarked);
+  // They are kept until the server's own list shows them, or a list still under way would undo them.
+  if (!delivered || !stillSignedIn() || !(await sync([part]))) return;
   useSynced.setState(({ unsentMarks }) => ({ unsentMarks: unsentMarks.filter((mark) => !marks.includes(mark)) }));
 }
 

@@ -9,6 +9,8 @@ import { server } from './server';
 // The library is loaded anew inside each test, where it may not add hooks.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 
+export const APP_FOLDER = dirname(require.resolve('../../app/_layout'));
+
 let library;
 let running;
 
@@ -43,7 +45,7 @@ export async function launch(initialUrl = '/') {
   jest.resetModules();
   library = require('expo-router/testing-library');
   connectReactNative(require('react-native'));
-  running = library.renderRouter(dirname(require.resolve('../../app/_layout')), { initialUrl });
+  running = library.renderRouter(APP_FOLDER, { initialUrl });
   await happen();
 }
 
@@ -51,9 +53,16 @@ export const press = (name, role = 'button') => happen(() => library.fireEvent.p
 
 export const fire = (element, event, ...values) => happen(() => library.fireEvent(element, event, ...values));
 
+export const type = (label, text) => fire(screen.getByLabelText(label), 'changeText', text);
+
+export function pullToRefresh() {
+  const lists = screen.UNSAFE_getAllByType(require('react-native').RefreshControl);
+  return happen(lists.at(-1).props.onRefresh);
+}
+
 export async function signInOnScreen() {
-  await fire(screen.getByLabelText('E-mail'), 'changeText', server.data.account.email);
-  await fire(screen.getByLabelText('Password'), 'changeText', PASSWORD);
+  await type('E-mail', server.data.account.email);
+  await type('Password', PASSWORD);
   await press('Sign in');
 }
 

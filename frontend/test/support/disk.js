@@ -57,4 +57,5 @@ class File {
 }
 
 export const CACHE_FILE = 'cache/synced.json';
+export const cachedData = () => JSON.parse(disk.files.get(CACHE_FILE)).synced.data;
 export const fileSystem = { File, Paths: { cache: 'cache', document: 'documents' } };

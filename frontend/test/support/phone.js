@@ -1,16 +1,24 @@
 // The phone's system, behind the Expo modules that reach it. It outlives a restart of the app.
+import { Platform } from 'react-native';
+import { disk } from './disk';
+
+export const { OS } = Platform;
 
 const FRESH = () => ({
   zone: 'Europe/Berlin',
   keychain: new Map(),
+  /** Set by hand, it changes without an event, as when Android stops blocking an app in the background. */
   hasNetwork: true,
   /** What the person answers when asked to allow notifications. */
   allowsNotifications: true,
   permissionGranted: false,
+  channels: new Set(),
   lastResponse: null,
   appState: 'active',
   /** What the screen reader was told to say. */
   spoken: [],
+  /** Throws where no app takes the address. */
+  openUrl: jest.fn(),
   listeners: { appState: new Set(), network: new Set(), received: new Set(), response: new Set() },
 });
 
@@ -21,7 +29,8 @@ const listenTo = (name) => (listener) => {
   return { remove: () => phone.listeners[name].delete(listener) };
 };
 
-const notification = ({ kind, id, title, message }) => ({
+const notification = ({ kind, id, title, message, date = 1 }) => ({
+  date,
   request: { identifier: `${kind}-${id}`, content: { title, body: message, data: { kind, id } } },
 });
 
@@ -31,6 +40,10 @@ export const phone = {
   setNetwork(isConnected) {
     phone.hasNetwork = isConnected;
     emit('network', { isConnected });
+  },
+  deleteApp() {
+    disk.reset();
+    if (OS === 'android') phone.keychain.clear();
   },
   setAppState(state) {
     phone.appState = state;
@@ -44,7 +57,8 @@ export const phone = {
 };
 
 /** React Native's own mocks do nothing, and each launch of the app has new ones. */
-export function connectReactNative({ AccessibilityInfo, AppState }) {
+export function connectReactNative({ AccessibilityInfo, AppState, Linking }) {
+  Linking.openURL = async (url) => phone.openUrl(url);
   AccessibilityInfo.announceForAccessibilityWithOptions = (text) => phone.spoken.push(text);
   AppState.addEventListener = (_change, listener) => listenTo('appState')(listener);
   Object.defineProperty(AppState, 'currentState', { get: () => phone.appState });
@@ -73,8 +87,11 @@ export const haptics = {
 
 export const notifications = {
   AndroidImportance: { HIGH: 6 },
-  setNotificationChannelAsync: jest.fn(async () => null),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: (phone.permissionGranted = phone.allowsNotifications) })),
+  setNotificationChannelAsync: async (id) => void (OS === 'android' && phone.channels.add(id)),
+  requestPermissionsAsync: jest.fn(async () => {
+    const asks = OS === 'ios' || phone.channels.size > 0;
+    return { granted: (phone.permissionGranted = asks && phone.allowsNotifications) };
+  }),
   getPermissionsAsync: async () => ({ granted: phone.permissionGranted }),
   getDevicePushTokenAsync: jest.fn(async () => ({ data: 'native-token' })),
   addNotificationReceivedListener: listenTo('received'),

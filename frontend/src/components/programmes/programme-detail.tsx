@@ -43,7 +43,7 @@ export function ProgrammeDetail({ programme }: { programme: ShownProgramme }) {
   const bookings = useBookings().filter(({ programmeId }) => programmeId === programme.id);
   const attendance = bookings.filter(({ status }) => status === 'attended' || status === 'missed').reverse();
   const booked = bookings.filter(
-    ({ status, start }) => isOpen(status) && germanDay(start) <= programme.validUntil,
+    ({ status, start, end }) => isOpen(status) && end > now && germanDay(start) <= programme.validUntil,
   ).length;
   const facts = [
     [t('programme.number'), programme.prescriptionNo],
