@@ -25,10 +25,11 @@ const LEASE_MS = 30_000;
 /** After this, the next batch starts although some of this one are still under way. */
 const PATIENCE_MS = 1000;
 
+const SUBJECT = { mail: 'A mail was', push: 'Pushes were' };
 const WARNINGS: Record<Undelivered['outcome'], string> = {
-  failed: 'was not sent, and will be tried again',
-  refused: 'was refused, and will not be tried again',
-  unknown: 'got no answer; at most two copies are sent',
+  failed: 'not sent, and will be tried again',
+  refused: 'refused, and will not be tried again',
+  unknown: 'sent but not answered; there will be two copies at most',
 };
 
 /**
@@ -80,7 +81,7 @@ export function outboxJob<Table extends OutboxTable>({ db, log, now }: Services,
     for (const [outcome, warning] of Object.entries(WARNINGS)) {
       const reasons = endedAs(outcome).map(({ reason }) => reason);
       if (reasons.length > 0)
-        log.warn({ count: reasons.length, reasons: [...new Set(reasons)] }, `A ${table} ${warning}`);
+        log.warn({ count: reasons.length, reasons: [...new Set(reasons)] }, `${SUBJECT[table]} ${warning}`);
     }
   }
 
