@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { checkRecords, parseBody } from '../src/facility/records/body';
 import {
   caller,
   DAY,
@@ -132,6 +133,19 @@ describe('a list', () => {
       expect(await codeFor(body), body).toBe('invalid_input');
     }
     expect(await codeFor('['.repeat(1_000_000))).toBe('too_large');
+  });
+
+  test('that is long lets other requests through while it is parsed, and while it is checked', async () => {
+    async function givingWay(work) {
+      let gaveWay = false;
+      setImmediate(() => (gaveWay = true));
+      const result = await work();
+      expect(gaveWay).toBe(true);
+      return result;
+    }
+    const slots = Array.from({ length: 20_000 }, (_, n) => slot(`S${n}`, TUESDAY));
+    const body = await givingWay(() => parseBody(Buffer.from(JSON.stringify({ slots }))));
+    expect((await givingWay(() => checkRecords(body))).slots).toEqual(slots);
   });
 
   test('is read back page by page', async () => {
@@ -374,6 +388,11 @@ describe('a spelling that differs only by leading zeros', () => {
     const facility = await withZeros();
     const { body } = await facility.put('/facility/records', { [path.split('.')[0]]: records });
     expect(body.message).toBe(`${path}: "${given}" differs from the known "${known}" only by leading zeros`);
+  });
+
+  test('removes nothing, and names the known one', async () => {
+    const { status, body } = await (await withZeros()).delete('/facility/participants/417');
+    expect([status, body.message]).toEqual([404, expect.stringContaining('"00417"')]);
   });
 
   test('may be put right deliberately, is free at another facility, and goes on working where both are stored', async () => {

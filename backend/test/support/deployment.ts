@@ -7,6 +7,12 @@ import { startMailServer } from './mail-server';
 export const NEXT_WEEK = Date.now() + 7 * DAY;
 export const range = (count) => [...Array(count).keys()];
 
+/** Tries again when told to, as a participant would. */
+async function insist(person, path, body?) {
+  const reply = await person.post(path, body);
+  return reply.code === 'facility_busy' ? insist(person, path, body) : reply;
+}
+
 /** Built server processes in production mode on one new database, all started at once. */
 export async function deploy(adminUrl, processCount) {
   const database = await createDatabase(adminUrl);
@@ -47,8 +53,8 @@ export async function deploy(adminUrl, processCount) {
           );
           const [{ id }] = await person.appointments();
           const move = (ref, appointmentId = id) =>
-            person.post(`/appointments/${appointmentId}/reschedule`, { slotId: slotIds[ref] });
-          return { ...person, id, move, cancel: () => person.post(`/appointments/${id}/cancel`) };
+            insist(person, `/appointments/${appointmentId}/reschedule`, { slotId: slotIds[ref] });
+          return { ...person, id, move, cancel: () => insist(person, `/appointments/${id}/cancel`) };
         }),
       );
       return { facility, list, people, slotIds };
