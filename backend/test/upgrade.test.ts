@@ -92,6 +92,11 @@ test('her password and an unused code work, and the feed goes on where its reade
   expect(changes).toMatchObject([{ kind: 'cancelled', appointmentRef: 'untouched' }]);
 });
 
+test('reopening a slot that was cancelled before brings its participant back', async () => {
+  await ok(desk().put('/facility/records', { slots: [{ ref: 'S4', version: 2, cancelled: false }] }));
+  expect((await ok(helga().get(pathOf('cancelled-by-desk')))).status).toBe('confirmed');
+});
+
 test('the routines are applied at a start only if they have changed', async () => {
   const isCurrent = async () =>
     (await server.query("select prosrc from pg_proc where proname = 'enter_as_facility'"))[0].prosrc !== '';
