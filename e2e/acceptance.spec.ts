@@ -56,7 +56,7 @@ test('the main job: sign up, verify, add a code, move one appointment and cancel
   await app.tap("I've verified");
   await enterCode(app, (await facility.issueCode()).code);
 
-  await app.openMoveSheet(/^Wednesday/);
+  await app.openMoveSheet(/^Wednesday .*17:00 to/);
   await app.tap('Move appointment');
   await expect(app.text(/^Appointment moved to Wednesday .*17:00$/)).toBeInViewport();
   await expect(app.button(/^Wednesday .*Rescheduled$/)).toBeInViewport();

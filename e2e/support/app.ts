@@ -14,6 +14,9 @@ function drive(page) {
     sheet: page.getByRole('dialog'),
     nextCard: button(/^(Next appointment|Nächster Termin),/),
     rows: button(/, \d\d:\d\d (to|bis) \d\d:\d\d, /),
+    radio: (name) => page.getByRole('radio', { name, exact: true }),
+    /** What the app says about her own changes, and any other notice. */
+    note: (text) => page.getByRole('alert').filter({ hasText: text, visible: true }),
     open: (path = '/') => page.goto(serverUrl() + path),
     stored: () => page.evaluate(() => JSON.stringify(localStorage)),
 
@@ -42,6 +45,37 @@ function drive(page) {
     async openCancelSheet() {
       await app.nextCard.click();
       await app.tap('Cancel appointment');
+    },
+    /** Gives a way to ask how many taps the page has had since. */
+    async countTaps() {
+      const counter = await page.evaluateHandle(() => {
+        const seen = { taps: 0 };
+        addEventListener('pointerdown', () => seen.taps++, true);
+        return seen;
+      });
+      return () => counter.evaluate(({ taps }) => taps);
+    },
+    /** Call before signing in. The socket stays open, but brings no news. */
+    muteEvents: () =>
+      page.routeWebSocket('**/api/events', (socket) => socket.onMessage(() => socket.send('{"type":"pong"}'))),
+    /** Requests to this address hang until the result is called. */
+    async stall(url) {
+      let release;
+      const released = new Promise((resolve) => (release = resolve));
+      await page.route(url, (route) => released.then(() => route.fallback()));
+      return release;
+    },
+    /** The network dies with the first request to an address that ends so, which `arrives` or not. Gives its repair. */
+    async breakNetworkAt(ending, { arrives }) {
+      let state = 'whole';
+      await page.route('**/api/**', async (route) => {
+        if (state === 'whole' && route.request().url().endsWith(ending)) {
+          state = 'broken';
+          if (arrives) await route.fetch();
+        }
+        await (state === 'broken' ? route.abort() : route.fallback());
+      });
+      return () => (state = 'repaired');
     },
   };
   return app;
