@@ -96,6 +96,8 @@ async function placeIn(
     slotId: choice.slotId,
     status: choice.slotId === appointment.slotId ? 'confirmed' : 'rescheduled',
     cancelReason: null,
+    excusedAt: null,
+    excuseReason: null,
     touchedByParticipant: true,
   };
 }

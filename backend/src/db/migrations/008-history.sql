@@ -1,5 +1,5 @@
 -- `written_in` is the transaction that last wrote a row. A list's cursor is compared with it.
--- `note` only carries the facility's word to the trigger that writes the history, and is null at rest.
+-- `note` is the facility's word on its last write, which the history's trigger takes from here.
 alter table appointment
   add column note text,
   add column written_in xid8 not null default pg_current_xact_id();

@@ -14,70 +14,55 @@ create or replace function appointment_facts(a appointment, facility_address tex
   )
 $$;
 
-create or replace function participant_change_kind(was appointment, becomes appointment) returns text
-language sql immutable
-  return case
-    when becomes.status = 'cancelled' then 'cancelled'
-    when was.status = 'cancelled' then 'rebooked'
-    when becomes.slot_id is distinct from was.slot_id then 'rescheduled'
-    when becomes.excused_at is not null then 'excused'
-    else 'excuse_withdrawn'
-  end;
-
 -- Until when a facility's change could send someone to the wrong place, or keep them away. Null if it cannot.
-create or replace function change_matters_until(was appointment, becomes appointment) returns timestamptz
+create or replace function change_matters_until(was appointment, becomes appointment, changed jsonb) returns timestamptz
 language sql immutable as $$
   select case
-    when greatest(was.starts_at, becomes.starts_at) > becomes.updated_at
-      and (is_open(becomes.status) or (becomes.status = 'cancelled' and is_open(was.status)))
+    when greatest(was.starts_at, becomes.starts_at) > becomes.updated_at and case
+      when is_open(becomes.status) then not is_open(was.status) or changed - 'status' <> '{}'
+      else becomes.status = 'cancelled' and is_open(was.status)
+    end
     then greatest(was.starts_at, becomes.starts_at)
   end
 $$;
 
-create or replace function stamp_write() returns trigger language plpgsql as $$
-begin
-  new.written_in := pg_current_xact_id();
-  return new;
-end $$;
-create or replace trigger stamp_write before insert or update on appointment
-  for each row execute function stamp_write();
-
-create or replace function remember_change() returns trigger
+-- Once a statement, since an import changes tens of thousands of rows.
+create or replace function remember_changes() returns trigger
 language plpgsql security definer set search_path from current as $$
-declare
-  address text := (select address from facility where id = new.facility_id);
-  -- The desk may enter a cancellation on the participant's behalf.
-  hers boolean := current_account() is not null
-    or (new.changed_by = 'participant' and new.status = 'cancelled' and old.status <> 'cancelled');
 begin
-  -- An excuse is the participant's own word about one session at one time.
-  if new.starts_at <> old.starts_at or new.status = 'cancelled' then
-    new.excused_at := null;
-    new.excuse_reason := null;
-  elsif current_facility() is not null then
-    new.excused_at := old.excused_at;
-    new.excuse_reason := old.excuse_reason;
-  end if;
-
-  if new.version > old.version then
-    insert into appointment_change (
-      participant_id, appointment_id, facility_id, version, kind, changed_by, changed_at, note, matters_until,
-      before, after
-    )
-      select new.participant_id, new.id, new.facility_id, new.version,
-        case when hers then participant_change_kind(old, new) else 'edited' end,
-        case when hers then 'participant' else 'facility' end, new.updated_at, new.note,
-        case when hers is not true then change_matters_until(old, new) end,
-        coalesce(jsonb_object_agg(was.key, was.value), '{}'), coalesce(jsonb_object_agg(was.key, facts -> was.key), '{}')
-      from jsonb_each(appointment_facts(old, address)) was, appointment_facts(new, address) facts
-      where was.value <> facts -> was.key
-      having count(*) > 0 or hers;
-  end if;
-  new.note := null;
-  return new;
+  with pairs as materialized (
+    select was::appointment as was, becomes::appointment as becomes,
+      (select address from facility where id = becomes.facility_id) as address
+    -- The plan is made for the first statement and kept. A full join is never a nested loop, which suits only a few rows.
+    from old_rows was full join new_rows becomes on becomes.id = was.id
+  ), compared as materialized (
+    select was, becomes, is_participants_change(was, becomes) as hers,
+      appointment_facts(was, address) as old_facts, appointment_facts(becomes, address) as new_facts
+    from pairs
+    where (becomes).version > (was).version
+  ), changes as materialized (
+    select was, becomes, hers, old_facts - same as before, new_facts - same as after
+    from compared, lateral (
+      select array(select key from jsonb_object_keys(old_facts) key where old_facts -> key = new_facts -> key) offset 0
+    ) unchanged (same)
+    where hers or old_facts <> new_facts
+  )
+  insert into appointment_change (
+    participant_id, appointment_id, facility_id, version, kind, changed_by, changed_at, note, matters_until,
+    before, after
+  )
+    select (becomes).participant_id, (becomes).id, (becomes).facility_id, (becomes).version,
+      case when hers then participant_change_kind(was, becomes) else 'edited' end,
+      case when hers then 'participant' else 'facility' end, (becomes).updated_at,
+      case when current_account() is null then (becomes).note end,
+      case when not hers then change_matters_until(was, becomes, after) end, before, after
+    from changes
+    -- That it took place as planned is no change, and would be nearly all of the history.
+    where not (after = '{"status": "attended"}' and is_open((was).status) and (was).starts_at <= (becomes).updated_at);
+  return null;
 end $$;
-create or replace trigger remember_change before update on appointment
-  for each row execute function remember_change();
+create or replace trigger remember_changes after update on appointment
+  referencing old table as old_rows new table as new_rows for each statement execute function remember_changes();
 
 -- Appointments without an address of their own are held at the facility's.
 create or replace function remember_new_address() returns trigger
@@ -95,8 +80,7 @@ begin
   )
     select participant_id, id, new.id, version, 'edited', 'facility', at, starts_at,
       jsonb_build_object('locationAddress', old.address), jsonb_build_object('locationAddress', new.address)
-    from affected
-    order by starts_at;
+    from affected;
   return null;
 end $$;
 create or replace trigger remember_new_address after update of address on facility

@@ -63,7 +63,7 @@ export interface AppointmentRow extends FacilityRecord, SlotDetails {
   /** Only the participant sets these: the database ignores what a facility writes to them. */
   excusedAt?: string | null;
   excuseReason?: CancelReason | null;
-  /** The facility's word on the change being written. The database moves it into the history. */
+  /** The facility's word on this write, or null. The database copies it into the history. */
   note?: string | null;
 }
 
