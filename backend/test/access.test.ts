@@ -15,6 +15,13 @@ async function useEverything(participant, facility, participantRef) {
   await ok(participant.post('/devices', { token: deviceToken, platform: 'ios' }));
   const message = await ok(facility.post('/facility/messages', { title: 'Hallo', body: 'Text', participantRef }));
   await ok(participant.post(`/messages/${message.id}/read`));
+  const withdrawn = await ok(facility.post('/facility/messages', { title: 'Irrtum', body: 'Text', participantRef }));
+  await ok(facility.delete(`/facility/messages/${withdrawn.id}`));
+  await ok(participant.post('/calendar'));
+  const erased = `erased-${participantRef}`;
+  await facility.write({ programmes: [programme(erased, erased)] });
+  await ok(participant.post('/links', { code: (await facility.issueCode(erased)).code }));
+  await ok(facility.delete(`/facility/participants/${erased}`));
   const [{ id }] = await participant.appointments();
   await ok(participant.post(`/appointments/${id}/reschedule`, { slotId: (await facility.slot('S1')).id }));
   await ok(caller(server.url).post('/auth/request-reset', { email: participant.email }));
@@ -71,13 +78,23 @@ function ownRows(table, role) {
   const conditions = { facility: `id = '${facility.id}'`, slot: byFacility };
   const add = (tables, condition) => tables.split(' ').forEach((name) => (conditions[name] = condition));
   if (role === 'facility') {
-    add('facility_private participant programme appointment participant_change message app_code', byFacility);
+    add(
+      'facility_private participant programme appointment participant_change message app_code erased_mark',
+      byFacility,
+    );
   } else {
-    add('programme appointment participant_change message', `participant_id = '${participantId}'`);
-    add('session link message_read notification_prefs device_token reminder', `account_id = '${accountId}'`);
+    add(
+      'programme appointment appointment_change participant_change message withdrawn_message',
+      `participant_id = '${participantId}'`,
+    );
+    add(
+      'session link message_read notification_prefs device_token reminder calendar ended_link',
+      `account_id = '${accountId}'`,
+    );
     Object.assign(conditions, {
       account: `id = '${accountId}'`,
       participant: `id = '${participantId}'`,
+      appointment_seen: `link_id in (select id from link where account_id = '${accountId}')`,
       app_code: `redeemed_by = '${accountId}'`,
     });
   }
@@ -103,6 +120,9 @@ describe.each(['participant', 'facility'])('under the %s role', (role) => {
       expect([table, seen?.[0].n ?? 0]).toEqual([table, await countOf(table, ownRows(table, role))]);
     }
     expect(await attempt(enter(), 'select from push_audience')).toBeUndefined();
+    expect(await attempt(enter(), 'select id from shown_appointment')).toEqual(
+      role === 'participant' ? [{ id: mine.appointmentId }] : undefined,
+    );
   });
 
   test("a bare UPDATE of any column, or DELETE, on every table reaches nobody else's rows", async () => {
@@ -139,13 +159,19 @@ describe.each(['participant', 'facility'])('under the %s role', (role) => {
 test("someone else's id is not found", async () => {
   for (const { appointmentId } of [neighbour, stranger]) {
     const path = `/appointments/${appointmentId}`;
+    const choice = { slotId: (await mine.facility.slot('S3')).id };
     const replies = await Promise.all([
       mine.participant.get(path),
       mine.participant.get(`${path}/slots`),
       mine.participant.post(`${path}/cancel`),
-      mine.participant.post(`${path}/reschedule`, { slotId: (await mine.facility.slot('S3')).id }),
+      mine.participant.post(`${path}/reschedule`, choice),
+      mine.participant.post(`${path}/rebook`, choice),
+      mine.participant.post(`${path}/excuse`),
+      mine.participant.delete(`${path}/excuse`),
     ]);
-    expect(replies.map(({ code }) => code)).toEqual(Array(4).fill('not_found'));
+    expect(replies.map(({ code }) => code)).toEqual(Array(7).fill('not_found'));
+    await ok(mine.participant.post('/appointments/seen', { seen: [{ id: appointmentId, version: 2 }] }));
+    expect(await countOf('appointment_seen', `appointment_id = '${appointmentId}'`)).toBe(1);
   }
   const [message] = (await ok(neighbour.participant.get('/messages'))).messages;
   expect((await mine.participant.post(`/messages/${message.id}/read`)).code).toBe('not_found');
@@ -161,7 +187,7 @@ test('each kind of key opens only its own routes', async () => {
 test("the copy of my data has all of mine and nothing of a neighbour's", async () => {
   const copy = await ok(mine.participant.get('/account/export'));
   for (const [part, rows] of Object.entries(copy))
-    if (Array.isArray(rows)) expect([part, rows.length]).toEqual([part, 1]);
+    if (Array.isArray(rows)) expect([part, rows.length]).toEqual([part, part === 'history' ? 2 : 1]);
   expect(JSON.stringify(copy)).toContain(mine.deviceToken);
   expect(JSON.stringify(copy)).not.toMatch(new RegExp(`argon2|${neighbour.appointmentId}`));
 });
@@ -185,7 +211,10 @@ test("deleting the account leaves nothing of it in any table, and all of the fac
     'programme',
     'slot',
     'appointment',
+    'appointment_change',
     'participant_change',
+    'withdrawn_message',
+    'erased_mark',
     'message',
   ];
   for (const table of await server.tables()) {
@@ -201,6 +230,6 @@ test("deleting the account leaves nothing of it in any table, and all of the fac
 });
 
 test('the log holds no address, token or text', () => {
-  expect(server.log.join()).toContain('Pushes were not sent');
+  expect(server.log.join()).toContain('A push was not sent');
   expect(server.log.join()).not.toMatch(/example\.org|device-|Hallo|Lindenau|eyJ/);
 });

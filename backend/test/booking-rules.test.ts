@@ -101,10 +101,38 @@ describe('a move', () => {
     expect((await booking.cancel({ version: 1 })).code).toBe('appointment_changed');
   });
 
-  test('to a slot that has moved since it was shown is refused', async () => {
+  test.each([
+    { startsAt: iso(TUESDAY + DAY - HOUR) },
+    { endsAt: iso(TUESDAY + DAY + HOUR) },
+    { title: 'Herzsport' },
+    { trainerName: 'Jörg' },
+    { locationName: 'Bad' },
+    { locationAddress: 'Am Park 1' },
+    { address: 'Neuer Weg 1' },
+  ])('to a slot that has got %j since it was shown is refused', async (change) => {
     const booking = await newBooking(server, TUESDAY);
-    expect((await booking.move('S2', { startsAt: iso(TUESDAY + DAY + HOUR) })).code).toBe('slot_unavailable');
-    expect((await booking.move('S2', { startsAt: iso(TUESDAY + DAY) })).status).toBe(200);
+    async function offer() {
+      const { slots } = await ok(booking.participant.get(`/appointments/${booking.id}/slots`));
+      const { id: _id, freePlaces: _freePlaces, ...shown } = slots[0];
+      return shown;
+    }
+    const outdated = await offer();
+    await (change.address
+      ? ok(booking.facility.patch('/facility', change))
+      : booking.facility.edit('slots', 'S2', change));
+    expect((await booking.move('S2', outdated)).code).toBe('slot_unavailable');
+    expect(await booking.booked()).toEqual([1, 0, 0]);
+    expect((await booking.move('S2', await offer())).status).toBe(200);
+  });
+
+  test('is refused where the facility allows none, and an app that does not know the setting gets no slots', async () => {
+    const booking = await newBooking(server, TUESDAY, { allowsReschedule: false });
+    expect((await booking.shown()).actions).toMatchObject({
+      reschedule: { allowed: false, reason: 'reschedule_not_offered' },
+      cancel: { allowed: true },
+    });
+    expect(await booking.offered()).toEqual([]);
+    expect(await booking.move('S2')).toMatchObject({ status: 409, code: 'reschedule_not_offered' });
   });
 
   test('with no alternative is shown and refused as such', async () => {
@@ -138,6 +166,8 @@ test('only qualifying slots are offered, and only those can be taken', async () 
       slot('cancelled', TUESDAY + 4 * DAY, { cancelled: true }),
       slot('other group', TUESDAY + 5 * DAY, { group: 'Wasser' }),
       slot('same group', TUESDAY + 6 * DAY, { group: 'herz' }),
+      slot('other type', TUESDAY + 6 * DAY + HOUR, { type: 'functional_training' }),
+      slot('same type', TUESDAY + 6 * DAY + 2 * HOUR, { type: 'rehab_sport' }),
       slot('overlaps another', TUESDAY + 7 * DAY + 0.5 * HOUR),
       slot('right after another', TUESDAY + 7 * DAY + 0.75 * HOUR),
       slot('overlaps a cancelled one', TUESDAY + 8 * DAY),
@@ -155,6 +185,7 @@ test('only qualifying slots are offered, and only those can be taken', async () 
     'S2',
     'S3',
     'same group',
+    'same type',
     'right after another',
     'overlaps a cancelled one',
     'last minute',

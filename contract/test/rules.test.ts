@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { germanDate, nextAppointment, programmeStanding } from '../src';
+import { actionsAt, allowedActions, asLastSeen, germanDate, HOUR_MS, nextAppointment, programmeStanding } from '../src';
 
 test.each([
   [50, 12, '2027-06-30', { remaining: 38, state: 'active', expiryWarning: false }],
@@ -28,4 +28,59 @@ test('the next appointment starts after now and is not cancelled', () => {
     { start: 30, status: 'rescheduled' },
   ];
   expect([9, 10, 30].map((now) => nextAppointment(list, now)?.start)).toEqual([10, 30, undefined]);
+});
+
+const START = Date.parse('2027-06-08T08:00:00Z');
+const actionsAWeekAhead = allowedActions(
+  {
+    status: 'confirmed',
+    startsAt: '2027-06-08T08:00:00.000Z',
+    hasAlternative: true,
+    programmeEndsAt: '2028-01-01T23:00:00.000Z',
+  },
+  {
+    allowsCancel: true,
+    allowsReschedule: true,
+    acceptsLateNotice: true,
+    cancelDeadlineHours: 24,
+    rescheduleDeadlineHours: 12,
+  },
+  START - 168 * HOUR_MS,
+);
+
+test.each([
+  [25, [undefined, undefined, 'cancel_instead']],
+  [24, ['deadline_passed', undefined, undefined]],
+  [12, ['deadline_passed', 'deadline_passed', undefined]],
+  [0, ['deadline_passed', 'deadline_passed', 'deadline_passed']],
+])('%s hours before the start, stored actions refuse cancelling, moving and excusing with %j', (hours, reasons) => {
+  const { cancel, reschedule, excuse } = actionsAt(actionsAWeekAhead, START - hours * HOUR_MS);
+  expect([cancel, reschedule, excuse].map(({ allowed, reason }) => [allowed, reason])).toEqual(
+    reasons.map((reason) => [!reason, reason]),
+  );
+});
+
+test("a newer server's refusal stays, with its words", () => {
+  const reschedule = {
+    ...actionsAWeekAhead.reschedule,
+    allowed: false,
+    reason: 'too_often',
+    message: 'Twice a month.',
+  };
+  for (const now of [START - 100 * HOUR_MS, START]) {
+    expect(actionsAt({ ...actionsAWeekAhead, reschedule }, now).reschedule).toEqual(reschedule);
+  }
+});
+
+test('what was last seen is the appointment with all later changes undone', () => {
+  const history = [
+    { version: 2, before: { title: 'A' } },
+    { version: 3, before: { title: 'B', trainerName: 'Mara' } },
+  ];
+  const lastSeen = (...seenVersions) => asLastSeen({ title: 'C', trainerName: 'Jörg', history, seenVersions });
+  expect([lastSeen(), lastSeen(2), lastSeen(2, 3)]).toMatchObject([
+    { title: 'A', trainerName: 'Mara' },
+    { title: 'B', trainerName: 'Mara' },
+    { title: 'C', trainerName: 'Jörg' },
+  ]);
 });

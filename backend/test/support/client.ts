@@ -115,6 +115,10 @@ export async function newBooking(server, first, rules = {}, slotFields = {}) {
   await facility.write(list);
   const participant = await newParticipant(server, [facility, 'P']);
   const { id } = await facility.appointment('A');
+  const takeSlot =
+    (action) =>
+    async (ref, fields = {}) =>
+      participant.post(`/appointments/${id}/${action}`, { slotId: (await facility.slot(ref)).id, ...fields });
   return {
     facility,
     participant,
@@ -126,10 +130,26 @@ export async function newBooking(server, first, rules = {}, slotFields = {}) {
       const refs = new Map((await facility.all('slots')).map((stored) => [stored.id, stored.ref]));
       return slots.map((offer) => refs.get(offer.id));
     },
-    move: async (ref, fields = {}) =>
-      participant.post(`/appointments/${id}/reschedule`, { slotId: (await facility.slot(ref)).id, ...fields }),
+    move: takeSlot('reschedule'),
+    rebook: takeSlot('rebook'),
+    excuse: (body = {}) => participant.post(`/appointments/${id}/excuse`, body),
+    withdraw: (query = {}) => participant.delete(`/appointments/${id}/excuse?${new URLSearchParams(query)}`),
     cancel: (body = {}) => participant.post(`/appointments/${id}/cancel`, body),
     booked: async () => (await facility.all('slots')).map(({ booked }) => booked),
+  };
+}
+
+/** Keeps a copy of an account's appointments by cursor, as the app does. Each call gives the reply and the copy. */
+export function followList(participant) {
+  let cursor;
+  const held = new Map();
+  return async () => {
+    const reply = await ok(participant.get(`/appointments?${new URLSearchParams(cursor && { cursor })}`));
+    cursor = reply.cursor;
+    if (reply.complete) held.clear();
+    for (const id of reply.gone) held.delete(id);
+    for (const appointment of reply.appointments) held.set(appointment.id, appointment);
+    return { ...reply, held: Object.fromEntries(held) };
   };
 }
 
