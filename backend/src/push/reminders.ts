@@ -1,6 +1,6 @@
 import { REMINDER_HOURS } from '@rehab-sport/contract';
 import { sql } from 'kysely';
-import { anyOf, type Db, iso } from '../db/tables';
+import { type Db, iso } from '../db/tables';
 import type { Services } from '../services';
 
 /** Whether the appointment `a` is one to remind of. */
@@ -32,23 +32,23 @@ export async function queueReminders({ db, now }: Services) {
         where reminder.starts_at <> excluded.starts_at
       returning *
     ), told as (
-      select device.session_id, array[noted.appointment_id] as subject_ids, noted.starts_at
+      select device.session_id, noted.appointment_id, noted.starts_at
       from noted join device_token device using (account_id)
     ), overtaken as (
       delete from push using told
-      where (push.session_id, push.kind, push.subject_ids) = (told.session_id, 'reminder', told.subject_ids)
+      where (push.session_id, push.kind, push.subject_id) = (told.session_id, 'reminder', told.appointment_id)
     ), queued as (
-      insert into push (session_id, kind, subject_ids, starts_at, due_at, expires_at)
-      select session_id, 'reminder', subject_ids, starts_at, ${at}, starts_at from told
+      insert into push (session_id, kind, subject_id, starts_at, due_at, expires_at)
+      select session_id, 'reminder', appointment_id, starts_at, ${at}, starts_at from told
     )
     select publish('outbox', 'push.queued', null) from noted limit 1`.execute(db);
 }
 
 /** For a reminder that was dropped unsent: should the appointment stand again, she gets a new one. */
-export async function forgetReminder(db: Db, accountId: string, appointmentIds: string[], startsAt: string) {
+export async function forgetReminder(db: Db, accountId: string, appointmentId: string, startsAt: string) {
   await db
     .deleteFrom('reminder')
-    .where('appointmentId', '=', anyOf(appointmentIds))
+    .where('appointmentId', '=', appointmentId)
     .where('accountId', '=', accountId)
     .where('startsAt', '=', startsAt)
     .execute();

@@ -19,33 +19,32 @@ create or replace view push_audience as
   join device_token d on d.account_id = l.account_id;
 
 -- One push of a kind for a device, however much one transaction has to tell it.
-create or replace function queue_push(session uuid, push_kind text, subjects uuid[], at timestamptz)
+create or replace function queue_push(session uuid, push_kind text, subject uuid, at timestamptz)
 returns void language plpgsql as $$
 begin
-  insert into push (session_id, kind, subject_ids, written_in, due_at, expires_at)
-    values (session, push_kind, subjects, pg_current_xact_id(), at, at + interval '24 hours')
-    on conflict (session_id, kind, written_in) do update set subject_ids = push.subject_ids || excluded.subject_ids;
-  perform publish('outbox', 'push.queued', null);
+  insert into push (session_id, kind, subject_id, written_in, due_at, expires_at)
+    values (session, push_kind, subject, pg_current_xact_id(), at, at + interval '24 hours')
+    on conflict (session_id, kind, written_in) do nothing;
+  if found then
+    perform publish('outbox', 'push.queued', null);
+  end if;
 end $$;
 
-create or replace function push_changes() returns trigger
+create or replace function push_change() returns trigger
 language plpgsql security definer set search_path from current as $$
 begin
-  perform queue_push(hearer.session_id, 'change', array_agg(added.appointment_id), max(added.changed_at))
-    from added
-    join push_audience hearer on hearer.participant_id = added.participant_id and hearer.changes
-    where added.matters_until is not null
-    group by hearer.session_id;
+  perform queue_push(hearer.session_id, 'change', new.appointment_id, new.changed_at)
+    from push_audience hearer where hearer.participant_id = new.participant_id and hearer.changes;
   return null;
 end $$;
-create or replace trigger push after insert on appointment_change referencing new table as added
-  for each statement execute function push_changes();
+create or replace trigger push after insert on appointment_change for each row
+  when (new.matters_until is not null) execute function push_change();
 
 -- Erasure leaves no history, yet her coming appointments no longer take place. The push names only the ended link.
 create or replace function push_erasure() returns trigger
 language plpgsql security definer set search_path from current as $$
 begin
-  perform queue_push(hearer.session_id, 'change', array[hearer.link_id], write_time())
+  perform queue_push(hearer.session_id, 'change', hearer.link_id, write_time())
     from push_audience hearer
     where hearer.participant_id = old.id and hearer.changes and exists (
       select from appointment a
@@ -58,15 +57,14 @@ create or replace trigger push before delete on participant for each row execute
 create or replace function push_messages() returns trigger
 language plpgsql security definer set search_path from current as $$
 begin
-  perform queue_push(session_id, 'message', array_agg(id), max(sent_at))
+  perform queue_push(session_id, 'message', id, sent_at)
     from (
       select hearer.session_id, added.id, added.sent_at
       from added join push_audience hearer using (participant_id) where hearer.messages
       union
       select hearer.session_id, added.id, added.sent_at
       from added join push_audience hearer using (facility_id) where hearer.messages and added.participant_id is null
-    ) heard
-    group by session_id;
+    ) heard;
   return null;
 end $$;
 create or replace trigger push after insert on message referencing new table as added

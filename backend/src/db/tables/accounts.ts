@@ -43,6 +43,6 @@ export interface AccountTables {
   };
   reminder: { accountId: string; appointmentId: string; startsAt: string };
   mail: OutboxRow & { accountId: string; purpose: MailPurpose; language: Language; spent: Generated<boolean> };
-  push: OutboxRow & { sessionId: string; kind: PushTarget['kind']; subjectIds: string[]; startsAt: string | null };
+  push: OutboxRow & { sessionId: string; kind: PushTarget['kind']; subjectId: string; startsAt: string | null };
   throttle: { key: string; attempts: Date[]; expiresAt: string };
 }
