@@ -204,6 +204,31 @@ test('only qualifying slots are offered, and only those can be taken', async () 
   expect(reply.code).toBe('slot_unavailable');
 });
 
+test('a slot that clashes with nothing qualifies whichever appointment moves, as the list assumes', async () => {
+  const { facility } = await newBooking(server, TUESDAY);
+  const starts = [-200, -3, 2, 30, 170, 171, 400, 3000].map((hours) => START + hours * HOUR);
+  await facility.write({
+    slots: starts.flatMap((start, n) => [
+      slot(`held ${n}`, start),
+      slot(`free ${n}`, start + 5 * HOUR, { title: `${n}` }),
+    ]),
+    appointments: starts.map((_start, n) => ({
+      ref: `A${n}`,
+      programmeRef: 'V',
+      slotRef: `held ${n}`,
+      status: ['confirmed', 'cancelled', 'rescheduled'][n % 3],
+    })),
+  });
+  const at = `'${iso(START)}'`;
+  const pairs = await server.query(`
+    select a.ref, for_all.ref as slot,
+      for_all.id in (select id from qualifying_slots(a.id, a.programme_id, held_slot(a), ${at})) as qualifies
+    from appointment a, qualifying_slots(null, a.programme_id, null, ${at}) for_all
+    where a.facility_id = '${facility.id}'`);
+  expect(pairs.length).toBeGreaterThan(50);
+  expect(pairs.filter(({ qualifies }) => !qualifies)).toEqual([]);
+});
+
 test('the list takes from <= start < to, by start', async () => {
   const { facility, participant } = await newBooking(server, TUESDAY);
   await facility.write({

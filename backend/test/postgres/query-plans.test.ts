@@ -13,7 +13,18 @@ import { Hub } from '../../src/events/hub';
 import { DAY, HOUR, iso, newFacility, programme, slot } from '../support/client';
 import { deploy } from '../support/deployment';
 
-const GROWING = ['appointment', 'slot', 'programme', 'participant', 'link', 'session', 'account', 'message'];
+const GROWING = [
+  'appointment',
+  'appointment_change',
+  'appointment_seen',
+  'slot',
+  'programme',
+  'participant',
+  'link',
+  'session',
+  'account',
+  'message',
+];
 const REPORT_PLANS = ['log_min_duration=0', 'log_nested_statements=on', 'log_level=notice', 'log_format=json'];
 
 const stepsOf = (plan) => [plan, ...(plan.Plans ?? []).flatMap(stepsOf)];
@@ -49,6 +60,7 @@ test("an account's requests reach every growing table through an index condition
   await db.destroy();
   const accounts = await seed(adminUrl, { facilities: 200, participants: 50, sessions: 10 });
   expect(await runSql(url, 'select count(*)::int from appointment')).toEqual([{ count: 100_000 }]);
+  await runSql(url, 'update facility set allows_rebooking = true');
 
   const steps = [];
   const { app, tokens } = await explainedApp(adminUrl, steps);
@@ -57,16 +69,23 @@ test("an account's requests reach every growing table through an index condition
     async function call(method, path, body?) {
       const headers = { authorization: `Bearer ${tokens.issue(sessionId, Date.now() + DAY)}` };
       const reply = await app.inject({ method, url: `/api${path}`, headers, body });
-      expect(reply.statusCode, reply.body).toBe(200);
-      return reply.json();
+      expect(reply.statusCode, reply.body).toBeLessThan(300);
+      return reply.body && reply.json();
     }
-    for (const path of ['/account', '/links', '/programmes', '/messages', '/appointments']) await call('GET', path);
+    for (const path of ['/account', '/links', '/programmes', '/messages']) await call('GET', path);
+    const { cursor } = await call('GET', '/appointments');
     const { appointments } = await call('GET', `/appointments?from=${iso(Date.now() + 2 * DAY)}`);
-    const one = `/appointments/${appointments[0].id}`;
+    const { id, slotId } = appointments.find(({ actions }) => actions.cancel.allowed);
+    const one = `/appointments/${id}`;
     await call('GET', one);
     const { slots } = await call('GET', `${one}/slots`);
     await call('POST', `${one}/reschedule`, { slotId: slots.findLast(({ freePlaces }) => freePlaces > 0).id });
     await call('POST', `${one}/cancel`);
+    await call('POST', `${one}/rebook`, { slotId });
+    await call('POST', '/appointments/seen', { seen: [{ id, version: 2 }] });
+    expect((await call('GET', `/appointments?${new URLSearchParams({ cursor })}`)).appointments).toMatchObject([
+      { id },
+    ]);
   }
 
   const scans = steps.filter((step) => GROWING.includes(step['Relation Name']) && /Scan/.test(step['Node Type']));

@@ -1,5 +1,18 @@
-import { afterAll, afterEach, beforeAll, expect, inject, test } from 'vitest';
-import { DAY, HOUR, ok, openSocket, slot, times } from '../support/client';
+import pg from 'pg';
+import { afterAll, afterEach, beforeAll, expect, inject, onTestFinished, test } from 'vitest';
+import {
+  caller,
+  DAY,
+  details,
+  followList,
+  HOUR,
+  newFacility,
+  ok,
+  openSocket,
+  programme,
+  slot,
+  times,
+} from '../support/client';
 import { deploy, NEXT_WEEK, range } from '../support/deployment';
 
 let site;
@@ -51,6 +64,79 @@ test('of two appointments of one participant that go for the same slot, one gets
     const replies = await Promise.all((await person.appointments()).map(({ id }) => person.move('S2', id)));
     expect(outcomes(replies)).toEqual([200, 'slot_unavailable']);
   }
+});
+
+const rebook = (person, id, slotId, version?) => person.post(`/appointments/${id}/rebook`, { slotId, version });
+
+test('of 60 who race for 5 places by moving or by a replacement, exactly 5 win', async () => {
+  const { facility, people, slotIds } = await site.populate(
+    60,
+    [slot('home', NEXT_WEEK - DAY, { capacity: 60 }), ...slots(1, 5)],
+    () => 'home',
+  );
+  await ok(facility.patch('/facility', { allowsRebooking: true }));
+  await Promise.all(people.filter((_person, n) => n % 3).map(({ cancel }) => ok(cancel())));
+  const replies = await Promise.all(
+    people.map((person, n) => (n % 3 ? rebook(person, person.id, slotIds.S0) : person.move('S0'))),
+  );
+  expect(outcomes(replies)).toEqual([...Array(5).fill(200), ...Array(55).fill('slot_unavailable')]);
+  expect((await facility.slot('S0')).booked).toBe(5);
+});
+
+test('of two replacements for the last unit, sent to two processes, one is booked', async () => {
+  const { facility, people, slotIds } = await site.populate(20, slots(4, 100), () => 'S0');
+  await ok(facility.patch('/facility', { allowsRebooking: true }));
+  await facility.write({
+    programmes: range(20).map((n) => ({ ref: `V${n}`, unitsApproved: 1 })),
+    slots: [{ ref: 'S0', cancelled: true }],
+    appointments: range(20).map((n) => ({ ref: `B${n}`, programmeRef: `V${n}`, slotRef: 'S1', status: 'cancelled' })),
+  });
+  for (const { token, appointments } of people) {
+    const replies = await Promise.all(
+      (await appointments()).map(({ id }, n) => rebook(caller(site.on(n).url, token), id, slotIds[`S${n + 2}`])),
+    );
+    expect(outcomes(replies)).toEqual([200, 'no_units_left']);
+  }
+});
+
+test('each request acts once, though it and all earlier ones arrive again at both processes', async () => {
+  const { facility, people, slotIds } = await site.populate(1, slots(2, 1), () => 'S0');
+  await ok(facility.patch('/facility', { allowsRebooking: true, acceptsLateNotice: true }));
+  await facility.edit('slots', 'S1', times(Date.now() + 5 * HOUR));
+  const [{ id, token, appointments }] = people;
+  const requests = [
+    (app) => app.post(`/appointments/${id}/cancel`, { version: 1 }),
+    (app) => rebook(app, id, slotIds.S0, 2),
+    (app) => app.post(`/appointments/${id}/reschedule`, { slotId: slotIds.S1, version: 3 }),
+    (app) => app.post(`/appointments/${id}/excuse`, { version: 4 }),
+    (app) => app.delete(`/appointments/${id}/excuse?version=5`),
+  ];
+  for (const sent of [1, 2, 3, 4, 5, 5]) {
+    await Promise.all(
+      requests.slice(0, sent).flatMap((send) => [0, 1].map((n) => send(caller(site.on(n).url, token)))),
+    );
+  }
+  const kinds = ['cancelled', 'rebooked', 'rescheduled', 'excused', 'excuse_withdrawn'].map((kind) => ({ kind }));
+  expect(await facility.all('changes')).toMatchObject(kinds);
+  expect(await appointments()).toMatchObject([{ slotId: slotIds.S1, excused: false, version: 6, history: kinds }]);
+});
+
+test('a cursor misses no write that began before it and commits after a later one', async () => {
+  const { facility, people } = await site.populate(1, slots(2, 1), () => 'S0');
+  const other = await newFacility(site.on(0).url);
+  await other.write({ programmes: [programme('V', 'P')] });
+  await ok(people[0].post('/links', { code: (await other.issueCode('P')).code }));
+  const fetchNews = followList(people[0]);
+  await fetchNews();
+
+  const slow = new pg.Client(site.database.url);
+  await slow.connect();
+  onTestFinished(() => slow.end());
+  await slow.query(`begin; update appointment set title = 'Slow', version = 2 where facility_id = '${facility.id}'`);
+  await other.write({ appointments: [{ ref: 'B', programmeRef: 'V', ...details(NEXT_WEEK), title: 'Quick' }] });
+  expect(await fetchNews()).toMatchObject({ complete: false, appointments: [{ title: 'Quick' }] });
+  await slow.query('commit');
+  expect(await fetchNews()).toMatchObject({ complete: false, appointments: [{ title: 'Slow' }] });
 });
 
 test('imports during moves undo none, and a reader of the change feed misses none', async () => {

@@ -34,7 +34,7 @@ create or replace function booking_terms(at timestamptz, only_id uuid default nu
   lateral (select programme_end(pr) > at as running) validity,
   -- A slot that clashes with nothing is an alternative for all of a programme's appointments, which saves their searches.
   -- This assumes that no rule depends on which appointment moves, apart from its own time and slot, which clash here.
-  -- A rule such as "within the same week" would break it. The booking model's test compares it with the full search.
+  -- A rule such as "within the same week" would break it, and its test in booking-rules.test.ts.
   lateral (select running and has_alternative(null, pr.id, null, at) as has_slot_for_all offset 0) shortcut
 $$;
 
