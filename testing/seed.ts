@@ -13,13 +13,13 @@ export interface SeedSize {
   /** For each facility, in classes of ten. */
   participants: number;
   /** For each participant: two a week, under prescriptions of 50. Half of them lie ahead, but at most 26. */
-  sessions: number;
+  appointments: number;
 }
 
 const UNITS = 50;
 
 // Ids are hashes of names, so that rows can refer to each other without a join, and are scattered as random ones are.
-const script = ({ facilities, participants, sessions }: SeedSize) => `
+const script = ({ facilities, participants, appointments }: SeedSize) => `
   set session_replication_role = replica;
   create function pg_temp.id(name text) returns uuid language sql immutable
     return overlay(overlay(md5(name) placing '4' from 13) placing '8' from 17)::uuid;
@@ -30,10 +30,10 @@ const script = ({ facilities, participants, sessions }: SeedSize) => `
       pg_temp.id(f || 'account' || n) as account, pg_temp.id(f || 'session' || n) as session
     from place, generate_series(0, ${participants - 1}) n;
   create temp table lesson as
-    select f, class, k, (${sessions - 1} - k) / ${UNITS} as age, pg_temp.id(f || 'slot' || class || '-' || k) as slot,
-      date_trunc('week', now()) + interval '1 day' * ((k / 2 - ${Math.floor((sessions - Math.min(sessions, UNITS) / 2) / 2)}) * 7 + k % 2 * 3 + class % 2)
+    select f, class, k, (${appointments - 1} - k) / ${UNITS} as age, pg_temp.id(f || 'slot' || class || '-' || k) as slot,
+      date_trunc('week', now()) + interval '1 day' * ((k / 2 - ${Math.floor((appointments - Math.min(appointments, UNITS) / 2) / 2)}) * 7 + k % 2 * 3 + class % 2)
         + interval '1 hour' * (7 + class % 12) as starts_at
-    from place, generate_series(0, ${Math.ceil(participants / 10) - 1}) class, generate_series(0, ${sessions - 1}) k;
+    from place, generate_series(0, ${Math.ceil(participants / 10) - 1}) class, generate_series(0, ${appointments - 1}) k;
   -- Of 25 appointments, the facility has moved two and given one a new trainer, and the participant has cancelled one.
   create temp view booking as
     select *, pg_temp.id(participant || 'appointment' || k) as id, least(starts_at - interval '5 days', now()) as changed_at,

@@ -122,7 +122,7 @@ export async function readAppointment(tx: Db, id: string, now: number): Promise<
 /** The reply as JSON text: there may be thousands of slots, and nothing here needs to look at them. */
 export async function listSlots({ db, now }: Services, sessionId: string, appointmentId: string) {
   const { rows } = await sql<{ slots: string | null }>`
-    select list_slots(${sessionId}, ${iso(now())}, ${appointmentId}) as slots`.execute(db);
+    select list_slots(enter_as_participant(${sessionId}), ${iso(now())}, ${appointmentId}) as slots`.execute(db);
   if (!rows[0]?.slots) throw notFound('appointment');
   return `{"slots":${rows[0].slots}}`;
 }

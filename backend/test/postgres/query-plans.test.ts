@@ -58,7 +58,7 @@ test("an account's requests reach every growing table through an index condition
   const db = createQueryBuilder(new pg.Pool({ connectionString: url }));
   await migrate(db);
   await db.destroy();
-  const accounts = await seed(adminUrl, { facilities: 200, participants: 50, sessions: 10 });
+  const accounts = await seed(adminUrl, { facilities: 200, participants: 50, appointments: 10 });
   expect(await runSql(url, 'select count(*)::int from appointment')).toEqual([{ count: 100_000 }]);
   await runSql(url, 'update facility set allows_rebooking = true');
 

@@ -83,4 +83,4 @@ insert into appointment_seen (link_id, appointment_id, version)
   join link l using (participant_id)
   where a.changed_by = 'participant' or (a.moved_by is not null and a.status in ('attended', 'missed'));
 
-drop function shown_appointments, list_appointments;
+drop function shown_appointments, list_appointments, list_slots;

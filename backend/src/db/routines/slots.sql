@@ -72,9 +72,8 @@ end $$;
 
 -- Null if the appointment is not this account's. Empty where no slot could be taken, since an app that does not know
 -- the facility's setting would offer them.
-create or replace function list_slots(session_id uuid, at timestamptz, appointment_id uuid) returns text language plpgsql as $$
-declare
-  account uuid := enter_as_participant(session_id);
+create or replace function list_slots(account uuid, at timestamptz, appointment_id uuid) returns text
+language plpgsql stable as $$
 begin
   return (
     select (
