@@ -71,19 +71,18 @@ test('day shows who comes, who does not and why, and the free places', async () 
   expect((await run('day')).out).toBe(`Wednesday, 02.06.2027
 
 09:00-09:45  Rückentraining, Mara, Halle 2
-  Mi has 3 of 8 places free (2 booked elsewhere)
-  Coming (2): 01, 05
-  Excused (1): 02 (time clash)
-  Cancelled (1): 03 (illness)
-  Cancelled by you (1): 04
-  Note: Attest fehlt
+Mi has 3 of 8 places free (2 booked elsewhere)
+  01  Mi01  comes
+  05  Mi05  comes
+  02  Mi02  excused (time clash)
+  03  Mi03  cancelled (illness)
+  04  Mi04  cancelled by you: Attest fehlt
 
 12:00-12:45  Rückentraining, Mara, Halle 2
-  0077 is a single appointment
-  Coming (1): 05
+  05  0077  comes
 
 23:30-00:15  Wasser, Jörg, Bad
-  Bad has 0 of 0 places free
+Bad has 0 of 0 places free
 `);
   expect(await json('day', '3.6.27')).toMatchObject({
     date: '2027-06-03',

@@ -10,26 +10,27 @@ import { readDate } from '../sheets/times';
 /** A slot with its appointments, or one appointment at a time of its own. */
 type Entry = (ListedSlot & { appointments: ListedAppointment[] }) | ListedAppointment;
 
-const HEADINGS = ['Coming', 'Attended', 'Missed', 'Excused', 'Cancelled', 'Cancelled by you'] as const;
+const byNumber = new Intl.Collator('de', { numeric: true }).compare;
 
-function headingOf({ status, excused, changedBy }: ListedAppointment): (typeof HEADINGS)[number] {
-  if (isOpen(status)) return excused ? 'Excused' : 'Coming';
-  if (status === 'cancelled') return changedBy === 'participant' ? 'Cancelled' : 'Cancelled by you';
-  return status === 'attended' ? 'Attended' : 'Missed';
+const comes = ({ status, excused }: ListedAppointment) => status === 'attended' || (isOpen(status) && !excused);
+
+function standing({ status, excused, excuseReason, changedBy, cancelReason, cancelNote }: ListedAppointment) {
+  if (status === 'cancelled') {
+    const why = changedBy === 'participant' ? showReason(cancelReason) : ' by you';
+    return `cancelled${why}${cancelNote ? `: ${cancelNote}` : ''}`;
+  }
+  const excuse = excused ? `excused${showReason(excuseReason)}` : undefined;
+  if (isOpen(status)) return excuse ?? 'comes';
+  return status === 'missed' && excuse ? `missed, ${excuse}` : status;
 }
 
-function withWhy({ participantRef, status, excused, excuseReason, cancelReason }: ListedAppointment) {
-  if (status === 'attended') return participantRef;
-  return `${participantRef}${status === 'missed' && excused ? ' excused' : ''}${showReason(cancelReason ?? excuseReason)}`;
-}
-
+/** Those who come stand first. Each has the name of her appointment, which `move` and `cancel` ask for. */
 function people(appointments: ListedAppointment[]) {
-  return HEADINGS.flatMap((heading) => {
-    const group = appointments
-      .filter((appointment) => headingOf(appointment) === heading)
-      .sort((a, b) => a.participantRef.localeCompare(b.participantRef, 'de', { numeric: true }));
-    return group.length > 0 ? `${heading} (${group.length}): ${group.map(withWhy).join(', ')}` : [];
-  });
+  const padded = (field: 'participantRef' | 'ref', one: ListedAppointment) =>
+    one[field].padEnd(Math.max(...appointments.map((other) => other[field].length)));
+  return appointments
+    .toSorted((a, b) => Number(comes(b)) - Number(comes(a)) || byNumber(a.participantRef, b.participantRef))
+    .map((one) => `  ${padded('participantRef', one)}  ${padded('ref', one)}  ${standing(one)}`);
 }
 
 function places({ cancelled, capacity, booked, bookedElsewhere }: ListedSlot) {
@@ -39,21 +40,11 @@ function places({ cancelled, capacity, booked, bookedElsewhere }: ListedSlot) {
   return `has ${capacity - booked} of ${capacity} places free${elsewhere}`;
 }
 
-function describe(entry: Entry) {
-  const isSlot = 'appointments' in entry;
-  const appointments = isSlot ? entry.appointments : [entry];
-  const notes = new Set(appointments.flatMap(({ cancelNote }) => (cancelNote ? `Note: ${cancelNote}` : [])));
-  const lines = [
-    `${entry.ref} ${isSlot ? places(entry) : 'is a single appointment'}`,
-    ...people(appointments),
-    ...notes,
-  ];
-  return [
-    '',
-    `${showClock(entry.startsAt)}-${showClock(entry.endsAt)}  ${showDetails(entry)}`,
-    ...lines.map((line) => `  ${line}`),
-  ];
-}
+const describe = (entry: Entry) => [
+  '',
+  `${showClock(entry.startsAt)}-${showClock(entry.endsAt)}  ${showDetails(entry)}`,
+  ...('appointments' in entry ? [`${entry.ref} ${places(entry)}`, ...people(entry.appointments)] : people([entry])),
+];
 
 export function addDayCommand(facility: Command) {
   const day = facility
