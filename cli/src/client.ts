@@ -7,7 +7,7 @@ import type {
   RecordKind,
 } from '@rehab-sport/contract/schemas';
 import { Failure } from './failure';
-import { brokenOff, foreignReply } from './no-answer';
+import { brokenOff, foreignReply, unsure } from './no-answer';
 
 const DEFAULT_URL = 'http://127.0.0.1:8001';
 
@@ -56,7 +56,9 @@ export async function call<Reply>(
 
   const { code, message, problems } = (reply ?? {}) as Partial<ErrorReply>;
   if (typeof code !== 'string' || typeof message !== 'string') throw foreignReply(attempt, status);
-  throw new Failure(status >= 500 ? 'unreachable' : code, status === 401 ? `REHAB_KEY: ${message}` : message, problems);
+  if (code === 'facility_busy') throw new Failure('unreachable', message);
+  if (status >= 500) throw unsure(attempt, message);
+  throw new Failure(code, status === 401 ? `REHAB_KEY: ${message}` : message, problems);
 }
 
 /** The server's clock decides what has started, not that of the desk's computer. */

@@ -19,7 +19,7 @@ const AFTER_CONNECTING = new Set([
   'UND_ERR_RES_CONTENT_LENGTH_MISMATCH',
 ]);
 
-const unsure = ({ ifUnsure }: Attempt, known: string) =>
+export const unsure = ({ ifUnsure }: Attempt, known: string) =>
   new Failure(
     'unreachable',
     ifUnsure ? `${known} The server may have stored it all the same: all of it, or nothing. ${ifUnsure}` : known,
