@@ -1,5 +1,6 @@
 import { inGermany, type Language } from '@rehab-sport/contract';
 import type { CodeBatch } from '@rehab-sport/contract/schemas';
+import { existsSync } from 'node:fs';
 import { rm, writeFile } from 'node:fs/promises';
 import { call, serverNow } from './client';
 import { Failure } from './failure';
@@ -8,13 +9,18 @@ import { tableFile } from './sheets/write-table';
 
 const HEADER = { de: ['Teilnehmer', 'Code', 'App'], en: ['Participant', 'Code', 'App'] };
 
+function freeName(number = 1): string {
+  const name = `app-codes-${number}.csv`;
+  return existsSync(name) ? freeName(number + 1) : name;
+}
+
 /** Issues a code to everyone who needs one, into a file for a mail merge. Without any, it leaves no file. */
 export async function issueCodesToFile({ out, language }: { out?: string; language: Language }) {
   const now = inGermany(await serverNow());
-  const file = out ?? `app-codes-${now.toFormat('yyyyMMdd-HHmmss')}.csv`;
+  const file = out ?? freeName();
   const startAgain =
     'Codes cannot be shown again. Revoke any new ones with ' +
-    `\`codes revoke --unused-since ${now.startOf('second').toISO({ suppressMilliseconds: true })}\`, then issue them anew.`;
+    `\`codes revoke --unused-since ${now.toISO()}\`, then issue them anew.`;
 
   async function write(content: string | Buffer, flag: string, advice: string) {
     await writeFile(file, content, { flag, mode: 0o600 }).catch(({ code }: NodeJS.ErrnoException) => {

@@ -84,7 +84,7 @@ describe('codes', () => {
   });
 
   test('none is made unless its file can be written, and a lost file can be replaced', async () => {
-    await addMembers('001', '002');
+    await addMembers('001', '002', '003');
     await facility.issueCode('001');
     server.now += HOUR;
     const issueAll = (name) => json('codes', 'issue', '--all-unlinked', '--out', join(server.dataDir, name));
@@ -93,7 +93,8 @@ describe('codes', () => {
     expect((await issueAll('nowhere/codes.csv')).code).toBe('cannot_write');
     expect(await facility.all('codes')).toHaveLength(1);
 
-    await issueAll('lost.xlsx');
+    const { codes } = await issueAll('lost.xlsx');
+    await ok((await newParticipant(server)).post('/links', { code: codes[1].code }));
     expect((await run('codes', 'revoke', '--unused-since', '01.06.2027 11:00')).out).toBe('Revoked 1 unused code.\n');
     expect((await issueAll('again.csv')).codes).toMatchObject([{ participantRef: '002' }]);
   });

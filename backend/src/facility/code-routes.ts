@@ -5,6 +5,8 @@ import {
   issueCodeBody,
   type IssuedCode,
   issuedCodeReply,
+  revokedCodesReply,
+  revokeUnusedBody,
 } from '@rehab-sport/contract/schemas';
 import { sql } from 'kysely';
 import { asFacility } from '../db/access';
@@ -82,6 +84,21 @@ export function codeRoutes(api: Api, services: Services) {
         .execute(),
     ),
   }));
+
+  api.post(
+    '/facility/codes/revoke-unused',
+    { schema: { body: revokeUnusedBody, response: { 200: revokedCodesReply } } },
+    (request) =>
+      writeAsFacility(services, request, async (tx) => {
+        const { numUpdatedRows } = await tx
+          .updateTable('appCode')
+          .set({ status: 'revoked' })
+          .where('status', '=', 'issued')
+          .where('issuedAt', '>=', request.body.issuedSince)
+          .executeTakeFirstOrThrow();
+        return { revoked: Number(numUpdatedRows) };
+      }),
+  );
 
   api.delete('/facility/codes/:id', { schema: { params: idParams, response: noContent } }, async (request, reply) => {
     await writeAsFacility(services, request, (tx) =>

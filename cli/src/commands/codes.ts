@@ -8,9 +8,6 @@ import { counted, print, showCode, showTime } from '../output';
 import { readRef } from '../sheets/cells';
 import { readTimeSpan } from '../sheets/times';
 
-const listCodes = () => call<{ codes: ListedCode[] }>('GET', '/facility/codes');
-const revokeCode = (id: string) => call('DELETE', `/facility/codes/${encodeURIComponent(id)}`);
-
 async function issueOne(command: Command, participantRef: string) {
   const issued = await call<IssuedCode>('POST', '/facility/codes', { participantRef });
   print(command, issued, [
@@ -37,10 +34,9 @@ async function issueAll(command: Command, options: { out?: string; language: Lan
   );
 }
 
-async function revokeUnused(command: Command, since: string) {
-  const unused = (await listCodes()).codes.filter(({ status, issuedAt }) => status === 'issued' && issuedAt >= since);
-  for (const { id } of unused) await revokeCode(id);
-  print(command, { revoked: unused.map(({ id }) => id) }, [`Revoked ${counted(unused.length, 'unused code')}.`]);
+async function revokeUnused(command: Command, issuedSince: string) {
+  const reply = await call<{ revoked: number }>('POST', '/facility/codes/revoke-unused', { issuedSince });
+  print(command, reply, [`Revoked ${counted(reply.revoked, 'unused code')}.`]);
 }
 
 export function addCodeCommands(facility: Command) {
@@ -51,7 +47,7 @@ export function addCodeCommands(facility: Command) {
     .description('make a code for one participant, or for all who need one')
     .argument('[participant]', "the participant's number", asOption(readRef))
     .option('--all-unlinked', 'for everyone with no link and no unused code, into a file for a mail merge')
-    .option('--out <file>', 'that file, .csv or .xlsx (default: app-codes-DATE-TIME.csv)')
+    .option('--out <file>', 'that file, .csv or .xlsx (default: a new app-codes-N.csv)')
     .addOption(new Option('--language <language>', "of that file's headers").choices(LANGUAGES).default('de'));
   issue.action((ref: string | undefined, options: { allUnlinked?: boolean; out?: string; language: Language }) => {
     if (ref === undefined && options.allUnlinked) return issueAll(issue, options);
@@ -61,7 +57,7 @@ export function addCodeCommands(facility: Command) {
 
   const list = codes.command('list').description('list the codes and their status');
   list.action(async () => {
-    const reply = await listCodes();
+    const reply = await call<{ codes: ListedCode[] }>('GET', '/facility/codes');
     const lines = reply.codes.map(
       (code) => `${code.id}  ${showTime(code.issuedAt)}  ${code.status.padEnd(8)}  ${code.participantRef}`,
     );
@@ -75,7 +71,7 @@ export function addCodeCommands(facility: Command) {
   revoke.action(async (id: string | undefined, { unusedSince }: { unusedSince?: { startsAt: string } }) => {
     if (unusedSince && !id) return revokeUnused(revoke, unusedSince.startsAt);
     if (unusedSince || !id) throw new Failure('usage', "Give either a code's id, or --unused-since.");
-    await revokeCode(id);
+    await call('DELETE', `/facility/codes/${encodeURIComponent(id)}`);
     print(revoke, { id, status: 'revoked' }, ['Revoked.']);
   });
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { CANCEL_REASONS, PARTICIPANT_CHANGE_KINDS, PROGRAMME_TYPES } from '../vocabulary';
 import { appointmentReply, slotReply } from './appointments';
 import { facilityReply } from './facility-settings';
-import { line, paragraphs, ref } from './fields';
+import { instant, line, paragraphs, ref } from './fields';
 import { programmeReply } from './replies';
 import { periodQuery } from './requests';
 
@@ -130,6 +130,8 @@ const listedCode = z.object({
   redeemedAt: z.iso.datetime().nullable(),
 });
 export type ListedCode = z.infer<typeof listedCode>;
+export const revokeUnusedBody = z.strictObject({ issuedSince: instant });
+export const revokedCodesReply = z.object({ revoked: z.int() });
 export const codesReply = z.object({ codes: z.array(listedCode) });
 
 export const messageBody = z.strictObject({
