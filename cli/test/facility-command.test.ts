@@ -73,7 +73,7 @@ describe('codes', () => {
       ['003', '004'].map((Teilnehmer) => ({
         Teilnehmer,
         Code: expect.any(String),
-        App: 'https://termine.example.org',
+        App: server.services.settings.publicUrl,
       })),
     );
     expect(statSync(file).mode & 0o077).toBe(0);

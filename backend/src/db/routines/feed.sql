@@ -35,10 +35,5 @@ begin
     publish('members:' || new.facility_id, 'slots.changed', new.facility_id);
   return null;
 end $$;
--- Also for a cancellation that the desk enters as hers.
 create or replace trigger record_participant_change after update on appointment for each row
-  when (
-    current_account() is not null
-    or (new.changed_by = 'participant' and new.status = 'cancelled' and old.status <> 'cancelled')
-  )
-  execute function record_participant_change();
+  when (is_participants_change(old, new)) execute function record_participant_change();
