@@ -1,7 +1,6 @@
-import { execFileSync } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
-import { createDatabase, postgresProgram, runSql, startCluster } from '../../../testing/postgres-cluster';
+import { runSql, startCluster } from '../../../testing/postgres-cluster';
 import { startRelay } from '../../../testing/push-relay';
 import { startServerProcess } from '../../../testing/server-process';
 import { caller, DAY, newEmail, ok, openSocket, PASSWORD, slot } from '../support/client';
@@ -136,21 +135,17 @@ test('production has no demo data or mailbox, and sends security headers', async
 
 test('a backup restores on a new cluster, with sign-ins and access rules', async () => {
   await ok(people[0].move('S2'));
-  const backup = execFileSync(postgresProgram('pg_dump'), ['--format=custom', site.database.url]);
+  const restore = site.backUp();
   const fresh = await startCluster();
   try {
     await runSql(
       fresh.adminUrl,
       'create role rehab_participant; create role rehab_facility; grant rehab_participant, rehab_facility to rehab',
     );
-    const { url, adminUrl } = await createDatabase(fresh.adminUrl);
-    await runSql(adminUrl, 'alter schema public owner to rehab');
-    execFileSync(postgresProgram('pg_restore'), ['--single-transaction', '--dbname', url], { input: backup });
-    const restored = await startServerProcess({ ...site.env, DATABASE_URL: url });
-    site.processes.push(restored);
-    const { appointments } = await ok(caller(restored.url, people[0].token).get('/appointments'));
+    const restored = caller(await restore(fresh.adminUrl), people[0].token);
+    const { appointments } = await ok(restored.get('/appointments'));
     expect(appointments).toEqual(await people[0].appointments());
-    expect((await caller(restored.url, people[0].token).post(`/appointments/${people[0].id}/cancel`)).status).toBe(200);
+    expect((await restored.post(`/appointments/${people[0].id}/cancel`)).status).toBe(200);
   } finally {
     await fresh.remove();
   }

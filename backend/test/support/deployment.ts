@@ -1,4 +1,5 @@
-import { createDatabase, runSql } from '../../../testing/postgres-cluster';
+import { execFileSync } from 'node:child_process';
+import { createDatabase, postgresProgram, runSql } from '../../../testing/postgres-cluster';
 import { startRelay } from '../../../testing/push-relay';
 import { startServerProcess } from '../../../testing/server-process';
 import { DAY, newFacility, newParticipant, programme } from './client';
@@ -58,6 +59,18 @@ export async function deploy(adminUrl, processCount) {
         }),
       );
       return { facility, list, people, slotIds };
+    },
+
+    /** Dumps the database. Each call of the result restores that into a new one, and gives a server's address on it. */
+    backUp() {
+      const dump = execFileSync(postgresProgram('pg_dump'), ['--format=custom', database.url]);
+      return async (clusterUrl = adminUrl) => {
+        const copy = await createDatabase(clusterUrl);
+        await runSql(copy.adminUrl, 'alter schema public owner to rehab');
+        execFileSync(postgresProgram('pg_restore'), ['--single-transaction', '--dbname', copy.url], { input: dump });
+        processes.push(await startServerProcess({ ...env, DATABASE_URL: copy.url }));
+        return processes.at(-1).url;
+      };
     },
 
     miscountedSlots: () =>
