@@ -1,4 +1,4 @@
-import { type AppointmentStatus, isOpen } from '@rehab-sport/contract';
+import { type AppointmentStatus, isOpen, SLOT_DETAILS } from '@rehab-sport/contract';
 import type { AppointmentRecord } from '@rehab-sport/contract/schemas';
 import type { AppointmentRow, FacilityRecord, ProgrammeRow, SlotRow } from '../../db/tables';
 import {
@@ -11,7 +11,6 @@ import {
   pick,
   RecordFault,
   required,
-  SLOT_DETAILS,
 } from './merge';
 import type { Tally } from './tally';
 

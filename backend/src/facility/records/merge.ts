@@ -1,11 +1,12 @@
 // What all three kinds of record share: which of a record's fields count, and what makes a new version.
+import { SLOT_DETAILS } from '@rehab-sport/contract';
 import type { RecordKind } from '@rehab-sport/contract/schemas';
 import { randomUUID } from 'node:crypto';
 import type { FacilityRecord } from '../../db/tables';
 import { forEachGivingWay } from './give-way';
 import type { SentRecord, Tally } from './tally';
 
-export const SLOT_DETAILS = ['startsAt', 'endsAt', 'title', 'trainerName', 'locationName', 'locationAddress'] as const;
+export { SLOT_DETAILS };
 
 export const pick = <T extends object, Key extends keyof T>(source: T, keys: readonly Key[]) =>
   Object.fromEntries(keys.map((key) => [key, source[key]])) as Pick<T, Key>;

@@ -1,8 +1,8 @@
+import { SLOT_DETAILS } from '@rehab-sport/contract';
 import { type Selectable, sql } from 'kysely';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { anyOf, type AppointmentRow, type Db, type ProgrammeRow, type Tables } from '../../db/tables';
 import { batchesOf, loadInBatches } from './give-way';
-import { SLOT_DETAILS } from './merge';
 
 /** With the places that its appointments held before the write. Only the database counts them. */
 export type CountedSlot = Selectable<Tables['slot']>;
