@@ -120,6 +120,13 @@ describe('a removed appointment', () => {
     expect(await removedFor(participant)).toEqual([]);
   });
 
+  test('is not told once the desk has entered it anew', async () => {
+    const { facility, participant, list } = await newBooking(server, TUESDAY);
+    await ok(facility.delete('/facility/programmes/V'));
+    await facility.write(list);
+    expect(await removedFor(participant)).toEqual([]);
+  });
+
   test.each([
     ['once its time is over', START],
     ['at once if it was past', TUESDAY + HOUR],

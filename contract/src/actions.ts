@@ -62,17 +62,15 @@ export function allowedActions(facts: ActionFacts, rules: FacilityRules, now: nu
   const { status, startsAt, excused } = facts;
   const start = Date.parse(startsAt);
   const deadline = (hours: number) => new Date(start - hours * HOUR_MS).toISOString();
+  const cancelBy = deadline(rules.cancelDeadlineHours);
+  const moveBy =
+    rules.rescheduleDeadlineHours === rules.cancelDeadlineHours ? cancelBy : deadline(rules.rescheduleDeadlineHours);
   const notOpen = !isOpen(status) && 'not_open';
   const noAlternative = !facts.hasAlternative && 'no_alternative';
 
   const beforeAnyDeadline = {
-    cancel: decide(deadline(rules.cancelDeadlineHours), notOpen, !rules.allowsCancel && 'cancel_not_offered'),
-    reschedule: decide(
-      deadline(rules.rescheduleDeadlineHours),
-      notOpen,
-      !rules.allowsReschedule && 'reschedule_not_offered',
-      noAlternative,
-    ),
+    cancel: decide(cancelBy, notOpen, !rules.allowsCancel && 'cancel_not_offered'),
+    reschedule: decide(moveBy, notOpen, !rules.allowsReschedule && 'reschedule_not_offered', noAlternative),
     rebook: decide(
       facts.programmeEndsAt,
       status !== 'cancelled' && 'not_cancelled',

@@ -67,6 +67,28 @@ begin
   );
 end $$;
 
+-- Those that have not ended. Not one that the desk had twice, or has entered anew: to hear that it is gone would
+-- keep the participant at home.
+create or replace function removed_appointments(at timestamptz) returns table (id uuid, shown jsonb)
+language sql stable as $$
+  select c.appointment_id, c.before || jsonb_build_object(
+    'id', c.appointment_id, 'facilityId', c.facility_id, 'version', c.version,
+    'participantRef', (select ref from participant where id = c.participant_id)
+  )
+  from appointment_change c
+  where c.kind = 'removed' and c.before <> '{}' and (c.before ->> 'endsAt')::timestamptz > at
+    and not is_still_booked(c.participant_id, (c.before ->> 'startsAt')::timestamptz, c.before ->> 'title')
+$$;
+
+create or replace function is_still_booked(participant uuid, start timestamptz, its_title text) returns boolean
+language plpgsql stable as $$
+begin
+  return exists (
+    select from appointment
+    where participant_id = participant and starts_at = start and title = its_title and is_open(status)
+  );
+end $$;
+
 -- Actions also change without a write to their appointment, as units and places are used up or come free.
 create or replace function changed_appointments(
   last_read pg_snapshot, at timestamptz, units_changed boolean, offers_changed boolean
@@ -108,15 +130,9 @@ begin
   into programmes
   from (select * from booking_terms(at) order by id) t;
 
-  select coalesce(array_agg(appointment_id), '{}') as ids, coalesce(jsonb_agg(
-    before || jsonb_build_object(
-      'id', appointment_id, 'facilityId', facility_id, 'version', version,
-      'participantRef', (select ref from participant where id = participant_id)
-    ) order by before ->> 'startsAt', appointment_id
-  ), '[]') as shown
+  select coalesce(array_agg(id), '{}') as ids, coalesce(jsonb_agg(shown order by shown ->> 'startsAt', id), '[]') as shown
   into removed
-  from appointment_change
-  where kind = 'removed' and before <> '{}' and (before ->> 'endsAt')::timestamptz > at;
+  from removed_appointments(at);
 
   -- What has left a period cannot be told from what never was in it, so a period is always answered whole.
   if period_from is not null or period_to is not null then
