@@ -11,15 +11,18 @@ export interface RemarkProps {
   colour?: Colour;
 }
 
-/** A short remark behind a small icon, which gives way when the text is large. */
-export function Remark({ icon, text, colour = 'ink' }: RemarkProps) {
+/** A short remark behind a small icon, which gives way when the text is large. Children go under its text. */
+export function Remark({ icon, text, colour = 'ink', children }: PropsWithChildren<RemarkProps>) {
   const { cramped } = useLayout();
   return (
     <View style={styles.remark}>
       {!cramped && <Icon name={icon} colour={colour} scale="small" />}
-      <Text variant="strong" colour={colour}>
-        {text}
-      </Text>
+      <View style={styles.remarkWords}>
+        <Text variant="strong" colour={colour}>
+          {text}
+        </Text>
+        {children}
+      </View>
     </View>
   );
 }
@@ -43,6 +46,7 @@ export function Fact({ icon, title, text, plain, children }: FactProps) {
 
 const styles = StyleSheet.create({
   remark: { flexDirection: 'row', alignItems: 'center', gap: space.snug },
+  remarkWords: { flexShrink: 1 },
   fact: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
   plain: { alignItems: 'flex-start' },
   words: { flex: 1 },

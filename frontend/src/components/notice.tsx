@@ -49,10 +49,10 @@ function Frame({ fill, onClose, action, children }: PropsWithChildren<Closable &
   );
 }
 
-type NoticeProps = PropsWithChildren<Closable & { tone: Tone; title?: string; text: string }>;
+type NoticeProps = Closable & { tone: Tone; title?: string; text: string };
 
-/** Screen readers announce it when it appears. It has no timer: some read slowly. Children stand at its end. */
-export function Notice({ tone, title, text, children, ...closable }: NoticeProps) {
+/** Screen readers announce it when it appears. It has no timer: some read slowly. */
+export function Notice({ tone, title, text, ...closable }: NoticeProps) {
   const { fill, icon } = toneColours[tone];
   const { cramped } = useLayout();
   useAnnouncement(joined([title, text], '. '));
@@ -64,7 +64,6 @@ export function Notice({ tone, title, text, children, ...closable }: NoticeProps
           {title ? <Text variant="cardTitle">{title}</Text> : null}
           <Text variant={title ? 'body' : 'strong'}>{text}</Text>
         </View>
-        {children}
       </View>
     </Frame>
   );

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@/hooks/use-layout';
 import { colours, radius, shadow, space } from '@/theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -16,8 +17,10 @@ export function Pills<Value>({ label, options, chosen, onChoose, onGround }: Pro
   const [plainLook, chosenLook] = onGround
     ? [styles.onGround, styles.chosenOnGround]
     : [styles.inCard, styles.chosenInCard];
+  // Facilities have long names. Two of them rather take two lines each than push the week down.
+  const oneRow = !useLayout().cramped && onGround && options.length <= 3;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.pills}>
+    <View role="radiogroup" aria-label={label} style={[styles.pills, oneRow && styles.oneRow]}>
       {options.map((option) => {
         const checked = option.value === chosen;
         return (
@@ -40,8 +43,10 @@ export function Pills<Value>({ label, options, chosen, onChoose, onGround }: Pro
 
 const styles = StyleSheet.create({
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.snug },
+  oneRow: { flexWrap: 'nowrap' },
   pill: {
     flexGrow: 1,
+    flexShrink: 1,
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: space.small,

@@ -2,8 +2,6 @@ import { type Appointment, nextAppointment, type RemovedAppointment } from '@reh
 import { joined } from '@/utils/wording';
 import type { NamedLink } from './people';
 
-export { type NamedLink, nameLinks } from './people';
-
 /** An appointment's times as numbers, and the link that it is seen through. */
 interface Placement {
   start: number;

@@ -65,8 +65,8 @@ export const pressedLook = { opacity: 0.7 } as const;
 
 /** `maxScale` caps the system's text size for what is large already, so that one long word still fits a line. */
 export const textStyles = {
-  title: { weight: 800, size: 28, maxScale: 1.15 },
-  subtitle: { weight: 800, size: 23, maxScale: 1.2 },
+  title: { weight: 800, size: 24, maxScale: 1.3 },
+  subtitle: { weight: 800, size: 22, maxScale: 1.25 },
   hero: { weight: 800, size: 24, maxScale: 1.5 },
   heading: { weight: 800, size: 20, maxScale: 1.6 },
   cardTitle: { weight: 800, size: 17, maxScale: 3 },

@@ -17,7 +17,7 @@ import { useView } from '@/stores/view';
 export default function Appointments() {
   const [loaded, linked, { news, lost }] = [useIsLoaded(), useLinks().length > 0, useNews()];
   const onCard = lost.slice(0, LOST_TIMES_SHOWN).flatMap(({ appointment, seen }) => (seen ? [] : appointment));
-  const untold = news.find(({ appointment }) => !onCard.includes(appointment));
+  const [untold, ...more] = news.filter(({ appointment }) => !onCard.includes(appointment));
   // The next appointment is painted without waiting for the week below it.
   const painted = useDeferredValue(true, false);
 
@@ -43,7 +43,7 @@ export default function Appointments() {
         </StateCard>
       )}
       {/* Above the week there is room for one line, and a change comes first. */}
-      {untold ? <NewsNotice first={untold} more={news.length - 1} /> : <ExpiryLine />}
+      {untold ? <NewsNotice first={untold} more={more.length} /> : <ExpiryLine />}
       <WeekFilter />
       {linked && painted && <WeekList {...{ onDayView, scrollToDay }}>{untold && <ExpiryLine />}</WeekList>}
     </TabScreen>

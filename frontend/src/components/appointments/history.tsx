@@ -20,13 +20,12 @@ export function StepDetails({ step, now }: { step: Step; now: number }) {
           <Text colour="muted" style={[styles.label, { minWidth: LABEL_WIDTH * textScale }]}>
             {label}
           </Text>
-          <Text>
+          <View style={styles.values}>
             <Text colour="muted" style={styles.struck}>
               {from}
             </Text>
-            {' →\u00a0'}
-            <Text variant="strong">{to}</Text>
-          </Text>
+            <Text variant="strong">{`→ ${to}`}</Text>
+          </View>
         </View>
       ))}
       {notesOf(step).map((note) => (
@@ -63,5 +62,6 @@ const styles = StyleSheet.create({
   box: { gap: space.tight, padding: space.gap, borderRadius: radius.control, backgroundColor: colours.amberWash },
   field: { flexDirection: 'row', gap: space.small },
   label: { flexShrink: 0 },
+  values: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.snug },
   struck: { textDecorationLine: 'line-through' },
 });

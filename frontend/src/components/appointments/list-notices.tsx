@@ -78,11 +78,11 @@ export function ExpiryLine() {
   const programme = runningOut(programmes).find((candidate) => !closed.includes(expiryKey(candidate)));
   if (!programme) return null;
   const { id, link, lowOnDays, daysLeft, remaining } = programme;
-  const days = daysLeft === 0 ? t('programme.lastDay') : t('programme.days', { count: daysLeft });
+  const days = daysLeft === 0 ? t('expiry.today') : t('expiry.days', { count: daysLeft });
   return (
     <NoticeLine
       icon="hourglass-outline"
-      text={withName(programme, lowOnDays ? days : t('week.unitsLeft', { count: remaining ?? 0 }))}
+      text={withName(programme, lowOnDays ? days : t('expiry.units', { count: remaining ?? 0 }))}
       more={joined([typeText(programme), link.facility.name])}
       onPress={() => router.navigate({ pathname: '/programme/[id]', params: { id } })}
       onClose={() => closeNotice(expiryKey(programme))}

@@ -92,11 +92,16 @@ function LostTime({ step, more, now }: { step: Step; more: number; now: number }
   const openStep = useOpenStep();
   const lost = t(isCallOff(step) ? 'next.cancelledBefore' : 'next.movedBefore', { when: spokenMoment(step.was, now) });
   const text = joined([withName(step.appointment, lost), more > 0 && t('next.more', { count: more })], ' ');
-  useAnnouncement(step.seen ? undefined : text);
+  const movedTo = !isCallOff(step) && t('next.movedTo', { when: spokenMoment(step.appointment.start, now) });
+  const what = joined([step.before.title, movedTo]);
+  const label = joined([text, what], ', ');
+  useAnnouncement(step.seen ? undefined : label);
   return (
-    <Touchable onPress={() => openStep(step)} style={styles.lost}>
+    <Touchable aria-label={label} onPress={() => openStep(step)} style={styles.lost}>
       <View role="alert">
-        <Remark icon="alert-circle" colour="red" text={text} />
+        <Remark icon="alert-circle" colour="red" text={text}>
+          <Text variant="small">{what}</Text>
+        </Remark>
       </View>
     </Touchable>
   );

@@ -15,6 +15,20 @@ import { useFilter } from './week-filter';
 import { WeekRows, type WeekRowsProps } from './week-rows';
 import { WeekSwitcher } from './week-switcher';
 
+/** A page that got shorter would scroll back, and pull the switcher from under her finger. */
+function NeverShorter({ children }: PropsWithChildren) {
+  const [height, setHeight] = useState(0);
+  const minHeight = Math.min(height, useWindowDimensions().height);
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setHeight(Math.floor(nativeEvent.layout.height))}
+      style={[styles.list, { minHeight }]}
+    >
+      {children}
+    </View>
+  );
+}
+
 type Props = PropsWithChildren<Pick<WeekRowsProps, 'onDayView'> & { scrollToDay(day: string): void }>;
 
 /** Drawn from the store alone, so switching weeks needs no request. Children follow its last row. */
@@ -40,12 +54,8 @@ export function WeekList({ onDayView, scrollToDay, children }: Props) {
     scrollToDay(day);
   }
 
-  // A page that got shorter would scroll back, and pull the switcher from under her finger.
-  const [tallest, setTallest] = useState(0);
-  const minHeight = Math.min(tallest, useWindowDimensions().height);
-
   return (
-    <View onLayout={({ nativeEvent }) => setTallest(nativeEvent.layout.height)} style={[styles.list, { minHeight }]}>
+    <NeverShorter>
       <WeekSwitcher {...{ week, thisWeek, now, marked }} onWeek={showWeek} onDay={goToDay} />
       {entries.some(({ at }) => differsFromGermanTime(at, zone)) && (
         <Remark icon="globe-outline" text={t('time.allGerman')} />
@@ -56,7 +66,7 @@ export function WeekList({ onDayView, scrollToDay, children }: Props) {
       <WeekRows days={unfolded ? days : days.filter((day) => !past.includes(day))} now={now} onDayView={onDayView} />
       {!entries.some(({ kind }) => kind === 'booking') && <EmptyWeek week={week} />}
       {children}
-    </View>
+    </NeverShorter>
   );
 }
 

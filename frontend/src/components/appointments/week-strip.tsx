@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { daysBetween } from '@rehab-sport/contract';
 import { createContext, use, useLayoutEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { CalendarProvider, type DateData } from 'react-native-calendars';
 // The package exports another strip under this name, which moves without reporting a date.
 import WeekCalendar from 'react-native-calendars/src/expandableCalendar/WeekCalendar';
@@ -31,22 +31,22 @@ function Day({ date }: { date?: DateData }) {
 
 function SwipedDays({ width, ...shown }: WeekStripProps & { width: number }) {
   const { week, onWeek } = shown;
-  // A browser forgets the place of a hidden list, so each return mounts it anew, as does a jump beyond its reach.
-  const focused = useIsFocused();
-  const [middle, setMiddle] = useState({ week, focused, width });
-  if (Math.abs(daysBetween(middle.week, week)) > REACH_DAYS || middle.focused !== focused || middle.width !== width)
-    setMiddle({ week, focused, width });
+  // It is mounted anew wherever it would lose its place: on a jump, and when a browser has hidden it.
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  const [mounted, setMounted] = useState({ week, hidden, width });
+  if (Math.abs(daysBetween(mounted.week, week)) > REACH_DAYS || mounted.hidden !== hidden || mounted.width !== width)
+    setMounted({ week, hidden, width });
 
   // The library keeps calling the first listener that it was given.
   const report = useRef<(monday: string) => void>(undefined);
   useLayoutEffect(() => {
-    report.current = (monday) => focused && monday !== week && onWeek(monday);
+    report.current = (monday) => !hidden && monday !== week && onWeek(monday);
   });
 
   return (
     <Shown value={shown}>
       <CalendarProvider
-        key={JSON.stringify(middle)}
+        key={JSON.stringify(mounted)}
         date={week}
         onDateChanged={(day) => report.current?.(mondayOf(day))}
         style={styles.provider}

@@ -7,6 +7,7 @@ import { addDays, weekNumber } from '@/utils/calendar';
 import { joined, shortWeekRange, weekRange } from '@/utils/wording';
 import { RoundButton } from '../button';
 import { Card } from '../card';
+import { Icon } from '../icon';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { WeekStrip, type WeekStripProps } from './week-strip';
@@ -36,9 +37,10 @@ export function WeekSwitcher({ caption, thisWeek, ...strip }: Props) {
   );
   const wayBack = thisWeek && week !== thisWeek && (
     <Touchable onPress={() => onWeek(thisWeek)} style={cramped ? styles.wayBack : styles.wayBackInLine}>
-      <Text variant="label" colour="paper" style={styles.pill}>
-        {t('week.this')}
-      </Text>
+      <View style={styles.button}>
+        <Icon name="arrow-undo" scale="small" />
+        <Text variant="label">{t('week.this')}</Text>
+      </View>
     </Touchable>
   );
   const step = (days: number) => () => onWeek(addDays(week, days));
@@ -71,12 +73,14 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', justifyContent: 'center', alignItems: 'flex-end', gap: space.small },
   wayBack: { justifyContent: 'center' },
   // Its target reaches up over the heading, so that it is large enough for a thumb and yet adds no height.
-  wayBackInLine: { justifyContent: 'flex-end', marginTop: -size.touch },
-  pill: {
-    paddingHorizontal: space.gap,
-    paddingVertical: space.hair,
+  wayBackInLine: { justifyContent: 'flex-end', marginTop: -size.touch, marginBottom: -space.hair },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.tight,
+    paddingHorizontal: space.small,
+    borderWidth: size.line,
+    borderColor: colours.ink,
     borderRadius: radius.chip,
-    overflow: 'hidden',
-    backgroundColor: colours.deepTeal,
   },
 });

@@ -40,6 +40,7 @@ export const week: typeof english = {
     nowUntil: 'Jetzt, bis {{clock}}',
     cancelledBefore: 'Fällt aus: {{when}}',
     movedBefore: 'Verschoben: nicht {{when}}',
+    movedTo: 'neu: {{when}}',
     more: 'und {{count}} weitere',
   },
   week: {
@@ -66,8 +67,6 @@ export const week: typeof english = {
     removed: 'Findet nicht mehr statt',
     newPlace: 'Neuer Ort: {{place}}',
     notCovered: 'Nicht von Ihrer Verordnung gedeckt',
-    unitsLeft_one: 'Ihre Verordnung hat noch {{count}} Einheit.',
-    unitsLeft_other: 'Ihre Verordnung hat noch {{count}} Einheiten.',
     participantNumber: 'Nr. {{ref}}',
   },
   earlier: {
@@ -88,13 +87,20 @@ export const week: typeof english = {
     place: 'Ort geändert: {{when}}',
     trainer: 'Leitung geändert: {{when}}',
     edited: 'Geändert: {{when}}',
-    more_one: 'und {{count}} weitere Änderung',
-    more_other: 'und {{count}} weitere Änderungen',
+    more_one: '{{count}} weitere Änderung',
+    more_other: '{{count}} weitere Änderungen',
     editsBelow_one: 'Der folgende Termin hat neue Angaben, beginnt aber wie bisher.',
     editsBelow_other: 'Die folgenden {{count}} Termine haben neue Angaben, beginnen aber wie bisher.',
     seen: 'Gesehen',
     allSeen: 'Alles gesehen',
     none: 'Keine neuen Änderungen',
+  },
+  expiry: {
+    today: 'Verordnung endet heute',
+    days_one: 'Verordnung endet morgen',
+    days_other: 'Verordnung endet in {{count}} Tagen',
+    units_one: 'Verordnung: noch {{count}} Einheit',
+    units_other: 'Verordnung: noch {{count}} Einheiten',
   },
   ended: {
     title: '{{facility}} hat Ihren App-Code zurückgezogen',
@@ -109,7 +115,7 @@ export const week: typeof english = {
     for: 'Für {{name}}',
     notCoveredAdvice: 'Bitte lassen Sie sich eine neue ausstellen oder sprechen Sie vorher mit Ihrer Einrichtung.',
     removed: 'Dieser Termin findet nicht mehr statt',
-    removedBy: '{{facility}} hat ihn aus Ihrem Plan genommen.',
+    removedBy: '{{facility}} hat den Termin ({{title}}) aus Ihrem Plan genommen.',
   },
   history: {
     participant: {
@@ -136,6 +142,6 @@ export const week: typeof english = {
     },
     fromTo: '{{label}}: vorher {{from}}, jetzt {{to}}',
     note: '„{{note}}“',
-    at: 'Eingetragen {{when}}',
+    at: 'Geändert {{when}}',
   },
 };

@@ -38,6 +38,7 @@ export const week = {
     nowUntil: 'Now, until {{clock}}',
     cancelledBefore: 'Cancelled by the facility: {{when}}',
     movedBefore: 'Moved by the facility: not {{when}}',
+    movedTo: 'now {{when}}',
     more: 'and {{count}} more',
   },
   week: {
@@ -64,8 +65,6 @@ export const week = {
     removed: 'No longer takes place',
     newPlace: 'New place: {{place}}',
     notCovered: 'Not covered by your prescription',
-    unitsLeft_one: 'Your prescription has {{count}} unit left.',
-    unitsLeft_other: 'Your prescription has {{count}} units left.',
     participantNumber: 'No. {{ref}}',
   },
   earlier: {
@@ -94,6 +93,13 @@ export const week = {
     allSeen: 'All seen',
     none: 'No new changes',
   },
+  expiry: {
+    today: 'Prescription ends today',
+    days_one: 'Prescription ends tomorrow',
+    days_other: 'Prescription ends in {{count}} days',
+    units_one: 'Prescription: {{count}} unit left',
+    units_other: 'Prescription: {{count}} units left',
+  },
   ended: {
     title: '{{facility}} has withdrawn your app code',
     mayStand: 'Your appointments there no longer show here, but they may still stand.',
@@ -107,7 +113,7 @@ export const week = {
     for: 'For {{name}}',
     notCoveredAdvice: 'Please ask your doctor for a new one, or speak to your facility before you go.',
     removed: 'This appointment no longer takes place',
-    removedBy: '{{facility}} has taken it off your plan.',
+    removedBy: '{{facility}} has taken it ({{title}}) off your plan.',
   },
   history: {
     participant: {
@@ -134,6 +140,6 @@ export const week = {
     },
     fromTo: '{{label}}: was {{from}}, now {{to}}',
     note: '“{{note}}”',
-    at: 'Entered {{when}}',
+    at: 'Changed {{when}}',
   },
 };
