@@ -1,26 +1,30 @@
 import AxeBuilder from '@axe-core/playwright';
-import { transformSync } from 'esbuild';
-import { readFileSync } from 'node:fs';
+import { buildSync } from 'esbuild';
+import { fileURLToPath } from 'node:url';
 import { expect, test } from './support/app';
 import {
   appointment,
   dateIn,
-  FRIDAY,
   fromNow,
   HOUR,
+  inWeek,
   newAccount,
   newEmail,
   newFacility,
   PASSWORD,
   programme,
+  times,
 } from './support/world';
 
 /** The app is a CommonJS package to Node, so Playwright cannot import its modules directly. */
 function loadTexts(language) {
-  const source = readFileSync(new URL(`../frontend/src/i18n/${language}.ts`, import.meta.url), 'utf8');
-  return import(`data:text/javascript,${encodeURIComponent(transformSync(source, { loader: 'ts' }).code)}`);
+  const entry = fileURLToPath(new URL(`../frontend/src/i18n/${language}/index.ts`, import.meta.url));
+  const [{ text }] = buildSync({ entryPoints: [entry], bundle: true, format: 'esm', write: false }).outputFiles;
+  return import(`data:text/javascript,${encodeURIComponent(text)}`);
 }
 const [english, german] = await Promise.all(['en', 'de'].map(loadTexts));
+
+const startOf = (template) => new RegExp(`^${template.split('{')[0]}`);
 
 /** Text that leaves its box or the screen, and targets under 48. */
 function layoutFaults() {
@@ -50,12 +54,17 @@ function layoutFaults() {
 }
 
 async function visitEveryScreen({ app, page, context }, texts, check) {
-  const facility = await newFacility({ name: 'Rehabilitationszentrum Leipzig-Lindenau e. V.' });
-  await facility.write({ appointments: [appointment('B', FRIDAY, { title: 'Wirbelsäulengymnastik' })] });
-  await facility.edit('appointments', 'B', { status: 'cancelled' });
+  const facility = await newFacility({ name: 'Rehabilitationszentrum Leipzig-Lindenau e. V.', allowsRebooking: true });
+  const title = 'Wirbelsäulengymnastik';
+  await facility.write({
+    appointments: ['Cancelled', 'Moved', 'Removed', 'Edited'].map((ref, day) =>
+      appointment(ref, inWeek(3, day + 1), { title }),
+    ),
+  });
+  const former = await newFacility({ name: 'Turnverein 1861' }, {});
   await facility.message('Öffnungszeitenänderung');
   const pool = await newFacility(
-    { name: 'Bad am Park' },
+    { name: 'Bad am Park', acceptsLateNotice: true },
     {
       programmes: [programme('V', 'P', { validUntil: dateIn(9) })],
       appointments: [appointment('A', fromNow(5 * HOUR))],
@@ -84,9 +93,28 @@ async function visitEveryScreen({ app, page, context }, texts, check) {
   await press(texts.auth.signIn);
   await press(texts.auth.forgot);
 
-  await app.signIn(await newAccount(facility, pool));
-  await visit('appointments', () => app.nextCard.waitFor());
+  const account = await newAccount(facility, pool, former);
+  await facility.edit('appointments', 'Cancelled', { status: 'cancelled', note: 'Die Halle ist gesperrt' });
+  await facility.edit('appointments', 'Moved', {
+    ...times(inWeek(3, 5)),
+    locationAddress: 'Schulweg 9, 04177 Leipzig',
+  });
+  await facility.edit('appointments', 'Edited', { trainerName: 'Timo Probst' });
+  await facility.remove('appointments', 'Removed');
+  await former.call('DELETE', `/facility/codes/${account.codes[2].id}`);
+  await app.signIn(account);
+  await visit('appointments', () => app.button(texts.week.next).waitFor());
+  await press(startOf(texts.news.cancelled));
+  for (const kind of ['cancelled', 'moved', 'removed']) {
+    await press(startOf(texts.news[kind]));
+    await back();
+  }
+  await app.tap(texts.news.allSeen);
+  await press(texts.away.button);
+  await back();
   await visit('refusals', () => app.nextCard.click());
+  await press(texts.excuse.tell);
+  await app.tap(texts.excuse.keep);
   await back();
   await app.tap(texts.week.next);
   await press(texts.week.next);
@@ -96,7 +124,7 @@ async function visitEveryScreen({ app, page, context }, texts, check) {
   await visit('slots', () => app.rows.first().waitFor());
   await visit('move', () => app.rows.first().click());
   await app.tap(texts.move.confirm);
-  await visit('moved', () => app.button(texts.app.close).waitFor());
+  await visit('moved', () => app.text(startOf(texts.change.done.reschedule_one)).waitFor());
 
   await visit('programmes', () => app.tab(texts.tabs.programmes).click());
   await press(new RegExp(texts.programme.expiring));
@@ -108,6 +136,8 @@ async function visitEveryScreen({ app, page, context }, texts, check) {
   await app.tap(new RegExp(texts.settings.notifications));
   await page.getByRole('switch').click();
   await visit('notifications', () => page.getByRole('radiogroup').waitFor());
+  await back();
+  await press(new RegExp(texts.settings.calendar));
   await back();
   await press(texts.settings.deleteAccount);
   await back();

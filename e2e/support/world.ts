@@ -75,6 +75,7 @@ export async function newFacility(settings = {}, plan = USUAL_PLAN) {
     read,
     edit: async (kind, ref, fields) =>
       write({ [kind]: [{ ref, version: (await read(kind, ref)).version, ...fields }] }),
+    remove: (kind, ref) => call('DELETE', `/facility/${kind}/${ref}`),
     issueCode: (participantRef = 'P') => call('POST', '/facility/codes', { participantRef }),
     changes: async () => (await call('GET', '/facility/changes')).changes,
     message: (title, body = 'Please use the side door.') => call('POST', '/facility/messages', { title, body }),

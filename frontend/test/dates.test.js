@@ -1,11 +1,13 @@
 import { DAY_MS, GERMAN_ZONE, HOUR_MS } from '@rehab-sport/contract';
 import * as fc from 'fast-check';
 import { addDays, daysOfWeek, germanClock, mondayOf, weekBounds, weekNumber, weekOf } from '@/utils/calendar';
-import { actionsAt } from '@/schedule/actions';
-import { nameLinks, toBookings } from '@/schedule/bookings';
+import { isAllowed } from '@/schedule/actions';
+import { toBookings } from '@/schedule/bookings';
+import { nameLinks } from '@/schedule/people';
 import { weekPlan } from '@/schedule/week-plan';
 import { longDay, longMoment, weekRange } from '@/utils/wording';
-import { appointment, LINK } from './support/records';
+import { changed } from './support/histories';
+import { appointment, hourFrom, LINK } from './support/records';
 
 const at = Date.parse;
 const book = (...appointments) => toBookings(appointments, nameLinks([LINK]));
@@ -24,7 +26,7 @@ test('1 August is a Sunday, and the last day of its week', () => {
 });
 
 test('a move across the clock change shows 10:00 on both sides', () => {
-  const moved = { ...appointment('a', '2027-11-02T09:00:00Z'), previousStartsAt: '2027-10-26T08:00:00Z' };
+  const moved = changed(appointment('a', '2027-10-26T08:00:00Z'), hourFrom('2027-11-02T09:00:00Z'));
   const shown = ['2027-10-25', '2027-11-01']
     .flatMap((week) => weekPlan(book(moved), week, GERMAN_ZONE))
     .flatMap(({ entries }) => entries.map((entry) => [entry.kind, longMoment(entry.at, Date.now())]));
@@ -39,8 +41,9 @@ test('the week of 22 March has 167 hours', () => {
 });
 
 test('a 24 h deadline before 28 March, 10:00 closes on 27 March at 09:00', () => {
+  jest.setSystemTime(at('2027-03-20'));
   const [booking] = book(appointment('a', '2027-03-28T10:00+02:00'));
-  const allowedAt = (time) => Object.values(actionsAt(booking, at(time))).map(({ allowed }) => allowed);
+  const allowedAt = (time) => ['cancel', 'reschedule'].map((action) => isAllowed(booking, action, at(time)));
   expect(allowedAt('2027-03-27T08:59:59+01:00')).toEqual([true, true]);
   expect(allowedAt('2027-03-27T09:00:00+01:00')).toEqual([false, false]);
 });
