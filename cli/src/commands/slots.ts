@@ -89,7 +89,9 @@ function setsCancelled(command: Command, cancelled: boolean) {
 export function addSlotCommands(facility: Command) {
   setsCancelled(facility.command('cancel-slot').description('cancel group sessions, with their appointments'), true);
   setsCancelled(
-    facility.command('reopen-slot').description('undo that, and bring back those who have no replacement'),
+    facility
+      .command('reopen-slot')
+      .description('reopen cancelled sessions, and bring back those who have no replacement'),
     false,
   );
 }
