@@ -1,4 +1,4 @@
-import { germanDate } from '@rehab-sport/contract';
+import { germanDate, SLOT_DETAILS } from '@rehab-sport/contract';
 import {
   appointmentPage,
   appointmentPageQuery,
@@ -16,7 +16,6 @@ import { iso } from '../db/tables';
 import type { Api } from '../http/api';
 import { selectProgrammes, withStanding } from '../programmes/queries';
 import type { Services } from '../services';
-import { SLOT_DETAILS } from './records/merge';
 
 /** A programme is in a period if its validity overlaps it. */
 function periodFilters(table: 'programme' | 'slot' | 'appointment', { from, to }: PageQuery) {

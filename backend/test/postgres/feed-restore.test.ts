@@ -1,7 +1,4 @@
-import { execFileSync } from 'node:child_process';
 import { expect, inject, onTestFinished, test } from 'vitest';
-import { createDatabase, postgresProgram, runSql } from '../../../testing/postgres-cluster';
-import { startServerProcess } from '../../../testing/server-process';
 import { caller, ok, slot } from '../support/client';
 import { deploy, NEXT_WEEK } from '../support/deployment';
 
@@ -20,18 +17,10 @@ test('a reader of the change feed misses nothing after a restore, however often 
   }
 
   await cancelAndRead(site.processes[0].url, 0);
-  const dump = execFileSync(postgresProgram('pg_dump'), ['--format=custom', site.database.url]);
+  const restore = site.backUp();
   await cancelAndRead(site.processes[0].url, 1, 2, 3);
   expect(next).toBe('4');
 
-  async function restore() {
-    const { url, adminUrl } = await createDatabase(inject('postgres'));
-    await runSql(adminUrl, 'alter schema public owner to rehab');
-    execFileSync(postgresProgram('pg_restore'), ['--single-transaction', '--dbname', url], { input: dump });
-    const restored = await startServerProcess({ ...site.env, DATABASE_URL: url });
-    site.processes.push(restored);
-    return restored.url;
-  }
   await cancelAndRead(await restore(), 4, 5, 6, 7);
   await cancelAndRead(await restore(), 7, 1);
 });
