@@ -74,6 +74,11 @@ describe('signing up', () => {
     await ok(signIn(email));
   });
 
+  test("a page's text has no fixed size", async () => {
+    const sizes = (await openPage('/verify', 'none')).match(/font(-size)?:[^;}]*/g);
+    expect(sizes.filter((size) => /\dp[xt]/.test(size))).toEqual([]);
+  });
+
   test('a token in a page stays text', async () => {
     const page = await fetch(`${server.url}/reset?token=${encodeURIComponent('"><script>alert(1)</script>')}`);
     expect(await page.text()).not.toContain('<script>');

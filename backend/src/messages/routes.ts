@@ -1,7 +1,7 @@
 import { idParams, messagesQuery, messagesReply } from '@rehab-sport/contract/schemas';
 import { writeOwnRows } from '../accounts/own-rows';
 import { asParticipant } from '../db/access';
-import { type Db, iso } from '../db/tables';
+import { iso } from '../db/tables';
 import { notFound } from '../errors';
 import { publish } from '../events/publish';
 import { type Api, noContent } from '../http/api';

@@ -8,7 +8,7 @@ import type { OutgoingPush, SendPush } from './channels';
 const DEAD_TOKEN = /Unregistered|ExpiredToken|NotRegistered|Requested entity was not found/i;
 // `BadDeviceToken` is also what a good token gets from Apple's other environment, so the token stays.
 const REFUSAL =
-  /BadDeviceToken|DeviceTokenNotForTopic|BadTopic|TopicDisallowed|PayloadTooLarge|Forbidden|SenderId mismatch|not a valid FCM registration token/;
+  /BadDeviceToken|DeviceTokenNotForTopic|BadTopic|TopicDisallowed|PayloadTooLarge|SenderId mismatch|not a valid FCM registration token/;
 const ANSWER_LOST = /deadline exceeded|Client\.Timeout|connection (reset|lost)|\bEOF\b/;
 const APPLE_REASON = /^[A-Za-z]{1,40}$/;
 

@@ -22,7 +22,7 @@ export type Problem = NonNullable<ErrorReply['problems']>[number];
 
 export const configReply = z.object({
   supportEmail: z.string().nullable(),
-  operatorName: z.string().nullish().describe('Who runs this server'),
+  operatorName: z.string().nullable().describe('Who runs this server'),
   push: z.enum(['relay', 'socket', 'none']).describe('How this server delivers notifications'),
   mailbox: z.boolean().describe('Whether mail is shown at /mailbox instead of being sent'),
 });
