@@ -189,6 +189,25 @@ test('goes on from records that were imported row by row, and doubles none', asy
   expect(await plan()).toMatchObject(NOTHING);
 });
 
+test('refuses a member list that has lost its zeros, once for each row', async () => {
+  await plan();
+  const { problems } = await plan({ members: MEMBERS.replace('001;', '1;').replace(';0816', ';816') });
+  expect(problems).toMatchObject([
+    { row: 2, column: 'TN-Nr.', cause: expect.stringMatching(/"1".*"001"/) },
+    { row: 3, column: 'Verordnungsnummer', cause: expect.stringMatching(/"816".*"0816"/) },
+  ]);
+});
+
+test('does not bring back a member who was erased', async () => {
+  await plan();
+  await ok(facility.delete('/facility/participants/002'));
+  expect(await plan()).toMatchObject({
+    ...NOTHING,
+    skipped: [{ ref: '002_0816' }],
+    ending: [{ participantRef: '004' }],
+  });
+});
+
 test('without "Kurs", "Gruppe" names the course, and limits no alternatives', async () => {
   const courses =
     'Gruppe;Tag;Von;Bis;ÜL;Raum;max. Teilnehmer\nOrthopädie;Mo;9;10;Ida;Saal;15\nWasser;Mi;9;10;Ida;Becken;15';
@@ -206,7 +225,7 @@ test.each([
   [{ courses: COURSES.replace('Aqua;', 'Hüfte 2;') }, 'row 5, column Kurs: "Hüfte 2" is listed twice'],
   [{ courses: COURSES.replace('freitags;9-9:30', 'So;2:30-4:00') }, '31.10.2027: the time occurs twice'],
   [{ courses: '' }, 'lack a timetable'],
-  [{ closures: closing('25.10.2027;;;Bekken') }, '"Bekken" is no place of the timetable'],
+  [{ closures: closing('25.10.2027;;;Bekken') }, '"Bekken" is not a place in the timetable'],
   [{ closures: 'Datum;Grund;Kurs\n25.10.2027;Urlaub;Aqua' }, 'cannot narrow a closure'],
   [{ to: '17.10.2027' }, 'must not be before'],
   [{ to: '14.11.2072' }, 'at most two years'],

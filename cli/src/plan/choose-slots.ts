@@ -1,6 +1,7 @@
 // Which of her courses' slots one person is to attend, and under which prescription.
 import { dayOf } from '../sheets/times';
 import type { Booking } from './bookings';
+import { sortedBy } from './collections';
 import { isFollowUp, type Prescription } from './programmes';
 import type { PlannedSlot } from './slots';
 
@@ -45,7 +46,7 @@ function payerOf({ startsAt, course = '' }: PlannedSlot, accounts: Account[]) {
   );
 }
 
-/** `prescriptions` and `offered` come oldest first. */
+/** `prescriptions` come oldest first. */
 export function chooseSlots(prescriptions: Prescription[], offered: PlannedSlot[], bookings: Booking[], now: string) {
   const accounts = prescriptions.map((prescription) => openAccount(prescription, bookings, now));
   const fixed = bookings.filter(({ isOwn }) => !isOwn);
@@ -62,7 +63,7 @@ export function chooseSlots(prescriptions: Prescription[], offered: PlannedSlot[
   const chosen = new Map<PlannedSlot, Prescription>();
   const clashes: PlannedSlot[] = [];
   let previous: PlannedSlot | undefined;
-  for (const slot of offered) {
+  for (const slot of sortedBy(offered, ({ startsAt, ref }) => startsAt + ref)) {
     const payer = settled.has(slot) ? undefined : payerOf(slot, accounts);
     if (!payer) continue;
     const arrangement = held.has(slot) ? undefined : [...arrangements].find(({ home }) => home?.week === slot.week);

@@ -1,12 +1,10 @@
-import { GERMAN_ZONE } from '@rehab-sport/contract';
 import { DateTime } from 'luxon';
+import { onDays } from '../days';
 import { addDays } from '../sheets/times';
-
-const startOfDay = (day: string) => DateTime.fromISO(day, { zone: GERMAN_ZONE }).toJSDate().toISOString();
 
 /** `from` and `to` are German days, both included. What has begun by `now` is no part of it. */
 export function periodOf(from: string, to: string, now: string) {
-  const [opens, closes] = [startOfDay(from), startOfDay(addDays(to, 1))];
+  const { from: opens, to: closes } = onDays(from, to);
   const weeks = [];
   for (let monday = addDays(from, 1 - DateTime.fromISO(from).weekday); monday <= to; monday = addDays(monday, 7)) {
     weeks.push({ monday, week: DateTime.fromISO(monday, { locale: 'en' }).toFormat("kkkk-'W'WW") });

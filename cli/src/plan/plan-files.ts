@@ -2,15 +2,17 @@ import { daysBetween, type Facility } from '@rehab-sport/contract';
 import { MAX_RECORDS } from '@rehab-sport/contract/schemas';
 import { call, listAll, listPages, serverNow } from '../client';
 import { Failure } from '../failure';
-import { refusal } from '../sheets/problems';
+import { hasColumn } from '../sheets/header';
+import { refusal, showPlace } from '../sheets/problems';
 import { problemAt, type Progress, readLists } from '../sheets/read-lists';
-import { sendRecords } from '../sheets/send-records';
+import { type Refused, sendRecords } from '../sheets/send-records';
 import { addDays, dayOf } from '../sheets/times';
 import type { ClubRows } from './club';
 import { CLUB_LISTS } from './club-lists';
+import { groupBy } from './collections';
 import { makePlan } from './make-plan';
 import { periodOf } from './period';
-import type { Stored, StoredAppointment } from './stored';
+import { slimmed, type Stored, type StoredAppointment } from './stored';
 
 const MAX_DAYS = 731;
 
@@ -41,33 +43,7 @@ async function fetchStored(now: string): Promise<Stored> {
   const since = { from: `${addDays(earliest, -7)}T00:00:00Z` };
 
   const appointments: StoredAppointment[] = [];
-  for await (const page of listPages('appointments', since)) {
-    for (const {
-      ref,
-      version,
-      participantRef,
-      programmeRef,
-      slotRef,
-      startsAt,
-      endsAt,
-      status,
-      changedBy,
-      planned,
-    } of page) {
-      appointments.push({
-        ref,
-        version,
-        participantRef,
-        programmeRef,
-        slotRef,
-        startsAt,
-        endsAt,
-        status,
-        changedBy,
-        planned,
-      });
-    }
-  }
+  for await (const page of listPages('appointments', since)) appointments.push(...page.map(slimmed));
   return { address, programmes, appointments, slots: await listAll('slots', since) };
 }
 
@@ -77,6 +53,19 @@ function limitRecords(count: number) {
       'too_large',
       `The plan has more than ${MAX_RECORDS} records. Plan a shorter period, then the next. Nothing was stored.`,
     );
+}
+
+const MADE_UP_FIELDS = ['ref', 'programmeRef', 'slotRef'];
+
+/** The refs that the plan makes up from a row repeat its fault, in words that the desk has never typed. */
+function problemsOf(refused: Refused[]) {
+  const isMadeUp = ({ source, field }: Refused) => MADE_UP_FIELDS.includes(field) && !hasColumn(source.header, field);
+  const rows = [...groupBy(refused, ({ source }) => showPlace(source)).values()];
+  return rows.flatMap((faults) =>
+    faults.every(isMadeUp)
+      ? faults.slice(0, 1).map((fault) => ({ ...problemAt(fault.source, fault), column: undefined }))
+      : faults.filter((fault) => !isMadeUp(fault)).map((fault) => problemAt(fault.source, fault)),
+  );
 }
 
 export async function planFiles(files: string[], { from, to, dryRun = false }: PlanOptions, progress: Progress) {
@@ -94,7 +83,7 @@ export async function planFiles(files: string[], { from, to, dryRun = false }: P
   limitRecords(total);
   progress(`${dryRun ? 'Checking' : 'Storing'} ${total} records`);
   const { outcome, refused } = await sendRecords(records, dryRun);
-  if (!outcome) throw refusal(refused.map(({ source, ...fault }) => problemAt(source, fault)));
+  if (!outcome) throw refusal(problemsOf(refused));
 
   // An erased member is one row of the list, whatever appointments it would have made.
   const skipped = outcome.skipped.filter(({ kind }) => kind === 'programmes');

@@ -22,7 +22,7 @@ export interface Prescription extends Outgoing<ProgrammeRecord> {
 
 // Without the zeros, so that a number which has lost them meets its programme, and is refused there.
 const numberKey = (row: { participantRef: string; prescriptionNo?: string }) =>
-  `${row.participantRef}\n${withoutLeadingZeros(row.prescriptionNo ?? '')}`;
+  [row.participantRef, row.prescriptionNo ?? ''].map(withoutLeadingZeros).join('\n');
 
 export function planProgrammes(members: Member[], programmes: ListedProgramme[], now: string) {
   const byRef = new Map(programmes.map((programme) => [programme.ref, programme]));
@@ -40,8 +40,17 @@ export function planProgrammes(members: Member[], programmes: ListedProgramme[],
         ? { unitsDone: news.unitsDone, countedUntil: now }
         : { unitsDone: stored?.unitsDone ?? 0, countedUntil: stored?.unitsReportedAt ?? '' };
     return {
-      ...{ ref, participantRef: given.participantRef, prescriptionNo, type, group, validFrom, validUntil },
-      ...{ unitsApproved, ...count, courses, source },
+      ref,
+      participantRef: given.participantRef,
+      prescriptionNo,
+      type,
+      group,
+      validFrom,
+      validUntil,
+      unitsApproved,
+      ...count,
+      courses,
+      source,
       record: { ref, version: stored?.version, ...news, planned: JSON.stringify(given, Object.keys(given).sort()) },
     };
   });

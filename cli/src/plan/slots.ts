@@ -112,7 +112,10 @@ function revise(stored: ListedSlot, wanted: Wanted | undefined, context: Context
   }
   if (!wanted && !stored.cancelled) return asStored;
   return {
-    ...{ ...asStored, startsAt: next.startsAt, endsAt: next.endsAt, isOffered: Boolean(wanted) },
+    ...asStored,
+    startsAt: next.startsAt,
+    endsAt: next.endsAt,
+    isOffered: Boolean(wanted),
     ...write(
       { ...news, ...(stored.cancelled && { cancelled: false }) },
       { details: wanted?.details ?? memory.details },

@@ -2,19 +2,13 @@
 // that note, someone else has changed it.
 import type { ListedAppointment, ListedProgramme, ListedSlot } from '@rehab-sport/contract/schemas';
 
-export type StoredAppointment = Pick<
-  ListedAppointment,
-  | 'ref'
-  | 'version'
-  | 'participantRef'
-  | 'programmeRef'
-  | 'slotRef'
-  | 'startsAt'
-  | 'endsAt'
-  | 'status'
-  | 'changedBy'
-  | 'planned'
->;
+/** A large club has hundreds of thousands, so only what the plan needs is kept. */
+export function slimmed(listed: ListedAppointment) {
+  const { ref, version, participantRef, programmeRef, slotRef, startsAt, endsAt, status, changedBy, planned } = listed;
+  return { ref, version, participantRef, programmeRef, slotRef, startsAt, endsAt, status, changedBy, planned };
+}
+
+export type StoredAppointment = ReturnType<typeof slimmed>;
 
 export interface Stored {
   address: string;

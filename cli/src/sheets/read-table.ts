@@ -34,9 +34,12 @@ async function readBytes(file: string) {
 /** "Summe" with nothing but figures beside it, or "KW 23" alone. A record may be named so, too. */
 function isNoRecord([first = '', ...others]: string[]) {
   if (others.some((cell) => !/^[\d.,]+$/.test(cell))) return false;
+  const isRuledLine = !wordKey(first) && others.length === 0;
   const word = wordKey(/\p{L}+/u.exec(first)?.[0] ?? '');
   return (
-    TOTALS.has(word) || (others.length === 0 && Boolean(HEADINGS.has(word) || findWeekday(word) || findMonth(word)))
+    isRuledLine ||
+    TOTALS.has(word) ||
+    (others.length === 0 && Boolean(HEADINGS.has(word) || findWeekday(word) || findMonth(word)))
   );
 }
 

@@ -11,10 +11,12 @@ export interface Outgoing<Fields = object> {
   source?: Entry<unknown>;
 }
 
+export type Refused = Required<Outgoing> & FieldFault;
+
 /** Stores all, or nothing. What the server refuses is traced back to the rows. */
 export async function sendRecords(outgoing: Record<RecordKind, Outgoing[]>, dryRun: boolean) {
   const body = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, outgoing[kind].map(({ record }) => record)]));
-  const refused: (Required<Outgoing> & FieldFault)[] = [];
+  const refused: Refused[] = [];
   try {
     return { refused, outcome: await call<RecordsOutcome>('PUT', `/facility/records?dryRun=${dryRun}`, body) };
   } catch (failure) {
