@@ -230,6 +230,6 @@ test("deleting the account leaves nothing of it in any table, and all of the fac
 });
 
 test('the log holds no address, token or text', () => {
-  expect(server.log.join()).toContain('A push was not sent');
+  expect(server.log.join()).toContain('Pushes were not sent');
   expect(server.log.join()).not.toMatch(/example\.org|device-|Hallo|Lindenau|eyJ/);
 });
