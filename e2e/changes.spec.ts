@@ -84,6 +84,7 @@ test('the second half of a double tap reaches neither a sheet nor the screen und
   await expect(app.sheet).toBeHidden();
   await app.tap('Reschedule');
   await tapThenSoon(app.rows.last(), app.button('Move appointment'));
+  await page.keyboard.press('Enter');
   await facility.edit('slots', 'S3', { trainerName: 'Timo Probst' });
   await tapThenSoon(app.button('I have checked them'), app.button('Move appointment'));
   expect(sent).toEqual([]);
@@ -118,7 +119,7 @@ for (const heard of [true, false]) {
       [{ title: 'Heart group' }, /Heart group/],
       [{ trainerName: 'Timo Probst' }, /Timo Probst/],
       [{ locationName: 'Gym', locationAddress: 'Schulweg 9' }, /Gym.*Elsewhere: Schulweg 9/],
-      [{ endsAt: WEDNESDAY.plus({ minutes: 90 }).toISO() }, /17:00\s–\s18:30/],
+      [{ endsAt: WEDNESDAY.plus({ minutes: 90 }).toISO() }, /Until 18:30/],
     ];
     for (const [fields, shown] of changes) {
       await app.button('Move appointment').click({ trial: true });
@@ -155,6 +156,8 @@ test('once a change is sent nothing promises to keep it, and two at once are bot
   await app.tap('Move appointment');
   await expect(app.sheet.getByRole('button')).toHaveText(['Close']);
   await app.tap('Close');
+  await expect(app.text('Your last change is still under way.')).toBeVisible();
+  await expect(app.rows).toHaveCount(0);
   await app.tap('Back');
   await app.tap('Back');
   await expect(app.rows).toHaveText([/Cancellation under way/, /Move under way/]);

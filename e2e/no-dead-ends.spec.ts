@@ -56,7 +56,7 @@ test.describe('a cancelled appointment', () => {
   test("is replaced straight from the facility's notice", async ({ app }) => {
     const { facility } = await app.start(REBOOKS);
     await facility.edit('slots', 'S1', { cancelled: true, note: 'Pool closed' });
-    await app.tap(/^Cancelled.*Tue /);
+    await app.text(/^Cancelled.*Tue /).click();
     await expect(app.text('Back training is cancelled · “Pool closed”')).toBeVisible();
     await app.tap(/^Friday .*15:00 to/);
     await expect(app.sheet).toContainText(/Instead of.*Tuesday.*Friday/);

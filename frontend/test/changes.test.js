@@ -1,5 +1,6 @@
 import { happen, launch, press, screen, signedInBefore, wait } from './support/app';
 import { haptics } from './support/phone';
+import { hourFrom } from './support/records';
 import { refuse } from './support/refusal';
 import { server } from './support/server';
 
@@ -73,6 +74,18 @@ test('a long drag closes the sheet and sends nothing, and a short one leaves it 
   await dragSheet(200);
   expect(screen.getPathname()).toBe('/appointment/water');
   expect(server.calls).not.toContain(CANCEL);
+});
+
+test('Reschedule goes from an open detail at the instant that the last alternative starts', async () => {
+  server.slots = [{ ...server.slots[0], ...hourFrom(Date.now() + 90_000) }];
+  await happen(() => server.fire({ type: 'slots.changed', id: 'facility-1' }));
+  Object.assign(stored().actions.reschedule, { allowed: false, reason: 'no_alternative' });
+  await wait(85_000);
+  expect(screen.getByRole('button', { name: 'Reschedule' })).toBeOnTheScreen();
+
+  await wait(5000);
+  await happen();
+  expect(screen.getByText('No alternative slots available')).toBeOnTheScreen();
 });
 
 describe('a newer server', () => {

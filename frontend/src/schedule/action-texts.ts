@@ -105,8 +105,11 @@ export function refusalsToExplain(booking: Booking, now: number) {
   const explain = (...kinds: ChangeKind[]) => kinds.flatMap((kind) => refusalText(booking, kind, now) ?? []);
   if (!isOpen(booking.status)) return explain(booking.status === 'cancelled' ? 'rebook' : 'cancel');
   const actions = actionsAt(booking, now);
-  if (!actions.cancel.allowed && closeTogether(actions)) return [deadlineRefusal(booking, 'cancel', now, true)];
-  return explain('cancel', 'reschedule');
+  const bothClosed = !actions.cancel.allowed && closeTogether(actions);
+  return [
+    ...(bothClosed ? [deadlineRefusal(booking, 'cancel', now, true)] : explain('cancel', 'reschedule')),
+    ...(actions.excuse.message ? explain('excuse') : []),
+  ];
 }
 
 /** For a screen that has the slots themselves, which know best whether there is an alternative. */

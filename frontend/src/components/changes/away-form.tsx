@@ -55,6 +55,7 @@ export function AwayForm() {
   const confirm = () =>
     run(() => {
       if (wishes[0]) showAppointmentAt(Date.parse(wishes[0].appointment.startsAt));
+      holdTaps();
       goToAppointments();
       keepAsNotCancelled(steps.filter(({ outcome }) => outcome === 'call').map(({ booking }) => booking));
       return submitChanges(wishes);

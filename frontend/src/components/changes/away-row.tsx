@@ -16,6 +16,8 @@ interface Props extends AwayStep {
   onToggle(): void;
 }
 
+const ICONS = { call: 'lock-closed', told: 'chatbubble', wait: 'hourglass' } as const;
+
 /** An appointment in the time that she is away, and what will happen to it. */
 export function AwayRow({ booking, outcome, now, ticked, onToggle }: Props) {
   const { facility } = booking.link;
@@ -42,10 +44,10 @@ export function AwayRow({ booking, outcome, now, ticked, onToggle }: Props) {
   }
   return (
     <View style={styles.row}>
-      <Icon name="lock-closed" colour="muted" scale="large" />
+      <Icon name={ICONS[outcome]} colour="muted" scale="large" />
       <View style={styles.words}>
         {heading}
-        <Text variant="strong">
+        <Text>
           {outcome === 'call'
             ? `${t('away.mustCall')} ${howToReach(facility)}`
             : t(outcome === 'told' ? 'excuse.told' : 'actions.wait')}

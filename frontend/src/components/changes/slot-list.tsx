@@ -60,7 +60,10 @@ export function SlotList({ booking, action }: { booking: Booking; action: SlotAc
       );
     }
     if (!slots) return failed ? <FailedCard onRetry={reload} /> : <LoadingCard />;
-    if (slots.length > 0) return <SlotWeeks {...{ booking, action, slots, onDayView }} onDay={scrollToDay} />;
+    if (slots.length > 0)
+      return (
+        <SlotWeeks {...{ booking, action, slots, onDayView }} waiting={lastChange === 'open'} onDay={scrollToDay} />
+      );
     return (
       <StateCard icon="calendar-clear-outline" title={t('refusal.no_alternative')} text={t('refusal.askFacility')}>
         {reach}

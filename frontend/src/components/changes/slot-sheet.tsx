@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useProgramme } from '@/hooks/use-programmes';
 import { useSlots } from '@/hooks/use-slots';
 import { t } from '@/i18n';
+import { refusalApartFromSlots } from '@/schedule/action-texts';
 import type { Booking } from '@/schedule/bookings';
 import { previewMove } from '@/schedule/move-preview';
 import type { SlotAction } from '@/schedule/own-change';
@@ -16,6 +17,7 @@ import { Sheet } from '../sheet';
 import { FailedCard, LoadingCard } from '../state-card';
 import { Text } from '../text';
 import { ConfirmChange } from './confirm-change';
+import { ReachFacility } from './refusal';
 import { AppointmentBox, SlotBox } from './time-box';
 
 const WORDS = {
@@ -53,7 +55,7 @@ function Consequences({ booking, slot }: { booking: Booking; slot: Slot }) {
 /** Asks before an appointment takes the route's slot: to move, as a replacement, or to take part after all. */
 export function SlotSheet({ booking, action }: { booking: Booking; action: SlotAction }) {
   const { slotId } = useLocalSearchParams<{ slotId: string }>();
-  const navigation = useNavigation();
+  const [now, navigation] = [useNow(), useNavigation()];
   const { slots, failed, reload } = useSlots(booking);
   // A slot that leaves the offers stays on the sheet, and the server has the last word on it.
   const offered = slots?.find(({ id }) => id === slotId);
@@ -73,11 +75,16 @@ export function SlotSheet({ booking, action }: { booking: Booking; action: SlotA
 
   function withoutSlot() {
     if (!slots) return failed ? <FailedCard onRetry={reload} /> : <LoadingCard />;
+    const refusal = refusalApartFromSlots(booking, action, now);
     return (
       <>
         <AppointmentBox booking={booking} />
-        <Notice tone="warning" text={t(isFormer ? 'rebook.placeGone' : 'move.taken')} />
-        <Button label={t('offers.show')} onPress={showOthers} />
+        <Notice tone="warning" text={refusal?.title ?? t(isFormer ? 'rebook.placeGone' : 'move.taken')} />
+        {refusal ? (
+          <ReachFacility facility={booking.link.facility} />
+        ) : (
+          <Button label={t('offers.show')} onPress={showOthers} />
+        )}
       </>
     );
   }

@@ -22,6 +22,8 @@ interface Props {
   booking: Booking;
   action: SlotAction;
   slots: Slot[];
+  /** No slot can be chosen until an earlier change is through. */
+  waiting: boolean;
   onDay(day: string): void;
   onDayView(day: string, view: View | null): void;
 }
@@ -52,12 +54,13 @@ function SlotRow({ slot, booking, action, now }: Pick<Props, 'booking' | 'action
 }
 
 /** The offers a week at a time, from her appointment's week or the nearest that has any. */
-export function SlotWeeks({ booking, action, slots, onDay, onDayView }: Props) {
+export function SlotWeeks({ booking, action, slots, waiting, onDay, onDayView }: Props) {
   const [now, zone] = [useNow(), useZone()];
   const [time, setTime] = useState<TimeOfDay>('all');
   const offers = useMemo(() => offersByWeek(slots, time, zone), [slots, time, zone]);
   const weeks = [...offers.keys()];
   const [week, setWeek] = useState(() => nearestWeek(weeks, weekOf(booking.start, zone)));
+  if (waiting) return <Remark icon="hourglass" text={t('actions.wait')} />;
 
   const days = [...(offers.get(week) ?? [])];
   const marked = new Set([...offers.values()].flatMap((ofWeek) => [...ofWeek.keys()]));

@@ -15,7 +15,6 @@ type Props = PropsWithChildren<{ label: string; start: number; end: number; deta
 
 function TimeBox({ label, start, end, details, isNew, children }: Props) {
   const [now, zone] = [useNow(), useZone()];
-  const when = `${longMoment(start, now)}\u00a0–\u00a0${germanClock(end)}`;
   return (
     <View accessible style={[styles.box, isNew && styles.isNew]}>
       {label ? (
@@ -24,9 +23,9 @@ function TimeBox({ label, start, end, details, isNew, children }: Props) {
         </Text>
       ) : null}
       <Text variant={isNew ? 'heading' : 'cardTitle'}>
-        {joined([when, differsFromGermanTime(start, zone) && t('time.german')])}
+        {joined([longMoment(start, now), differsFromGermanTime(start, zone) && t('time.german')])}
       </Text>
-      <Text colour="muted">{joined(details)}</Text>
+      <Text colour="muted">{joined([t('actions.until', { when: germanClock(end) }), ...details])}</Text>
       {children}
     </View>
   );
