@@ -37,8 +37,8 @@ export function deadlineRemarks(booking: Booking, now: number) {
   const passed = TIMED_ACTIONS.filter((name) => actions[name].reason === 'deadline_passed');
   if (passed.length === 0) return [{ icon: 'lock-closed' as const, text: t('deadline.locked') }];
   const closed = Math.max(...passed.map((name) => closing(actions, name)));
-  const when = nearDay(germanDay(closed), now) ?? atMoment(closed, now);
-  return [{ icon: 'lock-closed' as const, text: t('deadline.closed', { when }) }];
+  const when = nearDay(germanDay(closed), now);
+  return [{ icon: 'lock-closed' as const, text: when ? t('deadline.closed', { when }) : t('deadline.closedEarlier') }];
 }
 
 export const howToReach = ({ name, address, phonePublic }: Facility) =>

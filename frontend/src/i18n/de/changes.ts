@@ -16,6 +16,7 @@ export const changes: typeof english = {
     reschedule: 'Verschieben bis {{when}}',
     cancel: 'Absagen bis {{when}}',
     closed: 'Die Frist endete {{when}}',
+    closedEarlier: 'Die Frist ist abgelaufen',
     locked: 'In der App nicht änderbar',
   },
   refusal: {

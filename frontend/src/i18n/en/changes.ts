@@ -14,6 +14,7 @@ export const changes = {
     reschedule: 'Move until {{when}}',
     cancel: 'Cancel until {{when}}',
     closed: 'Changes closed {{when}}',
+    closedEarlier: 'Changes are closed',
     locked: 'Cannot be changed in the app',
   },
   refusal: {
