@@ -6,8 +6,6 @@ import type { FacilityRecord } from '../../db/tables';
 import { forEachGivingWay } from './give-way';
 import type { SentRecord, Tally } from './tally';
 
-export { SLOT_DETAILS };
-
 export const pick = <T extends object, Key extends keyof T>(source: T, keys: readonly Key[]) =>
   Object.fromEntries(keys.map((key) => [key, source[key]])) as Pick<T, Key>;
 
