@@ -1,4 +1,6 @@
+import { nextTogether, toBookings, whose } from '@/schedule/bookings';
 import { nameLinks } from '@/schedule/people';
+import { appointment } from './support/records';
 
 const link = (facility, participantRef, label = null) => ({
   id: `${facility} ${participantRef}`,
@@ -26,4 +28,20 @@ test.each([
   const named = nameLinks(links);
   expect(named.map(({ whose }) => whose)).toEqual(names);
   expect(new Set(named.map(({ person }) => person)).size).toBe(new Set(names).size);
+});
+
+test.each([
+  [{}, ['Werner', 'Helga']],
+  [{ status: 'cancelled' }, ['Helga']],
+  [{ status: 'missed' }, ['Helga']],
+  [{ title: 'Heart group' }, ['Werner']],
+])('with his appointment at %j, the next one is for %j', (his, names) => {
+  const links = nameLinks([link('Club', '1', 'Helga'), link('Club', '2', 'Werner')]);
+  const of = (participantRef) => ({
+    ...appointment(participantRef, '2027-06-08T08:00Z', 'Water gym'),
+    facilityId: 'Club',
+    participantRef,
+  });
+  const bookings = toBookings([{ ...of('2'), ...his }, of('1')], links);
+  expect(nextTogether(bookings, Date.now()).map(whose)).toEqual(names);
 });

@@ -1,4 +1,4 @@
-import { type Appointment, nextAppointment, type RemovedAppointment } from '@rehab-sport/contract';
+import { type Appointment, isOpen, nextAppointment, type RemovedAppointment } from '@rehab-sport/contract';
 import { joined } from '@/utils/wording';
 import type { NamedLink } from './people';
 
@@ -48,10 +48,12 @@ export const isRunning = ({ start, end, status }: Booking, now: number) =>
 const goTogether = (a: Booking, b: Booking) =>
   a.start === b.start && a.facilityId === b.facilityId && a.title === b.title && a.locationName === b.locationName;
 
-/** The next appointment, and those of the account's other people in the same session. */
+/** The next appointment, of each of the account's people who is expected at that session. */
 export function nextTogether(bookings: Booking[], now: number) {
   const next = nextAppointment(bookings, now);
-  return next ? bookings.filter((booking) => goTogether(booking, next) && booking.status !== 'cancelled') : [];
+  if (!next) return [];
+  const expected = bookings.filter((booking) => goTogether(booking, next) && isOpen(booking.status));
+  return expected.length > 0 ? expected : [next];
 }
 
 /** The next instant at which something on screen changes by itself: a deadline, a start or an end. */

@@ -110,7 +110,7 @@ function LostTime({ step, more, now }: { step: Step; more: number; now: number }
 export function NextCard({ lost }: { lost: Step[] }) {
   const [now, bookings] = [useNow(), useBookings()];
   const together = nextTogether(bookings, now);
-  const next = together.find(({ status }) => isOpen(status)) ?? together[0];
+  const [next] = together;
   return (
     <>
       {bookings
