@@ -1,13 +1,14 @@
 // What can be known of a native build without a platform SDK: its modules' versions, and the projects that Expo writes.
-import plist from '@expo/plist';
 import configPlugins from 'expo/config-plugins.js';
 import assert from 'node:assert/strict';
 import { cpSync, existsSync, readFileSync, rmSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import semver from 'semver';
 import { ROOT, run } from './steps.mjs';
 
 const { AndroidConfig, XML } = configPlugins;
+const { default: plist } = createRequire(import.meta.url)('@expo/plist');
 
 // Expo asks for ~55.0.25, which could not be installed from the registry. This excuses that one release.
 const BEHIND = ['expo-sharing@55.0.24'];
@@ -73,7 +74,7 @@ async function checkAndroid() {
 }
 
 function checkIos() {
-  const info = plist.default.parse(read(`${COPY}/ios/Rehasport/Info.plist`));
+  const info = plist.parse(read(`${COPY}/ios/Rehasport/Info.plist`));
   assert.deepEqual(
     Object.keys(info).filter((key) => /UsageDescription$|^UIBackgroundModes$|^UIFileSharing/.test(key)),
     [],

@@ -2,9 +2,12 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { TapGuard } from '@/components/tap-guard';
 import { useFontsReady } from '@/hooks/use-fonts-ready';
-import { Shell } from '@/platform/shell';
+import { language } from '@/i18n';
+import { setUpPage } from '@/platform/page';
 import { listenToPushes, useOpenTappedPush } from '@/push/taps';
 import '@/services/crash-reports';
 import { stayInSync } from '@/services/stay-in-sync';
@@ -13,6 +16,7 @@ import { useSession } from '@/stores/session';
 export { CrashScreen as ErrorBoundary } from '@/components/crash-screen';
 
 void SplashScreen.preventAutoHideAsync();
+setUpPage(language);
 
 export default function RootLayout() {
   const signedIn = useSession(({ token }) => token !== undefined);
@@ -27,17 +31,19 @@ export default function RootLayout() {
 
   // A screen that is not allowed leads to the first one that is.
   return (
-    <Shell>
-      <StatusBar style="dark" />
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={signedIn}>
-          <Stack.Screen name="(signed-in)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!signedIn}>
-          <Stack.Screen name="auth" />
-        </Stack.Protected>
-      </Stack>
-      <TapGuard />
-    </Shell>
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <StatusBar style="dark" />
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={signedIn}>
+            <Stack.Screen name="(signed-in)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!signedIn}>
+            <Stack.Screen name="auth" />
+          </Stack.Protected>
+        </Stack>
+        <TapGuard />
+      </KeyboardProvider>
+    </GestureHandlerRootView>
   );
 }

@@ -7,9 +7,9 @@ import { t } from '@/i18n';
 import { useNow } from '@/stores/clock';
 import { useBookings } from '@/stores/synced';
 import { space } from '@/theme';
-import { germanDay } from '@/utils/calendar';
+import { germanClock, germanDay } from '@/utils/calendar';
 import { expiryText } from '@/utils/programme-texts';
-import { fullDate, shortMoment } from '@/utils/wording';
+import { fullDate, longDay } from '@/utils/wording';
 import { Card } from '../card';
 import { StatusChip } from '../chip';
 import { Notice } from '../notice';
@@ -17,14 +17,17 @@ import { Text } from '../text';
 import { ProgrammeSummary } from './programme-summary';
 
 /** All pairs stand side by side, or all are stacked, whatever the length of each. */
-function Pair({ name, children }: PropsWithChildren<{ name: string }>) {
+function Pair({ above, name, children }: PropsWithChildren<{ above?: string; name: string }>) {
   const { cramped } = useLayout();
   return (
-    <View accessible style={!cramped && styles.pair}>
-      <Text colour="muted" style={!cramped && styles.name}>
-        {name}
-      </Text>
-      <View style={!cramped && styles.value}>{children}</View>
+    <View accessible>
+      {above ? <Text variant="strong">{above}</Text> : null}
+      <View style={!cramped && styles.pair}>
+        <Text colour="muted" style={!cramped && styles.name}>
+          {name}
+        </Text>
+        <View style={!cramped && styles.value}>{children}</View>
+      </View>
     </View>
   );
 }
@@ -76,7 +79,7 @@ export function ProgrammeDetail({ programme }: { programme: ShownProgramme }) {
         </Text>
         {attendance.length === 0 && <Text colour="muted">{t('programme.noAttendance')}</Text>}
         {attendance.map(({ id, start, status }) => (
-          <Pair key={id} name={shortMoment(start, now)}>
+          <Pair key={id} above={longDay(germanDay(start), now)} name={germanClock(start)}>
             <StatusChip status={status} />
           </Pair>
         ))}

@@ -44,6 +44,7 @@ export function CalendarSettings({ on }: { on: boolean }) {
       <Text>{t('calendar.intro')}</Text>
       <Text variant="strong">{t('calendar.caution')}</Text>
       <Toggle role="switch" label={t('calendar.master')} on={on} onChange={subscribe} />
+      {busy && <Text colour="muted">{t('app.loading')}</Text>}
       <FailureNotice failure={failure} />
       {on && url ? <Address url={url} /> : null}
       {on && !url && !busy && (

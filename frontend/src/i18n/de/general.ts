@@ -1,5 +1,6 @@
 import type { general as english } from '../en/general';
 
+// \u00ad marks where a long word may break under large text. An iPhone does not hyphenate by itself.
 export const general: typeof english = {
   app: {
     name: 'Rehasport',
@@ -10,9 +11,9 @@ export const general: typeof english = {
     loading: 'Wird geladen …',
     save: 'Speichern',
     loadFailed: 'Das konnte nicht geladen werden',
-    loadFailedHint: 'Bitte prüfen Sie Ihre Internetverbindung.',
+    loadFailedHint: 'Bitte prüfen Sie Ihre Internet\u00adverbindung.',
     stalePart: 'Diese Liste konnte nicht aktualisiert werden. Vielleicht fehlt etwas.',
-    needsInternet: 'Dafür brauchen Sie eine Internetverbindung.',
+    needsInternet: 'Dafür brauchen Sie eine Internet\u00adverbindung.',
     gone: 'Das ist nicht mehr verfügbar',
     toAppointments: 'Zu den Terminen',
     crashTitle: 'Etwas ist schiefgegangen',
@@ -54,7 +55,7 @@ export const general: typeof english = {
   },
   auth: {
     headline: 'Ihre Termine, immer dabei',
-    pointWeek: 'Ihre Woche im Rehasport und Funktionstraining sehen',
+    pointWeek: 'Ihre Woche im Rehasport und Funktions\u00adtraining sehen',
     pointChange: 'Termine verschieben oder absagen',
     pointTrack: 'Ihre Verordnung im Blick behalten',
     free: 'Kostenlos. Ohne Werbung.',
@@ -62,7 +63,7 @@ export const general: typeof english = {
     createAccount: 'Konto erstellen',
     signUp: 'Registrieren',
     consent:
-      'Ich willige ein, dass meine Termine und Verordnungen, also Gesundheitsdaten, wie in den Datenschutzhinweisen beschrieben verarbeitet werden.',
+      'Ich willige ein, dass meine Termine und Verordnungen, also Gesundheits\u00addaten, wie in den Datenschutz\u00adhinweisen beschrieben verarbeitet werden.',
     consentMissing: 'Bitte willigen Sie ein. Sonst kann die App Ihre Termine nicht zeigen.',
     verifyTitle: 'E-Mail bestätigen',
     verifyText:
@@ -104,7 +105,7 @@ export const general: typeof english = {
     empty: 'Noch keine Verordnungen',
     emptyHint: 'Sie erscheinen hier, sobald Ihre Einrichtung sie eingetragen hat.',
     rehab_sport: 'Rehasport',
-    functional_training: 'Funktionstraining',
+    functional_training: 'Funktions\u00adtraining',
     doneOf: '{{done}} von {{approved}} absolviert',
     left: '{{count}} übrig',
     done: '{{done}} absolviert',
@@ -119,7 +120,7 @@ export const general: typeof english = {
     units_one: 'Es ist nur noch {{count}} Übungseinheit übrig.',
     units_other: 'Es sind nur noch {{count}} Übungseinheiten übrig.',
     advice: 'Wenn Sie weitermachen möchten, fragen Sie in Ihrer Arztpraxis rechtzeitig nach einer Folgeverordnung.',
-    number: 'Verordnungsnummer',
+    number: 'Verordnungs\u00adnummer',
     issuedOn: 'Ausgestellt am',
     validFrom: 'Gültig von',
     validUntil: 'Gültig bis',
@@ -176,7 +177,7 @@ export const general: typeof english = {
     changes: 'Änderungen der Einrichtung',
     messages: 'Nachrichten',
     denied: 'Ihr Telefon erlaubt keine Mitteilungen von dieser App.',
-    openSettings: 'Systemeinstellungen öffnen',
+    openSettings: 'System\u00adeinstellungen öffnen',
     noneOnServer: 'Dieser Server verschickt keine Mitteilungen. Änderungen sehen Sie, wenn Sie die App öffnen.',
     phoneOnly: 'Mitteilungen kommen in die Telefon-App. Bitte schalten Sie sie dort ein.',
   },
@@ -202,7 +203,7 @@ export const general: typeof english = {
   },
   privacy: {
     keptTitle: 'Was gespeichert wird',
-    kept: 'Ihre E-Mail-Adresse, Ihr Passwort in nicht lesbarer Form, Ihre Verbindungen zu Einrichtungen, Ihre Einstellungen und welche Nachrichten und Änderungen Sie gesehen haben. Ihre Einrichtung trägt Termine und Verordnungen unter Ihrer Teilnehmernummer ein. Das sind Gesundheitsdaten; die App zeigt sie mit Ihrer Einwilligung.',
+    kept: 'Ihre E-Mail-Adresse, Ihr Passwort in nicht lesbarer Form, Ihre Verbindungen zu Einrichtungen, Ihre Einstellungen und welche Nachrichten und Änderungen Sie gesehen haben. Ihre Einrichtung trägt Termine und Verordnungen unter Ihrer Teilnehmer\u00adnummer ein. Das sind Gesundheits\u00addaten; die App zeigt sie mit Ihrer Einwilligung.',
     whereTitle: 'Wo',
     where:
       'Auf dem Server des Betreibers in Deutschland, nach der DSGVO. Eine Kopie liegt für die Nutzung ohne Internet auf diesem Telefon, bis Sie sich abmelden.',
@@ -216,7 +217,7 @@ export const general: typeof english = {
       'Stürzt die App ab, gehen die Art des Fehlers und seine Stelle im Programm an den Dienst Sentry. Nichts, was Sie sehen oder eintippen, ist dabei.',
     rightsTitle: 'Ihre Rechte',
     rights:
-      'In den Einstellungen erhalten Sie eine Kopie Ihrer Daten und können Ihre Einwilligung jederzeit widerrufen, indem Sie Ihr Konto löschen. Zum Berichtigen oder Löschen der Unterlagen der Einrichtung wenden Sie sich an diese. Sie können sich auch bei einer Datenschutzbehörde beschweren.',
+      'In den Einstellungen erhalten Sie eine Kopie Ihrer Daten und können Ihre Einwilligung jederzeit widerrufen, indem Sie Ihr Konto löschen. Zum Berichtigen oder Löschen der Unterlagen der Einrichtung wenden Sie sich an diese. Sie können sich auch bei einer Datenschutz\u00adbehörde beschweren.',
     contact: 'Kontakt zum Betreiber: {{email}}',
   },
 };

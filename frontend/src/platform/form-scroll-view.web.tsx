@@ -1,1 +1,0 @@
-export { ScrollView as FormScrollView } from 'react-native';

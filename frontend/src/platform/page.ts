@@ -1,0 +1,2 @@
+/** An installed app has its files, and its language, from the system. */
+export function setUpPage(_language: string) {}
