@@ -108,6 +108,18 @@ describe('deleting the account', () => {
   });
 });
 
+test('removing a facility again after a lost reply is a success', async () => {
+  await open('/account/facilities');
+  await press('Remove');
+  server.loseReplyTo('DELETE /links/:id');
+  await press('Remove');
+  expect(screen.getByText(UNREACHABLE)).toBeOnTheScreen();
+
+  await press('Remove');
+  expect(screen.getPathname()).toBe('/account/facilities');
+  expect(screen.queryByText(/Reha am Park/)).toBeNull();
+});
+
 test('the calendar is off until she asks, shows its address once, and can be renewed and ended', async () => {
   const address = () => screen.queryByText(/^https:.*ics$/)?.props.children;
   await open('/account/calendar');

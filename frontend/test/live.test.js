@@ -91,7 +91,8 @@ describe.each([
     expect(screen.getByRole('button', { name: 'Cancel appointment' })).toBeEnabled();
   });
 
-  test('a revoked code still takes all of its data off the phone', async () => {
+  test('a revoked code still takes all of its data off the phone, and her export too', async () => {
+    disk.files.set('cache/rehab-sport.json', JSON.stringify(server.data));
     server.revokeAsFacility('link-1');
     await happen(() => server.fire({ type: 'link.changed', id: 'link-1' }));
     expect(disk.cached()).toEqual([expect.not.stringMatching(/Water gym|RX-56|Pool closed/)]);

@@ -39,6 +39,7 @@ export function storeData(parts: Partial<ServerData>, besides?: Partial<Synced>)
   const news = Object.entries(fresh).filter(([name, value]) => !isSame(value, held?.[name as keyof ServerData]));
   if (news.length === 0 && !besides) return;
 
+  if (lostLink) removeDataCopy();
   const isHeld = ({ appointmentId }: OwnChange) => fresh.appointments.some(({ id }) => id === appointmentId);
   useSynced.setState({
     ...besides,

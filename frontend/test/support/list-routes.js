@@ -21,7 +21,7 @@ export function listRoutes(server) {
     'GET /links': () => ({ links: server.data.links, ended: server.data.endedLinks }),
     'POST /links': () => refuse('code_invalid'),
     'PATCH /links/:id': ({ id, body }) => void Object.assign(withId(server.data.links, id), body),
-    'DELETE /links/:id': ({ id }) => drop('links', id),
+    'DELETE /links/:id': ({ id }) => drop('links', withId(server.data.links, id).id),
     'DELETE /links/ended/:id': ({ id }) => drop('endedLinks', id),
     'GET /programmes': () => ({ programmes: server.data.programmes }),
     'GET /messages': ({ query }) => changesOf('messages', query.cursor),

@@ -7,7 +7,8 @@ import { useRouteId } from '@/hooks/use-route-id';
 import { useTask } from '@/hooks/use-task';
 import { t } from '@/i18n';
 import { facilities } from '@/services/api';
-import { storeAgreed, sync } from '@/services/sync';
+import { codeOf } from '@/services/failure';
+import { storeAgreed } from '@/services/sync';
 import { useLinks } from '@/stores/synced';
 import { goBack } from '@/utils/navigation';
 
@@ -17,10 +18,11 @@ export default function RemoveLink() {
   const { busy, failure, run } = useTask();
   const remove = () =>
     run(async () => {
-      await facilities.removeLink(id);
+      await facilities.removeLink(id).catch((error: unknown) => {
+        // An earlier tap, whose reply was lost, may have removed it.
+        if (codeOf(error) !== 'not_found') throw error;
+      });
       storeAgreed('links', (links) => links.filter((link) => link.id !== id));
-      // Its appointments, programmes and messages must leave the cache too.
-      void sync();
       goBack();
     });
 
