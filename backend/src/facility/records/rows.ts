@@ -1,4 +1,3 @@
-import { SLOT_DETAILS } from '@rehab-sport/contract';
 import { type Selectable, sql } from 'kysely';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { anyOf, type AppointmentRow, type Db, type ProgrammeRow, type Tables } from '../../db/tables';
@@ -9,14 +8,6 @@ export type CountedSlot = Selectable<Tables['slot']>;
 
 export type RecordTable = 'programme' | 'slot' | 'appointment';
 
-const RECORD_FIELDS = ['id', 'facilityId', 'ref', 'version', 'lastSent', 'planned'] as const;
-const APPOINTMENT_FIELDS = [
-  ...RECORD_FIELDS,
-  ...SLOT_DETAILS,
-  ...(['participantId', 'programmeId', 'slotId', 'status', 'previousStartsAt', 'movedBy', 'changedBy'] as const),
-  ...(['cancelReason', 'touchedByParticipant', 'updatedAt'] as const),
-] as const;
-
 /** They never change. Setting one would lock the row against the foreign keys of other people's writes. */
 const KEY_COLUMNS = ['id', 'facility_id', 'participant_id', 'ref'];
 
@@ -26,18 +17,26 @@ export const loadProgrammes = (tx: Db, by: 'ref' | 'id', keys: Iterable<string>)
 export const loadSlots = (tx: Db, by: 'ref' | 'id', keys: Iterable<string>): Promise<CountedSlot[]> =>
   loadInBatches(keys, (batch) => tx.selectFrom('slot').selectAll().where(by, '=', anyOf(batch)).execute());
 
-export const loadAppointments = (tx: Db, refs: Iterable<string>): Promise<AppointmentRow[]> =>
-  loadInBatches(refs, (batch) =>
-    tx
+/** As JSON, which costs this process less than rows do. Her own rebooking leaves `cancelled_with_slot` behind. */
+const APPOINTMENTS = sql<AppointmentRow[] | null>`json_agg(json_build_object(
+  'id', id, 'facilityId', facility_id, 'ref', ref, 'version', version, 'lastSent', last_sent, 'planned', planned,
+  'participantId', participant_id, 'programmeId', programme_id, 'slotId', slot_id, 'startsAt', iso(starts_at),
+  'endsAt', iso(ends_at), 'title', title, 'trainerName', trainer_name, 'locationName', location_name,
+  'locationAddress', location_address, 'status', status, 'previousStartsAt', iso(previous_starts_at),
+  'movedBy', moved_by, 'changedBy', changed_by, 'cancelReason', cancel_reason, 'updatedAt', iso(updated_at),
+  'touchedByParticipant', touched_by_participant,
+  'cancelledWithSlot', cancelled_with_slot and status = 'cancelled' and changed_by = 'facility'
+))`;
+
+export const loadAppointments = (tx: Db, refs: Iterable<string>) =>
+  loadInBatches(refs, async (batch) => {
+    const { rows } = await tx
       .selectFrom('appointment')
-      .select(APPOINTMENT_FIELDS)
-      // Her own rebooking leaves the mark behind.
-      .select(
-        sql<boolean>`cancelled_with_slot and status = 'cancelled' and changed_by = 'facility'`.as('cancelledWithSlot'),
-      )
+      .select(APPOINTMENTS.as('rows'))
       .where('ref', '=', anyOf(batch))
-      .execute(),
-  );
+      .executeTakeFirstOrThrow();
+    return rows ?? [];
+  });
 
 export async function appointmentRefsOf(tx: Db, by: 'slotId' | 'participantId', ids: Iterable<string>) {
   const rows = await loadInBatches(ids, (batch) =>
