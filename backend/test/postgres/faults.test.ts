@@ -49,7 +49,9 @@ async function moveDuring(trouble) {
     await Promise.all(movers);
   }
 
-  const feed = await site.query('select appointment_id as id, version, number from participant_change order by number');
+  const feed = await site.query(
+    'select appointment_id as id, version, number::int from participant_change order by number',
+  );
   const recorded = new Set(feed.map(({ id, version }) => `${id} ${version}`));
   expect(acknowledged.filter(({ id, version }) => version > 1 && !recorded.has(`${id} ${version}`))).toEqual([]);
   expect(feed.at(-1).number).toBe(feed.length);
