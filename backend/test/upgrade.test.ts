@@ -62,7 +62,8 @@ test.each([
   ['new-trainer', [{ changedBy: 'facility', kind: 'edited' }]],
   ['moved-then-cancelled', [{ kind: 'rescheduled' }, { kind: 'cancelled' }]],
 ])('the appointment %s has the history that it could show before', async (ref, history) => {
-  expect(await ok(helga().get(pathOf(ref)))).toMatchObject({ history });
+  const shown = await ok(helga().get(pathOf(ref)));
+  expect(shown).toMatchObject({ history, seenVersions: shown.changedBy === 'participant' ? [shown.version] : [] });
 });
 
 test('the facility has the rules that it had', async () => {
