@@ -38,7 +38,7 @@ const PLAIN_TEXT = /^[ -~\ufffd]{1,40}$/;
 const PROPER_TEXT = [
   [/ (name|address|title|body|label|note|group|costBearer|prescriptionNo|ref|\w+(Refs?|Name|Address))$/, PLAIN_TEXT],
   [/(devices token|(programmes|slots|appointments) after)$/, PLAIN_TEXT],
-  [/ (from|to|startsAt|endsAt)$/, /^20\d\d-(06-01|12-31)T[\d:.]+[+-]23:59$/],
+  [/ (from|to|startsAt|endsAt|issuedSince)$/, /^20\d\d-(06-01|12-31)T[\d:.]+[+-]23:59$/],
   [/ password$/, /^.{1,40}$/],
   [/ (phonePublic|code)$/, /^[\d-]+$/],
   [/changes after$/, /^\d{1,15}$/],
