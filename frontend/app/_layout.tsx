@@ -2,7 +2,6 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { TapGuard } from '@/components/tap-guard';
 import { useFontsReady } from '@/hooks/use-fonts-ready';
@@ -22,28 +21,28 @@ export default function RootLayout() {
   const signedIn = useSession(({ token }) => token !== undefined);
   const ready = useFontsReady();
   useOpenTappedPush(signedIn && ready);
-  useEffect(() => stayInSync(), []);
   useEffect(() => listenToPushes(), []);
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (!ready) return;
+    SplashScreen.hide();
+    // Only now, so that what is stored is on screen before the network's modules are loaded.
+    return stayInSync();
   }, [ready]);
   if (!ready) return null;
 
   // A screen that is not allowed leads to the first one that is.
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <StatusBar style="dark" />
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Protected guard={signedIn}>
-            <Stack.Screen name="(signed-in)" />
-          </Stack.Protected>
-          <Stack.Protected guard={!signedIn}>
-            <Stack.Screen name="auth" />
-          </Stack.Protected>
-        </Stack>
-        <TapGuard />
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <KeyboardProvider>
+      <StatusBar style="dark" />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={signedIn}>
+          <Stack.Screen name="(signed-in)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name="auth" />
+        </Stack.Protected>
+      </Stack>
+      <TapGuard />
+    </KeyboardProvider>
   );
 }

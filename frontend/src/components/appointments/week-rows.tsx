@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRemarks } from '@/hooks/use-remarks';
 import type { WeekDay } from '@/schedule/week-plan';
@@ -12,10 +13,10 @@ export interface WeekRowsProps {
   onDayView(day: string, view: View | null): void;
 }
 
-export function WeekRows({ days, now, onDayView }: WeekRowsProps) {
+const DayRows = memo(function DayRows({ day, entries, now, onDayView }: WeekDay & Omit<WeekRowsProps, 'days'>) {
   const remarksOf = useRemarks();
-  return days.map(({ day, entries }) => (
-    <View key={day} ref={(view) => onDayView(day, view)} collapsable={false} style={styles.day}>
+  return (
+    <View ref={(view) => onDayView(day, view)} collapsable={false} style={styles.day}>
       <Text variant="cardTitle" level={3}>
         {joined([capitalised(nearDay(day, now) ?? ''), longDay(day, now)])}
       </Text>
@@ -27,7 +28,10 @@ export function WeekRows({ days, now, onDayView }: WeekRowsProps) {
         ),
       )}
     </View>
-  ));
-}
+  );
+});
+
+export const WeekRows = ({ days, ...shared }: WeekRowsProps) =>
+  days.map((day) => <DayRows key={day.day} {...day} {...shared} />);
 
 const styles = StyleSheet.create({ day: { gap: space.tight } });
