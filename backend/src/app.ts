@@ -30,6 +30,8 @@ import type { Settings } from './settings';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 const FRAME_LIMIT_BYTES = 4096;
+/** Up to here, compressing takes under a millisecond, which is less than handing it to another thread. */
+const COMPRESS_IN_PLACE_BYTES = 128 * 1024;
 const bearer = { type: 'http', scheme: 'bearer' } as const;
 
 export function createApp({ trustProxy }: Pick<Settings, 'trustProxy'>, logTo: { write(line: string): void }) {
@@ -51,7 +53,12 @@ export function createApp({ trustProxy }: Pick<Settings, 'trustProxy'>, logTo: {
 }
 
 async function apiRoutes(api: Api, services: Services, hub: Hub) {
-  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await api.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    zlibOptions: { level: 4 },
+    syncThreshold: COMPRESS_IN_PLACE_BYTES,
+  });
   api.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
     done();
