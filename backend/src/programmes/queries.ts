@@ -9,7 +9,7 @@ export const selectProgrammes = (tx: Db) =>
     .innerJoin('facility', 'facility.id', 'programme.facilityId')
     .select(['programme.id', 'programme.facilityId', 'participant.ref as participantRef', 'type', 'prescriptionNo'])
     .select(['issuedOn', 'validFrom', 'validUntil', 'unitsApproved', 'costBearer', 'perWeek', 'group'])
-    .select([sql<number>`units_done(programme)`.as('unitsDone'), 'expiryWarnDays']);
+    .select([sql<number>`units_done(programme)`.as('unitsDone'), 'unitsReportedAt', 'expiryWarnDays']);
 
 type Stored = Omit<Programme, 'remaining' | 'state' | 'expiryWarning'> & { expiryWarnDays: number };
 

@@ -77,6 +77,7 @@ export const programmeReply = z.object({
   validUntil: date,
   unitsApproved: z.int().nullable(),
   unitsDone: z.int(),
+  unitsReportedAt: instant.nullable().describe('When the facility last gave its own figure of units done'),
   remaining: z.int().nullable(),
   costBearer: z.string(),
   perWeek: z.int(),
