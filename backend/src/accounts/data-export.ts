@@ -12,6 +12,7 @@ import { readAccount } from './account';
 export async function exportAccount(services: Services, sessionId: string) {
   const now = services.now();
   const { appointments } = await listAppointments(services, sessionId, {});
+  const { messages } = await listMessages(services, sessionId);
   return asParticipant(services.db, sessionId, async (tx) => ({
     exportedAt: iso(now),
     account: await readAccount(tx),
@@ -28,7 +29,7 @@ export async function exportAccount(services: Services, sessionId: string) {
       .select(['kind', 'changedAt', 'appointmentId', 'startsAt', 'previousStartsAt', 'cancelReason'])
       .orderBy('changedAt')
       .execute(),
-    messages: (await listMessages(tx)).messages,
+    messages,
     readMarks: await tx.selectFrom('messageRead').select(['messageId', 'readAt']).execute(),
     calendars: await tx.selectFrom('calendar').select(['language', 'createdAt']).execute(),
     prefs: await readPrefs(tx),

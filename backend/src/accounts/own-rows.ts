@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { asParticipant } from '../db/access';
 import { codeOf } from '../db/failures';
 import type { Db } from '../db/tables';
 import type { Services } from '../services';
@@ -22,8 +21,10 @@ export async function writeOwnRows<T>(
 ) {
   for (let tried = 1; ; tried++) {
     try {
-      return await asParticipant(db, sessionId, async (tx, accountId) => {
-        await sql`select lock_account(${sessionId})`.execute(tx);
+      return await db.transaction().execute(async (tx) => {
+        const { accountId } = await tx
+          .selectNoFrom(sql<string>`enter_locked_account(${sessionId})`.as('accountId'))
+          .executeTakeFirstOrThrow();
         return work(tx, accountId);
       });
     } catch (error) {

@@ -1,4 +1,4 @@
-// A participant's changes. Place counts, the history, the change feed and the live events follow by trigger.
+// A participant's changes. Place counts, the history, her seen mark, the change feed and live events follow by trigger.
 import {
   type Absence,
   type Actions,
@@ -15,7 +15,6 @@ import { writeAsParticipant } from '../db/facility-lock';
 import { type AppointmentRow, type Db, iso, type SlotDetails } from '../db/tables';
 import { ApiError } from '../errors';
 import type { Services } from '../services';
-import { markSeen } from './history';
 import { readAppointment } from './queries';
 
 const REFUSALS: Record<RefusalReason, string> = {
@@ -56,14 +55,12 @@ export function makeChange(services: Services, request: FastifyRequest & { param
     if (reason) throw refusal(reason);
 
     const now = services.now();
-    const version = appointment.version + 1;
     const fields = await change.fields(tx, appointment, iso(arrivedAt));
     await tx
       .updateTable('appointment')
-      .set({ ...fields, changedBy: 'participant', updatedAt: iso(now), version })
+      .set({ ...fields, changedBy: 'participant', updatedAt: iso(now), version: appointment.version + 1 })
       .where('id', '=', id)
       .execute();
-    await markSeen(tx, [{ id, version }]);
     return readAppointment(tx, id, now);
   });
 }

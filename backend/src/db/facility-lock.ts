@@ -1,5 +1,5 @@
 // The one way to write a facility's bookings or rules. However many wait for its lock, they use one connection.
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import { notFound } from '../errors';
 import type { Services } from '../services';
 import { type Db, iso } from './tables';
@@ -14,12 +14,20 @@ export type FacilityCaller = Caller & { facilityId: string };
 
 const inTurn = createTurns();
 
-function withLock<T>(db: Db, facilityId: string, patience: Patience, work: (tx: Db) => Promise<T>) {
+/** `enter` takes on the caller's role, in the same round trip as the lock. */
+function withLock<T>(
+  db: Db,
+  facilityId: string,
+  patience: Patience,
+  enter: () => Expression<unknown>,
+  work: (tx: Db) => Promise<T>,
+) {
   return inTurn(facilityId, patience, async () => {
     // While another process has the lock, the connection goes back to the pool after each short try.
     for (;;) {
       const done = await db.transaction().execute(async (tx) => {
-        const { rows } = await sql<{ locked: boolean }>`select try_lock_facility(${facilityId}) as locked`.execute(tx);
+        const { rows } = await sql<{ locked: boolean }>`
+          select try_lock_facility(${facilityId}) as locked, ${enter()}`.execute(tx);
         return rows[0]?.locked ? { result: await work(tx) } : undefined;
       });
       if (done) return done.result;
@@ -31,10 +39,8 @@ function withLock<T>(db: Db, facilityId: string, patience: Patience, work: (tx: 
 /** As `asFacility`, after every other write to this facility has finished. Or `facility_busy`, with nothing changed. */
 export function writeAsFacility<T>({ db, now }: Services, request: FacilityCaller, work: (tx: Db) => Promise<T>) {
   const { facilityId } = request;
-  return withLock(db, facilityId, patienceOf(request, FACILITY_WAIT_MS), async (tx) => {
-    await sql`select enter_as_facility(${facilityId}), set_config('rehab.now', ${iso(now())}, true)`.execute(tx);
-    return work(tx);
-  });
+  const enter = () => sql`enter_as_facility(${facilityId}), set_config('rehab.now', ${iso(now())}, true)`;
+  return withLock(db, facilityId, patienceOf(request, FACILITY_WAIT_MS), enter, work);
 }
 
 /** The same for a change to one of her appointments. The wait is not her doing, so deadlines go by `arrivedAt`. */
@@ -52,8 +58,6 @@ export async function writeAsParticipant<T>(
     .executeTakeFirstOrThrow();
   if (!facilityId) throw notFound('appointment');
 
-  return withLock(db, facilityId, patience, async (tx) => {
-    await sql`select enter_as_participant(${sessionId})`.execute(tx);
-    return work(tx, arrivedAt);
-  });
+  const enter = () => sql`enter_as_participant(${sessionId})`;
+  return withLock(db, facilityId, patience, enter, (tx) => work(tx, arrivedAt));
 }

@@ -1,6 +1,5 @@
 import { idParams, messagesQuery, messagesReply } from '@rehab-sport/contract/schemas';
 import { writeOwnRows } from '../accounts/own-rows';
-import { asParticipant } from '../db/access';
 import { iso } from '../db/tables';
 import { notFound } from '../errors';
 import { publish } from '../events/publish';
@@ -9,12 +8,10 @@ import type { Services } from '../services';
 import { listMessages } from './queries';
 
 export function messageRoutes(api: Api, services: Services) {
-  const { db, now } = services;
-
   api.get(
     '/messages',
     { schema: { querystring: messagesQuery, response: { 200: messagesReply } } },
-    ({ sessionId, query }) => asParticipant(db, sessionId, (tx) => listMessages(tx, query.cursor)),
+    ({ sessionId, query }) => listMessages(services, sessionId, query.cursor),
   );
 
   api.post('/messages/:id/read', { schema: { params: idParams, response: noContent } }, async (request, reply) => {
@@ -26,7 +23,7 @@ export function messageRoutes(api: Api, services: Services) {
         .executeTakeFirstOrThrow(() => notFound('message'));
       await tx
         .insertInto('messageRead')
-        .values({ accountId, messageId: message.id, readAt: iso(now()) })
+        .values({ accountId, messageId: message.id, readAt: iso(services.now()) })
         .onConflict((conflict) => conflict.doNothing())
         .execute();
       await publish(tx, [{ topic: `account:${accountId}`, type: 'message.read', id: message.id }]);

@@ -139,3 +139,16 @@ begin
   return null;
 end $$;
 create or replace trigger see_earlier_changes after insert on link for each row execute function see_earlier_changes();
+
+-- Nor is its own change. The lock passes over a link that another device is removing just now.
+create or replace function see_own_change() returns trigger language plpgsql as $$
+begin
+  insert into appointment_seen (link_id, appointment_id, version)
+    select id, new.appointment_id, new.version
+    from link
+    where account_id = current_account() and participant_id = new.participant_id
+    for key share;
+  return null;
+end $$;
+create or replace trigger see_own_change after insert on appointment_change for each row
+  when (current_account() is not null) execute function see_own_change();
