@@ -34,6 +34,34 @@ begin
   end loop;
 end $$`;
 
+// A process of the earlier release may still be serving. Taking locks one by one during the work would deadlock with
+// its requests, so all are taken beforehand: first the table that a participant's request begins with.
+const LOCK_TABLES = `
+do $$
+declare
+  names text := (
+    select string_agg(oid::regclass::text, ', ' order by relname <> 'session', relkind)
+    from pg_class
+    where relnamespace = 'public'::regnamespace and relkind in ('r', 'v')
+      and pg_get_userbyid(relowner) = current_user and relname !~ '^(kysely|applied)_'
+  );
+begin
+  while names is not null loop
+    begin
+      set local lock_timeout = '2s';
+      execute 'lock ' || names;
+      set local lock_timeout to default;
+      return;
+    exception when lock_not_available or deadlock_detected then
+      perform pg_sleep(2);
+    end;
+  end loop;
+end $$`;
+
+async function runAlone(tx: Db, scripts: string[]) {
+  for (const script of [LOCK_TABLES, ...scripts]) await sql.raw(script).execute(tx);
+}
+
 interface SqlFile {
   name: string;
   text: string;
@@ -47,7 +75,7 @@ async function readSqlFiles(folderName: string): Promise<SqlFile[]> {
 
 async function applyMigrations(db: Db, files: SqlFile[]) {
   const migrations = Object.fromEntries(
-    files.map(({ name, text }) => [name, { up: async (tx: Db) => void (await sql.raw(text).execute(tx)) }]),
+    files.map(({ name, text }) => [name, { up: (tx: Db) => runAlone(tx, [text]) }]),
   );
   const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
   if (error) throw error;
@@ -63,7 +91,10 @@ function applyRoutines(db: Db, routines: SqlFile[], migrations: SqlFile[]) {
     if (!numAffectedRows) return;
     // A function may call one from a later file.
     await sql`set local check_function_bodies = off`.execute(tx);
-    for (const { text } of routines) await sql.raw(text).execute(tx);
+    await runAlone(
+      tx,
+      routines.map(({ text }) => text),
+    );
   });
 }
 
