@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { ENSURE_ROLES } from '../src/db/migrate';
 import clients from './fixtures/release-0.1.0/clients.json';
-import { caller, ok, PASSWORD } from './support/client';
+import { caller, ok, PASSWORD, times } from './support/client';
 import { useServer } from './support/test-server';
 
 const read = (path) => readFileSync(new URL(path, import.meta.url), 'utf8');
@@ -55,9 +55,9 @@ test('every function, view and trigger is one that a routine file defines', asyn
 
 test.each([
   ['untouched', []],
-  ['moved-by-her', [{ changedBy: 'participant', before: { startsAt: '2027-06-05T08:00:00.000Z' } }]],
+  ['moved-by-her', [{ changedBy: 'participant', before: times('2027-06-05T08:00Z') }]],
   ['cancelled-by-her', [{ changedBy: 'participant', after: { status: 'cancelled', cancelReason: 'illness' } }]],
-  ['moved-by-desk', [{ changedBy: 'facility', before: { startsAt: '2027-06-07T08:00:00.000Z' } }]],
+  ['moved-by-desk', [{ changedBy: 'facility', before: times('2027-06-07T08:00Z') }]],
   ['cancelled-by-desk', [{ changedBy: 'facility', after: { status: 'cancelled' } }]],
   ['new-trainer', [{ changedBy: 'facility', kind: 'edited' }]],
   ['moved-then-cancelled', [{ kind: 'rescheduled' }, { kind: 'cancelled' }]],

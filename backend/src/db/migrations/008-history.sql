@@ -61,7 +61,9 @@ insert into appointment_change (
 )
   select participant_id, id, facility_id, version - changed_otherwise::int,
     case moved_by when 'participant' then 'rescheduled' else 'edited' end, moved_by, null,
-    jsonb_build_object('startsAt', iso(previous_starts_at)), jsonb_build_object('startsAt', iso(starts_at))
+    -- The earlier end was not kept. Left out, it would read as today's, on another day than its start.
+    jsonb_build_object('startsAt', iso(previous_starts_at), 'endsAt', iso(previous_starts_at + (ends_at - starts_at))),
+    jsonb_build_object('startsAt', iso(starts_at), 'endsAt', iso(ends_at))
   from known
   where moved_by is not null
   union all
