@@ -160,6 +160,20 @@ test('an import that changes fifty appointments gives one push', async () => {
   expect(await device.kindsAt()).toEqual(['change']);
 });
 
+test('a plan that adds appointments among hers gives one push, and one that only goes on gives none', async () => {
+  const { facility, kindsAt, token } = await withDevice();
+  const planned = (day) => ({ ref: `B${day}`, programmeRef: 'V', planned: 'K', ...details(JUNE_8 + day * DAY) });
+  const plan = (...days) => facility.write({ appointments: days.map(planned) });
+  await plan(7, 14);
+  await plan(21, 28);
+  expect(await kindsAt()).toEqual([]);
+  await plan(30, 23);
+  await kindsAt();
+  expect(server.relay.to(token)).toMatchObject([
+    { title: 'New appointment', data: { body: { kind: 'change', id: (await facility.appointment('B23')).id } } },
+  ]);
+});
+
 test.each(['appointments/A', 'programmes/V', 'participants/P'])(
   'removing %s says that a coming appointment no longer takes place, and nothing of a past one',
   async (record) => {

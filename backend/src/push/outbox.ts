@@ -21,16 +21,24 @@ export function pushOutbox({ db, now }: Services, kind: PushTarget['kind'], send
         .leftJoin('deviceToken', 'deviceToken.sessionId', 'claimed.sessionId')
         .leftJoinLateral(subjectOf(kind, iso(now())).as('subject'), (join) => join.onTrue())
         .select(['claimed.id', 'claimed.sessionId', 'subjectId', 'startsAt', 'expiresAt'])
-        .select(['accountId', 'token', 'platform', 'language', 'subject.id as targetId', 'calledOff'])
+        .select(['accountId', 'token', 'platform', 'language', 'subject.id as targetId', 'wording'])
         .execute();
 
-      async function send({ token, platform, language, accountId, targetId, ...push }: (typeof pushes)[number]) {
+      async function send({
+        token,
+        platform,
+        language,
+        accountId,
+        targetId,
+        wording,
+        ...push
+      }: (typeof pushes)[number]) {
         if (!token || !platform || !language || !accountId) return;
-        if (!targetId) {
+        if (!targetId || !wording) {
           if (push.startsAt) await forgetReminder(db, accountId, push.subjectId, push.startsAt);
           return;
         }
-        const text = pushText(push.calledOff ? 'calledOff' : kind, language, push.startsAt);
+        const text = pushText(wording, language, push.startsAt);
         if ((await sendPush({ ...push, token, platform, payload: { kind, id: targetId, ...text } })) === 'sent') return;
         await db.deleteFrom('deviceToken').where('token', '=', token).execute();
         // The device may have renewed its token meanwhile. If not, the next try finds none and drops the push.

@@ -40,6 +40,30 @@ end $$;
 create or replace trigger push after insert on appointment_change for each row
   when (new.matters_until is not null) execute function push_change();
 
+-- A plan that only goes on after her last appointment is no news. One that adds others in between is.
+create or replace function push_additions() returns trigger
+language plpgsql security definer set search_path from current as $$
+declare
+  earliest record;
+begin
+  for earliest in
+    select distinct on (participant_id) id, participant_id, starts_at, updated_at from added
+    where planned is not null and is_open(status) and starts_at > updated_at
+    order by participant_id, starts_at
+  loop
+    perform queue_push(hearer.session_id, 'change', earliest.id, earliest.updated_at)
+      from push_audience hearer
+      where hearer.participant_id = earliest.participant_id and hearer.changes and exists (
+        select from appointment a
+        where a.participant_id = earliest.participant_id and a.starts_at > earliest.starts_at
+          and a.planned is not null and a.written_in <> pg_current_xact_id()
+      );
+  end loop;
+  return null;
+end $$;
+create or replace trigger push after insert on appointment referencing new table as added
+  for each statement execute function push_additions();
+
 -- Erasure leaves no history, yet her coming appointments no longer take place. The push names only the ended link.
 create or replace function push_erasure() returns trigger
 language plpgsql security definer set search_path from current as $$
