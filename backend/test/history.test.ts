@@ -127,6 +127,16 @@ describe('a removed appointment', () => {
     expect(await removedFor(participant)).toEqual([]);
   });
 
+  test('that was moved onto another of hers is told only if she had not seen that move', async () => {
+    const { facility, participant, id } = await newBooking(server, TUESDAY);
+    const carer = await newParticipant(server, [facility, 'P']);
+    await facility.write({ appointments: [{ ref: 'B', programmeRef: 'V', slotRef: 'S2' }] });
+    await facility.edit('appointments', 'A', { slotRef: 'S2' });
+    await see(carer, id, 2);
+    await ok(facility.delete('/facility/appointments/A'));
+    expect([await removedFor(participant), await removedFor(carer)]).toMatchObject([[{ id }], []]);
+  });
+
   test.each([
     ['once its time is over', START],
     ['at once if it was past', TUESDAY + HOUR],

@@ -73,12 +73,13 @@ describe('a cancelled appointment', () => {
     const booking = await cancelled();
     const other = (ref, days, status) => ({ ref, programmeRef: 'V', ...details(START + days * DAY), status });
     await booking.facility.write({
-      programmes: [{ ref: 'V', unitsApproved: 3 }],
+      programmes: [{ ref: 'V', unitsApproved: 3, validUntil: '2027-06-30' }],
       appointments: [
         other('done', -3, 'attended'),
         other('unmarked', -2),
         other('missed', -1, 'missed'),
         other('ahead', 3),
+        other('not covered', 31),
       ],
     });
     await expectRefusal(booking, 'rebook', 'no_units_left');

@@ -67,8 +67,8 @@ begin
   );
 end $$;
 
--- Those that have not ended. Not one that the desk had twice, or has entered anew: to hear that it is gone would
--- keep the participant at home.
+-- Those that have not ended. Not one whose session, as she last saw it, the desk had twice or has entered anew:
+-- to hear that it is gone would keep her at home.
 create or replace function removed_appointments(at timestamptz) returns table (id uuid, shown jsonb)
 language sql stable as $$
   select c.appointment_id, c.before || jsonb_build_object(
@@ -77,8 +77,21 @@ language sql stable as $$
   )
   from appointment_change c
   where c.kind = 'removed' and c.before <> '{}' and (c.before ->> 'endsAt')::timestamptz > at
-    and not is_still_booked(c.participant_id, (c.before ->> 'startsAt')::timestamptz, c.before ->> 'title')
+    and not is_still_booked(c.participant_id, last_seen(c, 'startsAt')::timestamptz, last_seen(c, 'title'))
 $$;
+
+-- A removed appointment's field, before the changes that the account has not seen. Null once it has seen them all.
+create or replace function last_seen(removal appointment_change, field text) returns text language plpgsql stable as $$
+begin
+  return (
+    select before ->> field
+    from appointment_change
+    where (participant_id, appointment_id) = (removal.participant_id, removal.appointment_id) and before ? field
+      and version > all(select version from appointment_seen where appointment_id = removal.appointment_id)
+    order by version
+    limit 1
+  );
+end $$;
 
 create or replace function is_still_booked(participant uuid, start timestamptz, its_title text) returns boolean
 language plpgsql stable as $$

@@ -5,14 +5,15 @@ create or replace function programme_end(p programme) returns timestamptz langua
 create or replace function held_slot(a appointment) returns uuid language sql immutable
   return case when a.status <> 'cancelled' then a.slot_id end;
 
--- Open appointments count as booked, past ones too, unless the facility's figure of units done is newer than they are.
+-- Open appointments up to the prescription's end count as booked. Past ones do too, unless the facility's figure of
+-- units done is newer than they are.
 create or replace function has_units_left(p programme) returns boolean language plpgsql stable as $$
 begin
   return p.units_approved is null or p.units_approved > units_done(p) + (
     select count(*)
     from appointment a
     where a.participant_id = p.participant_id and a.programme_id = p.id and is_open(a.status)
-      and a.starts_at > coalesce(p.units_reported_at, '-infinity')
+      and a.starts_at > coalesce(p.units_reported_at, '-infinity') and a.starts_at < programme_end(p)
   );
 end $$;
 
