@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback } from 'react';
 import { EndedLinkNotices, ExpiryLine, NewsNotice, Report } from '@/components/appointments/list-notices';
 import { LOST_TIMES_SHOWN, NextCard } from '@/components/appointments/next-card';
 import { WeekFilter } from '@/components/appointments/week-filter';
@@ -9,6 +9,7 @@ import { TabScreen } from '@/components/screen';
 import { AddCodeButton } from '@/components/settings/add-code-button';
 import { MissingCard, StateCard } from '@/components/state-card';
 import { useNews } from '@/hooks/use-news';
+import { usePainted } from '@/hooks/use-painted';
 import { useScrollToDay } from '@/hooks/use-scroll-to-day';
 import { t } from '@/i18n';
 import { useIsLoaded, useLinks } from '@/stores/synced';
@@ -19,7 +20,7 @@ export default function Appointments() {
   const onCard = lost.slice(0, LOST_TIMES_SHOWN).flatMap(({ appointment, seen }) => (seen ? [] : appointment));
   const [untold, ...more] = news.filter(({ appointment }) => !onCard.includes(appointment));
   // The next appointment is painted without waiting for the week below it.
-  const painted = useDeferredValue(true, false);
+  const painted = usePainted();
 
   const { scrollRef, onDayView, scrollToDay } = useScrollToDay();
   const toTop = useView((view) => view.toTop);
