@@ -74,6 +74,33 @@ test.each([
   ],
 ])('%s is no news', (_, one) => expect(told(one)).toEqual([]));
 
+describe('a time at which she is still booked is not called off', () => {
+  const cancelled = changed(onTuesday(), CANCELLED);
+  const double = { ...onTuesday(), id: 'b' };
+  const lostIds = (...appointments) => calledOff(book(...appointments), NOW).map((step) => step.appointment.id);
+
+  test('when the desk cancels a double, or enters it anew', () => {
+    expect([told(cancelled, double), lostIds(cancelled, double)]).toEqual([[], []]);
+  });
+
+  test('when a series shifts by one date', () => {
+    const series = [
+      changed(onTuesday(), hourFrom(THURSDAY)),
+      changed(appointment('b', THURSDAY, cancelled.title), hourFrom(FRIDAY)),
+    ];
+    const days = weekPlan(book(...series), '2027-06-07', GERMAN_ZONE);
+    expect(days.map(({ entries }) => entries.map(({ kind }) => kind))).toEqual([['pointer'], ['booking'], ['booking']]);
+    expect(lostIds(...series)).toEqual(['a']);
+  });
+
+  test.each([
+    ['another session', { ...double, title: 'Heart group' }],
+    ['at another address', { ...double, locationAddress: 'Schulweg 9' }],
+    ['cancelled by herself', changed(double, CANCELLED, 'participant', 'cancelled')],
+    ['removed', changed(double, {}, 'facility', 'removed')],
+  ])('but it is if the other is %s', (_, other) => expect(lostIds(cancelled, other)).toContain('a'));
+});
+
 test('a move into the past is news as long as the time that she knew lies ahead', () => {
   expect(told(changed(onTuesday(), hourFrom('2027-06-01T08:00Z')))).toEqual([
     'Moved from tomorrow, 10:00 to Tue 1 June, 10:00',

@@ -30,6 +30,8 @@ export interface Step {
 
 const isCancelled = ({ status }: Partial<AppointmentFacts>) => status === 'cancelled';
 
+const isRemoved = ({ history }: Remembered) => history.at(-1)?.kind === 'removed';
+
 /** From before histories were kept: something changed, but not what. */
 const isUnspecified = ({ kind, after }: AppointmentChange) => kind === 'edited' && Object.keys(after).length === 0;
 
@@ -99,10 +101,26 @@ export const changesPlace = ({ differing }: Step) =>
 /** The step by which the time that she last counted on no longer holds. */
 export function lostTime(appointment: Remembered) {
   const steps = stepsOf(appointment);
-  return isCancelled(appointment) || appointment.history.at(-1)?.kind === 'removed'
+  return isCancelled(appointment) || isRemoved(appointment)
     ? steps.find(isCallOff)
     : steps.find(({ differing }) => differing.includes('startsAt'));
 }
+
+/**
+ * Another of her appointments stands where this one did: the desk had it twice, entered it anew, or shifted a series.
+ * To hear that the time is off would keep her at home.
+ */
+export const isStillBooked = ({ appointment, was, before }: Step, appointments: Remembered[]) =>
+  appointments.some(
+    (other) =>
+      other.start === was &&
+      other.id !== appointment.id &&
+      other.link.id === appointment.link.id &&
+      other.title === before.title &&
+      other.locationAddress === before.locationAddress &&
+      isOpen(other.status) &&
+      !isRemoved(other),
+  );
 
 /** Where the facility has sent her instead. It stays new once she has seen it, since habit leads to the old place. */
 export function newPlace(appointment: Remembered, now: number) {
@@ -123,7 +141,7 @@ const rank = (step: Step) => (isCallOff(step) ? 0 : step.kind !== 'edited' ? 1 :
 export const newsOf = (appointments: Remembered[], now: number) =>
   appointments
     .flatMap((appointment) => stepsOf(appointment).slice(0, 1))
-    .filter((step) => isNews(step, now))
+    .filter((step) => isNews(step, now) && !(isCallOff(step) && isStillBooked(step, appointments)))
     .sort((a, b) => rank(a) - rank(b) || a.was - b.was);
 
 /** The times up to `until` at which she would travel in vain, seen or not. */
@@ -131,5 +149,6 @@ export function calledOff(appointments: Remembered[], now: number, until = Infin
   return appointments
     .flatMap((appointment) => lostTime(appointment) ?? [])
     .filter(({ by, was, before }) => by === 'facility' && was <= until && Date.parse(before.endsAt) > now)
+    .filter((step) => !isStillBooked(step, appointments))
     .sort((a, b) => a.was - b.was);
 }

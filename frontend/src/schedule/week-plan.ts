@@ -1,7 +1,7 @@
 import { isOpen } from '@rehab-sport/contract';
 import { addDays, germanDay, weekBounds, weekOf } from '@/utils/calendar';
 import { type Booking, overlap, type Remembered, samePerson } from './bookings';
-import { lostTime, type Step } from './last-seen';
+import { isStillBooked, lostTime, type Step } from './last-seen';
 
 /** A `pointer` stands at a time that she counted on, and says what became of it. */
 export type WeekEntry =
@@ -44,7 +44,7 @@ export function weekPlan(
       entries.push({ kind: 'booking', at, booking, overlaps: bookings.some((other) => clash(booking, other)) });
   }
   for (const step of filtered([...bookings, ...removed], filter).map(lostTime)) {
-    if (step && step.was >= from && step.was < to && needsPointer(step))
+    if (step && step.was >= from && step.was < to && needsPointer(step) && !isStillBooked(step, bookings))
       entries.push({ kind: 'pointer', at: step.was, step });
   }
 

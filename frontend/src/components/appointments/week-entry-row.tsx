@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { t } from '@/i18n';
 import { type Booking, isRunning, whose } from '@/schedule/bookings';
-import { isCallOff, newsOf, type Step } from '@/schedule/last-seen';
+import { isCallOff, type Step } from '@/schedule/last-seen';
 import { colours, radius, space } from '@/theme';
 import { germanClock } from '@/utils/calendar';
 import { openAppointment } from '@/utils/navigation';
@@ -31,12 +31,13 @@ interface Props {
   booking: Booking;
   now: number;
   overlaps: boolean;
+  /** The facility has changed it since she last looked. */
+  unseen: boolean;
   remarks: RemarkProps[];
 }
 
-export function BookingRow({ booking, now, overlaps, remarks }: Props) {
+export function BookingRow({ booking, now, overlaps, unseen, remarks }: Props) {
   const { id, start, end, title, status, link } = booking;
-  const unseen = newsOf([booking], now).length > 0;
   const lines: RemarkProps[] = [];
   if (isRunning(booking, now)) lines.push({ icon: 'play', colour: 'green', text: t('next.now') });
   if (unseen) lines.push({ icon: 'notifications', text: t('week.changed') });

@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useNews } from '@/hooks/use-news';
 import { useRemarks } from '@/hooks/use-remarks';
+import type { Step } from '@/schedule/last-seen';
 import type { WeekDay } from '@/schedule/week-plan';
 import { space } from '@/theme';
 import { capitalised, joined, longDay, nearDay } from '@/utils/wording';
@@ -13,7 +15,9 @@ export interface WeekRowsProps {
   onDayView(day: string, view: View | null): void;
 }
 
-const DayRows = memo(function DayRows({ day, entries, now, onDayView }: WeekDay & Omit<WeekRowsProps, 'days'>) {
+type DayRowsProps = WeekDay & Omit<WeekRowsProps, 'days'> & { news: Step[] };
+
+const DayRows = memo(function DayRows({ day, entries, news, now, onDayView }: DayRowsProps) {
   const remarksOf = useRemarks();
   return (
     <View ref={(view) => onDayView(day, view)} collapsable={false} style={styles.day}>
@@ -24,14 +28,22 @@ const DayRows = memo(function DayRows({ day, entries, now, onDayView }: WeekDay 
         entry.kind === 'pointer' ? (
           <PointerRow key={entry.step.appointment.id} step={entry.step} now={now} />
         ) : (
-          <BookingRow key={entry.booking.id} {...entry} remarks={remarksOf(entry.booking)} now={now} />
+          <BookingRow
+            key={entry.booking.id}
+            {...entry}
+            unseen={news.some(({ appointment }) => appointment.id === entry.booking.id)}
+            remarks={remarksOf(entry.booking)}
+            now={now}
+          />
         ),
       )}
     </View>
   );
 });
 
-export const WeekRows = ({ days, ...shared }: WeekRowsProps) =>
-  days.map((day) => <DayRows key={day.day} {...day} {...shared} />);
+export function WeekRows({ days, ...shared }: WeekRowsProps) {
+  const { news } = useNews();
+  return days.map((day) => <DayRows key={day.day} {...day} {...shared} news={news} />);
+}
 
 const styles = StyleSheet.create({ day: { gap: space.tight } });
