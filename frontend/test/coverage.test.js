@@ -28,6 +28,7 @@ test.each([
   ['plenty left', [{}], [], false],
   ['after the last German day', [ENDING], ['second', 'third'], true],
   ['beyond the units', [{ unitsDone: 48 }], ['third'], true],
+  ['a past one that no figure holds yet', [{ unitsDone: 48, unitsReportedAt: null }], ['second', 'third'], true],
   ['all units done', [{ unitsDone: 50 }], ['first', 'second', 'third'], false],
   ['no fixed number of units', [{ unitsApproved: null, unitsDone: 99 }], [], false],
   ['a follow-up after a gap', [ENDING, FOLLOW_UP], ['second'], false],

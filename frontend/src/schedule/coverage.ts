@@ -1,5 +1,5 @@
-import { GERMAN_ZONE, isOpen, type Programme, type ProgrammeStanding } from '@rehab-sport/contract';
-import { addDays, germanDay, startOfDay } from '@/utils/calendar';
+import { isOpen, type Programme, type ProgrammeStanding } from '@rehab-sport/contract';
+import { germanDay } from '@/utils/calendar';
 import type { Booking } from './bookings';
 
 type Prescription = Programme & ProgrammeStanding & Pick<Booking, 'link'>;
@@ -18,17 +18,29 @@ const followUpsOf = (programme: Prescription, all: Prescription[]) =>
 export const runningOut = <Shown extends Prescription>(programmes: Shown[]) =>
   programmes.filter((programme) => programme.expiryWarning && followUpsOf(programme, programmes).length === 0);
 
+/**
+ * The appointments that its remaining units are booked for, by start, as the server counts them for a replacement.
+ * A past one whose attendance is not recorded counts too, unless the facility's own figure is newer.
+ */
+export function bookedUnits({ id, validUntil, unitsReportedAt }: Programme, bookings: Booking[]) {
+  const countedUntil = unitsReportedAt ? Date.parse(unitsReportedAt) : -Infinity;
+  return bookings.filter(
+    ({ programmeId, status, start }) =>
+      programmeId === id && isOpen(status) && start > countedUntil && germanDay(start) <= validUntil,
+  );
+}
+
 /** The ids of coming appointments after their prescription's last day or beyond its units, with no follow-up by then. */
 export function uncoveredIds(bookings: Booking[], programmes: Prescription[], now: number) {
   const coming = bookings.filter(({ status, end }) => isOpen(status) && end > now);
   const uncovered = programmes.flatMap((programme) => {
-    const endsAt = startOfDay(addDays(programme.validUntil, 1), GERMAN_ZONE);
+    const beyondUnits = bookedUnits(programme, bookings).slice(programme.remaining ?? Infinity);
     const followUps = followUpsOf(programme, programmes);
     const isFollowedUp = ({ start }: Booking) =>
       followUps.some(({ validFrom, validUntil }) => validFrom <= germanDay(start) && germanDay(start) <= validUntil);
     return coming
       .filter(({ programmeId }) => programmeId === programme.id)
-      .filter(({ start }, position) => start >= endsAt || position >= (programme.remaining ?? Infinity))
+      .filter((booking) => germanDay(booking.start) > programme.validUntil || beyondUnits.includes(booking))
       .filter((booking) => !isFollowedUp(booking));
   });
   return new Set(uncovered.map(({ id }) => id));

@@ -1,5 +1,5 @@
 // A mark counts at once, also offline. The server, and so her other devices, hear of it when they can.
-import { MAX_SEEN_MARKS, unseenChanges } from '@rehab-sport/contract';
+import { MAX_SEEN_MARKS, type Message, unseenChanges } from '@rehab-sport/contract';
 import type { Mark } from '@/stores/server-data';
 import { watchSession } from '@/stores/session';
 import { addMarks, useSynced } from '@/stores/synced';
@@ -50,6 +50,7 @@ export function markSeen(seen: { id: string; version: number }[]) {
   );
 }
 
-export const markRead = (id: string) => mark([{ part: 'messages', id }]);
+export const markRead = (messages: Message[]) =>
+  mark(messages.filter(({ read }) => !read).map(({ id }) => ({ part: 'messages', id })));
 
 export const closeEndedLink = (id: string) => mark([{ part: 'links', id }]);

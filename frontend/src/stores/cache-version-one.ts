@@ -8,6 +8,7 @@ import {
   isOpen,
   type Link,
   type Message,
+  type Programme,
   type RefusalReason,
 } from '@rehab-sport/contract';
 import { fromVersionOne } from '@/schedule/own-change';
@@ -24,10 +25,11 @@ interface OldAppointment extends Omit<
 }
 
 interface OldSynced extends Pick<Synced, 'syncedAt' | 'clockOffset'> {
-  data: Required<Pick<ServerData, 'config' | 'prefs' | 'programmes'>> & {
+  data: Required<Pick<ServerData, 'config' | 'prefs'>> & {
     account: Omit<Account, 'hasCalendar'>;
     links: (Omit<Link, 'facility'> & { facility: Omit<Facility, keyof typeof NEW_SETTINGS> })[];
     appointments: (OldAppointment | Appointment)[];
+    programmes: Omit<Programme, 'unitsReportedAt'>[];
     messages: Omit<Message, 'participantRef'>[];
   };
   seenVersions: Record<string, number>;
@@ -90,6 +92,8 @@ export function migrateVersionOne(old: OldSynced): Synced {
     // The old app stored whole what an upgraded server sent it.
     appointments: data.appointments.map((stored) => ('history' in stored ? stored : migrateAppointment(stored))),
     removed: [],
+    // Their count is taken to hold all up to the last sync, so that nothing is wrongly called not covered.
+    programmes: data.programmes.map((stored) => ({ unitsReportedAt: new Date(syncedAt).toISOString(), ...stored })),
     messages: data.messages.map((message) => ({ participantRef: null, ...message })),
   };
   return {

@@ -112,6 +112,7 @@ export const startingData = () => ({
       validUntil: '2028-09-07',
       unitsApproved: 50,
       unitsDone: 12,
+      unitsReportedAt: '2027-06-04T12:00:00.000Z',
       remaining: 38,
       costBearer: 'AOK Plus',
       perWeek: 2,

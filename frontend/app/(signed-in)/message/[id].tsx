@@ -12,11 +12,10 @@ import { originText } from '@/utils/message-texts';
 
 export default function MessagePage() {
   const [id, now] = [useRouteId(), useNow()];
-  const message = useMessages().find((candidate) => candidate.id === id);
-  const unread = message?.read === false;
+  const message = useMessages().find(({ copies }) => copies.some((copy) => copy.id === id));
   useEffect(() => {
-    if (unread) markRead(id);
-  }, [id, unread]);
+    if (message) markRead(message.copies);
+  }, [message]);
 
   return (
     <Screen title={t('messages.title')}>

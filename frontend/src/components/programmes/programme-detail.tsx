@@ -1,9 +1,9 @@
-import { isOpen } from '@rehab-sport/contract';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/hooks/use-layout';
 import type { ShownProgramme } from '@/hooks/use-programmes';
 import { t } from '@/i18n';
+import { bookedUnits } from '@/schedule/coverage';
 import { useNow } from '@/stores/clock';
 import { useBookings } from '@/stores/synced';
 import { space } from '@/theme';
@@ -45,9 +45,6 @@ export function ProgrammeDetail({ programme }: { programme: ShownProgramme }) {
   const now = useNow();
   const bookings = useBookings().filter(({ programmeId }) => programmeId === programme.id);
   const attendance = bookings.filter(({ status }) => status === 'attended' || status === 'missed').reverse();
-  const booked = bookings.filter(
-    ({ status, start, end }) => isOpen(status) && end > now && germanDay(start) <= programme.validUntil,
-  ).length;
   const facts = [
     [t('programme.number'), programme.prescriptionNo],
     [t('programme.issuedOn'), fullDate(programme.issuedOn)],
@@ -55,7 +52,7 @@ export function ProgrammeDetail({ programme }: { programme: ShownProgramme }) {
     [t('programme.validUntil'), fullDate(programme.validUntil)],
     [t('programme.approved'), programme.unitsApproved ?? t('programme.unlimited')],
     [t('programme.unitsDone'), programme.unitsDone],
-    ...unitsLeft(programme, booked),
+    ...unitsLeft(programme, bookedUnits(programme, bookings).length),
     [t('programme.costBearer'), programme.costBearer],
     [t('programme.perWeek'), programme.perWeek],
   ] as const;
