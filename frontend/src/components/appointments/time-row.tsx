@@ -46,7 +46,7 @@ export function TimeRow(props: Props) {
         <Text variant="cardTitle">{title}</Text>
         <View style={styles.secondLine}>
           <Text colour="muted">{subtitle}</Text>
-          {aside}
+          <View style={[styles.aside, !cramped && styles.atEnd]}>{aside}</View>
         </View>
         {children}
       </View>
@@ -65,7 +65,9 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', gap: space.small },
   timesInLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', gap: space.small },
   rest: { flex: 1 },
-  secondLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.tight },
+  secondLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.tight },
+  aside: { maxWidth: '100%' },
+  atEnd: { marginLeft: 'auto' },
   struck: { textDecorationLine: 'line-through' },
   highlighted: { backgroundColor: colours.amberWash, boxShadow: `0 0 0 ${size.line}px ${colours.ink}` },
 });

@@ -170,7 +170,7 @@ export const general: typeof english = {
     keep: 'Behalten',
   },
   push: {
-    master: 'Mitteilungen erlauben',
+    master: 'Mittei\u00adlungen erlauben',
     intro: 'Sie nennen nie Ihre Einrichtung oder Ihre Behandlung.',
     lead: 'Vor einem Termin erinnern',
     hours: '{{count}} Std.',

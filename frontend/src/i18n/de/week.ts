@@ -104,7 +104,7 @@ export const week: typeof english = {
   },
   ended: {
     title: '{{facility}} hat Ihren App-Code zurückgezogen',
-    mayStand: 'Ihre Termine dort sehen Sie hier nicht mehr. Sie können aber weiter bestehen.',
+    mayStand: 'Die App zeigt Ihre Termine dort nicht mehr. Vielleicht sind sie aber noch gebucht.',
     erased: 'Die Einrichtung hat Ihre Daten gelöscht, und damit auch Ihre Termine dort.',
     call: 'Bitte rufen Sie an: {{phone}}.',
     ask: 'Bitte fragen Sie in der Einrichtung nach.',
