@@ -8,7 +8,6 @@ import { colours, radius, size, space } from '@/theme';
 import { germanDay } from '@/utils/calendar';
 import { shortDay } from '@/utils/wording';
 import { Card } from '../card';
-import { holdTaps } from '../tap-guard';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { DayPicker } from './day-picker';
@@ -28,7 +27,6 @@ export function AwayDays({ days, onChange }: { days: Days; onChange(days: Days):
   const today = germanDay(now);
 
   function pick(day: string) {
-    holdTaps();
     if (picking === 'last') onChange({ first: first ?? today, last: day });
     else onChange(last && last >= day ? { first: day, last } : { first: day, picking: 'last' });
   }

@@ -28,7 +28,7 @@ function confirmLook(wishes: Wish[]) {
 }
 
 /** Many appointments at once: she picks the days, sees what will happen to each, and confirms once. */
-export function AwayForm() {
+export function AwayForm({ scrollToTop }: { scrollToTop(): void }) {
   const [now, offline, bookings] = [useNow(), useOffline(), useBookings()];
   const ownChanges = useSynced((synced) => synced.ownChanges);
   const [days, setDays] = useState<Days>({ picking: 'first' });
@@ -39,14 +39,22 @@ export function AwayForm() {
   const { first, last, picking } = days;
   const period = first && last && !picking ? { first, last } : undefined;
   const steps = period ? awayPlan(bookings, ownChanges, period, now) : [];
-  const wishes = steps.flatMap(({ booking, outcome }): Wish[] =>
-    (outcome === 'cancel' || outcome === 'excuse') && !unticked.includes(booking.id)
-      ? [{ appointment: booking, kind: outcome, reason }]
-      : [],
+  const ticked = steps.filter(({ booking }) => !unticked.includes(booking.id));
+  const wishes = ticked.flatMap(({ booking, outcome }): Wish[] =>
+    outcome === 'cancel' || outcome === 'excuse' ? [{ appointment: booking, kind: outcome, reason }] : [],
   );
-  // A tap that was on its way was meant for the list as it stood.
-  const shown = steps.map(({ booking, outcome }) => `${booking.id} ${booking.version} ${outcome}`).join();
-  useLayoutEffect(holdTaps, [shown]);
+
+  // The list may change out of sight above the button, and she confirms only the one that she has read.
+  const list = steps.map(({ booking: { id, start, title }, outcome }) => [id, start, title, outcome]).join();
+  const [checked, setChecked] = useState({ days, list });
+  const acceptList = () => setChecked({ days, list });
+  if (checked.days !== days) acceptList();
+  useLayoutEffect(holdTaps, [list, checked]);
+
+  function changeDays(next: Days) {
+    setDays(next);
+    scrollToTop();
+  }
 
   const toggle = (id: string) =>
     setUnticked(unticked.includes(id) ? unticked.filter((other) => other !== id) : [...unticked, id]);
@@ -57,13 +65,13 @@ export function AwayForm() {
       if (wishes[0]) showAppointmentAt(Date.parse(wishes[0].appointment.startsAt));
       holdTaps();
       goToAppointments();
-      keepAsNotCancelled(steps.filter(({ outcome }) => outcome === 'call').map(({ booking }) => booking));
+      keepAsNotCancelled(ticked.filter(({ outcome }) => outcome === 'call').map(({ booking }) => booking));
       return submitChanges(wishes);
     });
 
   return (
     <>
-      <AwayDays days={days} onChange={setDays} />
+      <AwayDays days={days} onChange={changeDays} />
       {period && steps.length === 0 && (
         <StateCard icon="calendar-clear-outline" title={t('away.none')} text={t('away.noneHint')} />
       )}
@@ -86,7 +94,14 @@ export function AwayForm() {
         <Card>
           <ReasonPicker reason={reason} onChange={setReason} />
           {offline && <Notice tone="info" text={t('app.needsInternet')} />}
-          <Button {...confirmLook(wishes)} disabled={offline} onPress={confirm} />
+          {list === checked.list ? (
+            <Button {...confirmLook(wishes)} disabled={offline} onPress={confirm} />
+          ) : (
+            <>
+              <Notice tone="warning" text={t('away.meanwhile')} />
+              <Button label={t('change.checked')} onPress={acceptList} />
+            </>
+          )}
         </Card>
       )}
     </>

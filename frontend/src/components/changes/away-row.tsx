@@ -65,7 +65,7 @@ export function AwayRow({ booking, outcome, now, ticked, onToggle }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.small },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.small },
   words: { flex: 1 },
   call: { alignSelf: 'flex-start', justifyContent: 'center', marginVertical: -space.small },
   underlined: { textDecorationLine: 'underline' },

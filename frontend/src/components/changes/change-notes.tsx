@@ -32,9 +32,8 @@ function wayOn(alike: Alike, now: number, onItsScreen: boolean) {
 
   const phone = needsFacility(first, now) && link.facility.phonePublic;
   if (phone) return { label: t('actions.call'), onPress: () => dial(phone) };
-  if (alike.length > 1) return undefined;
   if (first.change.state === 'failed') return { label: t('change.show'), onPress: () => openAppointment(id) };
-  if (first.change.state === 'open' || !isAllowed(first.booking, 'rebook', now)) return undefined;
+  if (alike.length > 1 || first.change.state === 'open' || !isAllowed(first.booking, 'rebook', now)) return undefined;
   return slotId
     ? { label: t('rebook.takePart'), onPress: () => openSlot(id, 'rebook', slotId), needsInternet: true }
     : { label: t('rebook.replace'), onPress: () => openReplacement(id), needsInternet: true };

@@ -7,7 +7,6 @@ import { t } from '@/i18n';
 import { colours, radius, size, space } from '@/theme';
 import { addDays, daysOfWeek, mondayOf } from '@/utils/calendar';
 import { joined, longDay, monthName, shortWeekday } from '@/utils/wording';
-import { WeekSwitcher } from '../appointments/week-switcher';
 import { RoundButton } from '../button';
 import { Card } from '../card';
 import { Text } from '../text';
@@ -25,16 +24,16 @@ interface Props {
   onPick(day: string): void;
 }
 
+const LONGEST_MONTH = 31;
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const NoHeader = () => null;
 const firstOfMonth = (day: string) => `${day.slice(0, 8)}01`;
 
 const Picking = createContext<Props | undefined>(undefined);
 
-function Day({ date }: { date?: DateData }) {
+function Day({ day, withWeekday }: { day: string; withWeekday?: boolean }) {
   const picking = use(Picking);
-  if (!picking || !date) return null;
-  const day = date.dateString;
+  if (!picking) return null;
   const [tooEarly, chosen, hasDot] = [day < picking.earliest, picking.isChosen(day), picking.marked.has(day)];
   const label = joined(
     [longDay(day, picking.now), hasDot && t('week.dayWithAppointment'), chosen && t('away.chosen')],
@@ -47,73 +46,100 @@ function Day({ date }: { date?: DateData }) {
       onPress={() => picking.onPick(day)}
       style={[styles.day, chosen && styles.chosen]}
     >
+      {withWeekday && (
+        <Text variant="small" colour={chosen ? 'paper' : 'muted'}>
+          {shortWeekday(day)}
+        </Text>
+      )}
       <Text variant={tooEarly ? 'body' : 'cardTitle'} colour={chosen ? 'paper' : tooEarly ? 'muted' : 'ink'}>
-        {date.day}
+        {Number(day.slice(8))}
       </Text>
       <View style={[styles.dot, hasDot && { backgroundColor: chosen ? colours.amber : colours.deepTeal }]} />
     </Touchable>
   );
 }
 
-function ByMonth(props: Props) {
-  const [month, setMonth] = useState(firstOfMonth(props.near));
-  useAnnouncement(`${props.caption}, ${monthName(month)}`);
-  const step = (days: number) => () => setMonth(firstOfMonth(addDays(month, days)));
+const CalendarDay = ({ date }: { date?: DateData }) => (date ? <Day day={date.dateString} /> : null);
+
+const InWeeks = ({ month }: { month: string }) => (
+  <>
+    <View aria-hidden style={styles.weekdays}>
+      {daysOfWeek(mondayOf(month)).map((day) => (
+        <Text key={day} variant="small" colour="muted" centred style={styles.share}>
+          {shortWeekday(day)}
+        </Text>
+      ))}
+    </View>
+    {/* Mounted anew for each month, since the library announces a change of month in English. */}
+    <Calendar
+      key={month}
+      current={month}
+      firstDay={1}
+      hideExtraDays
+      customHeader={NoHeader}
+      dayComponent={CalendarDay}
+      theme={THEME}
+      style={styles.month}
+    />
+  </>
+);
+
+/** Where seven days do not fit a row. It is long, so it leaves out the days that cannot be picked. */
+const InFours = ({ month, earliest }: { month: string; earliest: string }) => (
+  <View style={styles.fours}>
+    {Array.from({ length: LONGEST_MONTH }, (_, index) => addDays(month, index))
+      .filter((day) => day >= earliest && firstOfMonth(day) === month)
+      .map((day) => (
+        <View key={day} style={styles.quarter}>
+          <Day day={day} withWeekday />
+        </View>
+      ))}
+  </View>
+);
+
+/** A month at a time. */
+export function DayPicker(props: Props) {
+  const { caption, near, earliest } = props;
+  const { weekFitsRow, cramped } = useLayout();
+  const [paged, setPaged] = useState(near);
+  const month = firstOfMonth(paged < earliest ? earliest : paged);
+  useAnnouncement(`${caption}, ${monthName(month)}`);
+  const step = (days: number) => () => setPaged(addDays(month, days));
+  const heading = (
+    <>
+      <Text variant="cardTitle" level={2} centred>
+        {monthName(month)}
+      </Text>
+      <Text colour="muted" centred>
+        {caption}
+      </Text>
+    </>
+  );
   return (
     <Card style={styles.card}>
       <View style={styles.head}>
-        <RoundButton icon="chevron-back" fill="well" label={t('away.previousMonth')} onPress={step(-1)} />
-        <View style={styles.share}>
-          <Text variant="cardTitle" level={2} centred>
-            {monthName(month)}
-          </Text>
-          <Text colour="muted" centred>
-            {props.caption}
-          </Text>
-        </View>
-        <RoundButton icon="chevron-forward" fill="well" label={t('away.nextMonth')} onPress={step(31)} />
+        {month > earliest ? (
+          <RoundButton icon="chevron-back" fill="well" label={t('away.previousMonth')} onPress={step(-1)} />
+        ) : (
+          <View style={styles.noArrow} />
+        )}
+        <View style={styles.share}>{!cramped && heading}</View>
+        <RoundButton icon="chevron-forward" fill="well" label={t('away.nextMonth')} onPress={step(LONGEST_MONTH)} />
       </View>
-      <View aria-hidden style={styles.weekdays}>
-        {daysOfWeek(mondayOf(month)).map((day) => (
-          <Text key={day} variant="small" colour="muted" centred style={styles.share}>
-            {shortWeekday(day)}
-          </Text>
-        ))}
-      </View>
+      {cramped && heading}
       <Picking value={props}>
-        {/* Mounted anew for each month, since the library announces a change of month in English. */}
-        <Calendar
-          key={month}
-          current={month}
-          firstDay={1}
-          hideExtraDays
-          customHeader={NoHeader}
-          dayComponent={Day}
-          theme={THEME}
-          style={styles.month}
-        />
+        {weekFitsRow ? <InWeeks month={month} /> : <InFours month={month} earliest={earliest} />}
       </Picking>
     </Card>
   );
 }
 
-function ByWeek({ caption, near, earliest, marked, now, onPick }: Props) {
-  const [week, setWeek] = useState(mondayOf(near));
-  return (
-    <WeekSwitcher
-      {...{ week, now, marked, caption }}
-      onWeek={setWeek}
-      onDay={(day) => day >= earliest && onPick(day)}
-    />
-  );
-}
-
-/** A month at a time, or a week where seven days do not fit a row. */
-export const DayPicker = (props: Props) => (useLayout().weekFitsRow ? <ByMonth {...props} /> : <ByWeek {...props} />);
-
 const styles = StyleSheet.create({
   card: { paddingVertical: space.small, paddingHorizontal: 0, gap: space.tight },
   head: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.small },
+  noArrow: { width: size.touch },
+  fours: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.tight },
+  quarter: { width: '25%' },
   weekdays: { flexDirection: 'row' },
   share: { flex: 1 },
   month: { paddingLeft: 0, paddingRight: 0 },

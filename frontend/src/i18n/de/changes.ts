@@ -144,6 +144,7 @@ export const changes: typeof english = {
     stays: 'Bleibt, wie er ist',
     mustCall: 'Absagen geht nicht in der App.',
     callThem: 'Anrufen',
+    meanwhile: 'Ihre Termine in dieser Zeit haben sich gerade geändert. Bitte prüfen Sie die Liste oben.',
     cancel_one: '{{count}} Termin absagen',
     cancel_other: '{{count}} Termine absagen',
     both: '{{cancelled}} absagen, für {{excused}} Bescheid geben',
@@ -151,7 +152,7 @@ export const changes: typeof english = {
   change: {
     meanwhile: 'Dieser Termin hat sich gerade geändert. Bitte prüfen Sie die neuen Angaben oben.',
     checked: 'Ich habe sie geprüft',
-    sent: 'Das ist abgeschickt. Wir sagen es Ihnen, sobald die Einrichtung geantwortet hat.',
+    sent: 'Das wird gerade gesendet. Bitte lassen Sie die App offen, bis die Antwort da ist.',
     unknown:
       'Die Verbindung ist abgebrochen. Wir wissen noch nicht, ob Ihre Änderung angekommen ist, und sagen es Ihnen hier, sobald Sie online sind.',
     notArrived: 'Ihre Änderung ist nicht angekommen.',

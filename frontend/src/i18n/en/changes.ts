@@ -141,6 +141,7 @@ export const changes = {
     stays: 'Stays as it is',
     mustCall: 'Cannot be cancelled in the app.',
     callThem: 'Call them',
+    meanwhile: 'Your appointments in that time have just changed. Please check them above.',
     cancel_one: 'Cancel {{count}} appointment',
     cancel_other: 'Cancel {{count}} appointments',
     both: 'Cancel {{cancelled}}, give notice for {{excused}}',
@@ -148,7 +149,7 @@ export const changes = {
   change: {
     meanwhile: 'This appointment has just changed. Please check the new details above.',
     checked: 'I have checked them',
-    sent: 'It has been sent. We will tell you as soon as the facility has answered.',
+    sent: 'It is being sent. Please keep the app open until the answer is here.',
     unknown:
       'The connection broke, so we do not know yet whether your change arrived. We will tell you here as soon as you are online.',
     notArrived: 'Your change did not arrive.',
