@@ -53,6 +53,30 @@ test.describe('a cancelled appointment', () => {
     await expect(app.button('Book a replacement')).toBeHidden();
   });
 
+  test('shows its real time on an open sheet, once another device has replaced it', async ({ app }) => {
+    const { facility, account } = await app.start(REBOOKS);
+    await app.openCancelSheet();
+    await app.tap('Yes, cancel it');
+    await app.tap('Take part after all');
+    await expect(app.button('Yes, take part')).toBeVisible();
+    const [{ id }, friday] = [await facility.read('appointments', 'A'), await facility.read('slots', 'S3')];
+    await account.call('POST', `/appointments/${id}/rebook`, { slotId: friday.id });
+    await expect(app.sheet).toContainText(/Friday.*This appointment is booked/);
+    await expect(app.sheet).not.toContainText('Tuesday');
+  });
+
+  test('leads to a replacement if she was just about to move it', async ({ app }) => {
+    const { facility } = await app.start(REBOOKS);
+    await app.openMoveSheet(/^Friday .*15:00 to/);
+    await facility.edit('slots', 'S1', { cancelled: true });
+    await expect(app.sheet).toContainText(/Tuesday.*This appointment is cancelled/);
+    await expect(app.sheet).not.toContainText('Friday');
+    await app.tap('Book a replacement');
+    await app.tap(/^Friday .*15:00 to/);
+    await app.tap('Book replacement');
+    await expect(app.note(/^Appointment booked: Friday/)).toBeVisible();
+  });
+
   test("is replaced straight from the facility's notice", async ({ app }) => {
     const { facility } = await app.start(REBOOKS);
     await facility.edit('slots', 'S1', { cancelled: true, note: 'Pool closed' });
@@ -114,18 +138,36 @@ test.describe('Away', () => {
     [1, 3, 7].map((day) => appointment(`${week}-${day}`, inWeek(week, day))),
   );
 
-  test('three weeks in hospital take at most 8 taps', async ({ app }) => {
-    const outside = [appointment('before', inWeek(1, 7, 23)), appointment('after', inWeek(5, 1, 0))];
-    const { facility } = await app.start({}, { appointments: [...threeWeeks, ...outside] });
-    const taps = await app.countTaps();
-    await pickDays(app, inWeek(2, 1), inWeek(4, 7));
-    await app.radio('Illness').click();
-    await app.tap('Cancel 9 appointments');
-    await expect(app.note('9 appointments cancelled')).toBeInViewport();
-    expect(await taps()).toBeLessThanOrEqual(8);
-    expect(await facility.changes()).toMatchObject(
-      threeWeeks.map(({ ref }) => ({ kind: 'cancelled', appointmentRef: ref, cancelReason: 'illness' })),
-    );
+  for (const textSize of [100, 200]) {
+    test(`three weeks in hospital take at most 8 taps, with ${textSize}% text`, async ({ app }) => {
+      await app.setTextSize(textSize);
+      const outside = [appointment('before', inWeek(1, 7, 23)), appointment('after', inWeek(5, 1, 0))];
+      const { facility } = await app.start({}, { appointments: [...threeWeeks, ...outside] });
+      const taps = await app.countTaps();
+      await pickDays(app, inWeek(2, 1), inWeek(4, 7));
+      await expect(app.button(/^From: Mon/)).toBeInViewport();
+      await app.radio('Illness').click();
+      await app.tap('Cancel 9 appointments');
+      await expect(app.note('9 appointments cancelled')).toBeInViewport();
+      expect(await taps()).toBeLessThanOrEqual(8);
+      expect(await facility.changes()).toMatchObject(
+        threeWeeks.map(({ ref }) => ({ kind: 'cancelled', appointmentRef: ref, cancelReason: 'illness' })),
+      );
+    });
+  }
+
+  test('an appointment that the facility moves into those days is not cancelled unread', async ({ app, page }) => {
+    const { facility } = await app.start({}, { appointments: threeWeeks.slice(0, 4) });
+    await pickDays(app, inWeek(2, 1), inWeek(2, 7));
+    await expect(app.button('Cancel 3 appointments')).toBeVisible();
+    await facility.edit('appointments', '3-1', times(TUESDAY));
+    await expect(app.note(/^Your appointments in that time have just changed/)).toBeVisible();
+    await expect(app.button(/^Cancel \d/)).toBeHidden();
+    await page.getByRole('checkbox', { name: /Tue / }).click();
+    await app.tap('I have checked them');
+    await app.tap('Cancel 3 appointments');
+    await expect(app.note('3 appointments cancelled')).toBeVisible();
+    expect(await facility.read('appointments', '3-1')).toMatchObject({ status: 'rescheduled' });
   });
 
   test("each appointment's own rules apply, across facilities and people, who are named", async ({ app, page }) => {

@@ -46,6 +46,10 @@ function drive(page) {
       await app.nextCard.click();
       await app.tap('Cancel appointment');
     },
+    async setTextSize(percent) {
+      const browser = await page.context().newCDPSession(page);
+      await browser.send('Page.setFontSizes', { fontSizes: { standard: (16 * percent) / 100 } });
+    },
     /** Gives a way to ask how many taps the page has had since. */
     async countTaps() {
       const counter = await page.evaluateHandle(() => {

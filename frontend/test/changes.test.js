@@ -124,6 +124,24 @@ test('a busy facility has changed nothing, and she can send it again', async () 
   expect(screen.getByText('Appointment cancelled: Wednesday 9 June, 10:00')).toBeOnTheScreen();
 });
 
+test('a busy facility after a lost reply is no sign that nothing was changed', async () => {
+  const answer = server.routes[CANCEL];
+  server.routes[CANCEL] = (request) => {
+    server.routes[CANCEL] = () => refuse('facility_busy');
+    answer(request);
+    refuse('unavailable');
+  };
+  const list = server.routes['GET /appointments'];
+  server.routes['GET /appointments'] = () => refuse('unavailable');
+  await cancel();
+  await wait(3000);
+  expect(screen.getByText(/we do not know yet/)).toBeOnTheScreen();
+
+  server.routes['GET /appointments'] = list;
+  await hearOfChange();
+  expect(screen.getByText('Appointment cancelled: Wednesday 9 June, 10:00')).toBeOnTheScreen();
+});
+
 test('a request that arrives after it was given up for lost, and its note closed, is told too', async () => {
   const answer = server.routes[CANCEL];
   let delayed;
@@ -133,7 +151,8 @@ test('a request that arrives after it was given up for lost, and its note closed
   };
   await cancel();
   await wait(3000);
-  await press('Keep appointment');
+  expect(screen.queryByRole('button', { name: /^(Keep appointment|Move it instead)$/ })).toBeNull();
+  await press('Close');
   expect(screen.getByText(/^Your change did not arrive/)).toBeOnTheScreen();
   await press('Close');
   expect(screen.queryByText(/^Your change did not arrive/)).toBeNull();
@@ -143,13 +162,35 @@ test('a request that arrives after it was given up for lost, and its note closed
   expect(screen.getByText('Appointment cancelled: Wednesday 9 June, 10:00')).toBeOnTheScreen();
 });
 
-test('a sign-in that ends stops the rest of Away', async () => {
-  await launch('/away');
-  await press(/^Wednesday 9 June/);
-  await press(/^Tuesday 29 June/);
-  server.sessionEnded = true;
-  await press('Cancel 3 appointments');
+describe('Away', () => {
+  beforeEach(async () => {
+    await launch('/away');
+    await press(/^Wednesday 9 June/);
+    await press(/^Tuesday 29 June/);
+  });
 
-  expect(screen.getPathname()).toBe('/auth/sign-in');
-  expect(server.calls.filter((call) => call === CANCEL)).toHaveLength(1);
+  test('asks her to check the list again when a deadline passes', async () => {
+    jest.setSystemTime(Date.parse(stored().actions.cancel.closesAt));
+    await wait(60_000);
+    expect(screen.queryByRole('button', { name: /^Cancel \d/ })).toBeNull();
+    await press('I have checked them');
+    await press('Cancel 2 appointments');
+    expect(screen.getByText(/Your appointment stands: Wednesday 9 June/)).toBeOnTheScreen();
+  });
+
+  test('leads on to the first of several that were refused alike', async () => {
+    server.routes[CANCEL] = () => refuse('appointment_changed');
+    await press('Cancel 3 appointments');
+    expect(screen.getByText('Not cancelled: 3 appointments')).toBeOnTheScreen();
+    await press('Show appointment');
+    expect(screen.getPathname()).toBe('/appointment/water');
+  });
+
+  test('stops when the sign-in ends', async () => {
+    server.sessionEnded = true;
+    await press('Cancel 3 appointments');
+
+    expect(screen.getPathname()).toBe('/auth/sign-in');
+    expect(server.calls.filter((call) => call === CANCEL)).toHaveLength(1);
+  });
 });

@@ -2,10 +2,11 @@ import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/use-layout';
-import { SheetFrame } from './sheet-frame';
 import { space } from '@/theme';
 import { goBack } from '@/utils/navigation';
 import { IconDisc, type IconName } from './icon';
+import { SheetFrame } from './sheet-frame';
+import { holdTaps } from './tap-guard';
 import { Text } from './text';
 
 type Props = PropsWithChildren<{ icon: IconName; title: string; destructive?: boolean }>;
@@ -17,6 +18,8 @@ export function Sheet({ icon, title, destructive, children }: Props) {
   return (
     <SheetFrame label={title} onClose={goBack}>
       <ScrollView
+        // Whatever comes or goes slides another button under her finger.
+        onContentSizeChange={holdTaps}
         contentContainerStyle={[styles.content, { paddingHorizontal: gutter, paddingBottom: space.gutter + bottom }]}
       >
         {!cramped && (

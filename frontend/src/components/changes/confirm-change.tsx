@@ -15,7 +15,7 @@ import { goBack, goToAppointments } from '@/utils/navigation';
 import { Button } from '../button';
 import { Notice } from '../notice';
 import { holdTaps } from '../tap-guard';
-import { ReachFacility, Refusal } from './refusal';
+import { Refused } from './refusal';
 
 type Props = PropsWithChildren<{
   wish: Wish & { appointment: Booking };
@@ -65,6 +65,7 @@ export function ConfirmChange({ wish, label, keepLabel, instead, onSlotRefused, 
 
   const close = <Button kind="outline" label={t('app.close')} onPress={goBack} />;
   // Once it is sent, nothing can promise to keep the appointment as it is.
+  const mayYetArrive = attempt && told?.change.failure?.code === 'no_reply';
   if (sent) {
     return (
       <>
@@ -76,9 +77,7 @@ export function ConfirmChange({ wish, label, keepLabel, instead, onSlotRefused, 
   if (refusal) {
     return (
       <>
-        <Refusal {...refusal} />
-        {instead}
-        <ReachFacility facility={booking.link.facility} />
+        <Refused {...{ booking, refusal }}>{instead}</Refused>
         {close}
       </>
     );
@@ -98,8 +97,8 @@ export function ConfirmChange({ wish, label, keepLabel, instead, onSlotRefused, 
           <Button kind={kind === 'cancel' ? 'danger' : 'main'} label={label} disabled={offline} onPress={confirm} />
         </>
       )}
-      {instead}
-      <Button kind="outline" label={keepLabel} onPress={goBack} />
+      {!mayYetArrive && instead}
+      {mayYetArrive ? close : <Button kind="outline" label={keepLabel} onPress={goBack} />}
     </>
   );
 }

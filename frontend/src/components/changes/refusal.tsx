@@ -1,7 +1,13 @@
 import type { Facility } from '@rehab-sport/contract';
 import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
+import type { PropsWithChildren } from 'react';
 import { t } from '@/i18n';
 import { howToReach, type RefusalText } from '@/schedule/action-texts';
+import { isAllowed } from '@/schedule/actions';
+import type { Booking } from '@/schedule/bookings';
+import { useNow } from '@/stores/clock';
+import { actionRoute } from '@/utils/navigation';
 import { Button } from '../button';
 import { Fact } from '../lines';
 import { Text } from '../text';
@@ -21,6 +27,24 @@ export function ReachFacility({ facility }: { facility: Facility }) {
       <Text selectable colour="muted" centred>
         {phonePublic ?? howToReach(facility)}
       </Text>
+    </>
+  );
+}
+
+/** In place of a change that she had set out to make: why not, and what she can do instead. */
+export function Refused({ booking, refusal, children }: PropsWithChildren<{ booking: Booking; refusal: RefusalText }>) {
+  return (
+    <>
+      <Refusal {...refusal} />
+      {children}
+      {isAllowed(booking, 'rebook', useNow()) && (
+        <Button
+          icon="calendar"
+          label={t('rebook.replace')}
+          onPress={() => router.replace(actionRoute(booking.id, 'rebook'))}
+        />
+      )}
+      <ReachFacility facility={booking.link.facility} />
     </>
   );
 }

@@ -17,7 +17,7 @@ import { Screen } from '../screen';
 import { FailedCard, LoadingCard, StateCard } from '../state-card';
 import { Text } from '../text';
 import { ChangeNote } from './change-notes';
-import { ReachFacility, Refusal } from './refusal';
+import { ReachFacility, Refused } from './refusal';
 import { SlotWeeks } from './slot-weeks';
 
 /** A facility's cancellation notice leads straight to the replacements, so she learns the rest of it here. */
@@ -50,12 +50,10 @@ export function SlotList({ booking, action }: { booking: Booking; action: SlotAc
 
   function offers() {
     const refusal = refusalApartFromSlots(booking, action, now);
-    const reach = <ReachFacility facility={booking.link.facility} />;
     if (refusal) {
       return (
         <Card>
-          <Refusal {...refusal} />
-          {reach}
+          <Refused {...{ booking, refusal }} />
         </Card>
       );
     }
@@ -66,7 +64,7 @@ export function SlotList({ booking, action }: { booking: Booking; action: SlotAc
       );
     return (
       <StateCard icon="calendar-clear-outline" title={t('refusal.no_alternative')} text={t('refusal.askFacility')}>
-        {reach}
+        <ReachFacility facility={booking.link.facility} />
       </StateCard>
     );
   }

@@ -17,7 +17,7 @@ import { Sheet } from '../sheet';
 import { FailedCard, LoadingCard } from '../state-card';
 import { Text } from '../text';
 import { ConfirmChange } from './confirm-change';
-import { ReachFacility } from './refusal';
+import { Refused } from './refusal';
 import { AppointmentBox, SlotBox } from './time-box';
 
 const WORDS = {
@@ -64,6 +64,7 @@ export function SlotSheet({ booking, action }: { booking: Booking; action: SlotA
 
   const [isFormer] = useState(action === 'rebook' && slotId === booking.slotId);
   const words = WORDS[isFormer ? 'takePart' : action];
+  const refusal = refusalApartFromSlots(booking, action, now);
   const showOthers = () => router.dismissTo(actionRoute(booking.id, action));
 
   /** One that is still on offer has changed, and the sheet shows how. */
@@ -75,16 +76,29 @@ export function SlotSheet({ booking, action }: { booking: Booking; action: SlotA
 
   function withoutSlot() {
     if (!slots) return failed ? <FailedCard onRetry={reload} /> : <LoadingCard />;
-    const refusal = refusalApartFromSlots(booking, action, now);
     return (
       <>
         <AppointmentBox booking={booking} />
-        <Notice tone="warning" text={refusal?.title ?? t(isFormer ? 'rebook.placeGone' : 'move.taken')} />
         {refusal ? (
-          <ReachFacility facility={booking.link.facility} />
+          <Refused {...{ booking, refusal }} />
         ) : (
-          <Button label={t('offers.show')} onPress={showOthers} />
+          <>
+            <Notice tone="warning" text={t(isFormer ? 'rebook.placeGone' : 'move.taken')} />
+            <Button label={t('offers.show')} onPress={showOthers} />
+          </>
         )}
+      </>
+    );
+  }
+
+  function times(chosen: Slot) {
+    // A refusal speaks of "this appointment", which she must not take for the slot.
+    if (refusal) return <AppointmentBox booking={booking} />;
+    if (isFormer) return <SlotBox slot={chosen} booking={booking} />;
+    return (
+      <>
+        <AppointmentBox booking={booking} label={t(action === 'rebook' ? 'rebook.insteadOf' : 'move.from')} />
+        <SlotBox slot={chosen} booking={booking} label={t('move.to')} />
       </>
     );
   }
@@ -93,10 +107,7 @@ export function SlotSheet({ booking, action }: { booking: Booking; action: SlotA
     <Sheet icon={words.icon} title={t(words.question)}>
       {slot ? (
         <>
-          {!isFormer && (
-            <AppointmentBox booking={booking} label={t(action === 'rebook' ? 'rebook.insteadOf' : 'move.from')} />
-          )}
-          <SlotBox slot={slot} booking={booking} label={isFormer ? undefined : t('move.to')} />
+          {times(slot)}
           <ConfirmChange
             wish={{ appointment: booking, kind: action, slot }}
             label={t(words.confirm)}
