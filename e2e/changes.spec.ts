@@ -94,6 +94,42 @@ test('the second half of a double tap reaches neither a sheet nor the screen und
   expect(sent).toHaveLength(1);
 });
 
+test('a tap meant for a button that has just gone does not reach the one that slid into its place', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install();
+  const { facility } = await app.start();
+  await app.openCancelSheet();
+  await app.button('Move it instead').hover();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await facility.call('PATCH', '/facility', { allowsReschedule: false });
+  await expect(app.button('Move it instead')).toBeHidden();
+  // The sheet learns of its new size only once the browser has drawn it.
+  await page.screenshot();
+  await page.clock.runFor(250);
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
+  await app.tap('Keep appointment');
+  expect(await facility.changes()).toEqual([]);
+});
+
+test('"Not moved" goes once she has moved it on another device', async ({ app }) => {
+  const { facility, account } = await app.start();
+  await app.openMoveSheet(/^Wednesday .*17:00 to/);
+  await facility.edit('slots', 'S2', { bookedElsewhere: 15 });
+  await app.tap('Move appointment');
+  await expect(app.sheet).toBeHidden();
+  await app.open();
+  await expect(app.nextCard).toContainText('Not moved');
+
+  const [{ id }, friday] = [await facility.read('appointments', 'A'), await facility.read('slots', 'S3')];
+  await account.call('POST', `/appointments/${id}/reschedule`, { slotId: friday.id });
+  await expect(app.nextCard).toContainText('Friday');
+  await expect(app.nextCard).not.toContainText('Not moved');
+});
+
 for (const heard of [true, false]) {
   const how = heard ? 'heard live' : 'that the app missed';
 
@@ -223,8 +259,8 @@ test.describe('when the reply is lost', () => {
   test.describe(() => {
     test.use({ locale: 'de-DE', viewport: { width: 320, height: 568 } });
 
-    test('its note scrolls with the page, at 320 wide with 200% text', async ({ app, page, context }) => {
-      await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    test('its note scrolls with the page, at 320 wide with 200% text', async ({ app }) => {
+      await app.setTextSize(200);
       await app.start();
       await app.nextCard.click();
       await app.tap('Termin absagen');

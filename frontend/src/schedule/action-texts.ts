@@ -41,9 +41,11 @@ export function deadlineRemarks(booking: Booking, now: number) {
   return [{ icon: 'lock-closed' as const, text: when ? t('deadline.closed', { when }) : t('deadline.closedEarlier') }];
 }
 
+const onOneLine = (phone: string) => phone.replaceAll(' ', '\u00a0');
+
 export const howToReach = ({ name, address, phonePublic }: Facility) =>
   phonePublic
-    ? t('actions.phone', { facility: name, phone: phonePublic })
+    ? t('actions.phone', { facility: name, phone: onOneLine(phonePublic) })
     : t('actions.visit', { facility: name, address });
 
 export interface RefusalText {

@@ -50,12 +50,18 @@ export function settled(change: OwnChange, appointment: Appointment): OwnChange 
   return { ...change, state: 'failed', failure: { code } };
 }
 
+/** On another device. If that is why this move was refused, she still has to be told. */
+const hasMovedSince = ({ version, failure }: OwnChange, { history }: Appointment) =>
+  failure?.code !== 'appointment_changed' &&
+  history.some((entry) => entry.version > version && entry.kind === 'rescheduled');
+
 /** False once there is nothing true left to say about it. */
 export function stillMatters(change: OwnChange, appointment: Appointment) {
   const { status, version } = appointment;
   if (change.state === 'open') return true;
   if (change.state === 'done') return isFulfilled(change, appointment);
   if (change.seen) return version === change.version;
+  if (change.kind === 'reschedule' && hasMovedSince(change, appointment)) return false;
   return change.kind === 'rebook' ? status === 'cancelled' : status !== 'cancelled' && status !== 'attended';
 }
 
