@@ -15,8 +15,8 @@ export const changes: typeof english = {
     both: 'Änderbar bis {{when}}',
     reschedule: 'Verschieben bis {{when}}',
     cancel: 'Absagen bis {{when}}',
-    closed: 'Die Frist endete {{when}}',
-    closedEarlier: 'Die Frist ist abgelaufen',
+    closed: 'Seit {{when}} nicht mehr änderbar',
+    closedEarlier: 'Nicht mehr änderbar',
     locked: 'In der App nicht änderbar',
   },
   refusal: {
