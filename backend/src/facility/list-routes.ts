@@ -65,7 +65,7 @@ export function listRoutes(api: Api, { db, now }: Services) {
     { schema: { querystring: pageQuery, response: { 200: programmePage } } },
     ({ facilityId, query }) =>
       asFacility(db, facilityId, async (tx) => {
-        const select = selectProgrammes(tx).select(['programme.ref', 'version', 'unitsReported', 'unitsReportedAt']);
+        const select = selectProgrammes(tx).select(['programme.ref', 'version', 'unitsReported']);
         const { rows, next } = await readPage('programme', select, query);
         return { programmes: withStanding(rows, now()), next };
       }),

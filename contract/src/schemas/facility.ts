@@ -29,7 +29,6 @@ const ownAddress = z.string().nullable().describe("Null where it is the facility
 const listedProgramme = programmeReply.extend({
   ...versioned,
   unitsReported: z.int().nullable().describe('The last unitsDone that the facility sent'),
-  unitsReportedAt: z.iso.datetime().nullable(),
 });
 export type ListedProgramme = z.infer<typeof listedProgramme>;
 export const programmePage = z.object({ programmes: z.array(listedProgramme), next });
