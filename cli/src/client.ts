@@ -5,6 +5,8 @@ import type {
   ListedProgramme,
   ListedSlot,
   RecordKind,
+  RecordsOutcome,
+  RecordsQuery,
 } from '@rehab-sport/contract/schemas';
 import { Failure } from './failure';
 import { brokenOff, foreignReply, unsure } from './no-answer';
@@ -64,6 +66,9 @@ export async function call<Reply>(
 /** The server's clock decides what has started, not that of the desk's computer. */
 export const serverNow = async () =>
   Date.parse((await call<{ serverTime: string }>('GET', '/facility/time')).serverTime);
+
+export const putRecords = (records: object, { dryRun = false, ifCurrent = false }: RecordsQuery) =>
+  call<RecordsOutcome>('PUT', `/facility/records?dryRun=${dryRun}&ifCurrent=${ifCurrent}`, records);
 
 export interface Listed {
   programmes: ListedProgramme;

@@ -1,6 +1,6 @@
 // The desk's changes. Each sends the record's current version, which makes it a deliberate edit that no old list undoes.
-import { type RecordKind, type Records, type RecordsOutcome, withoutLeadingZeros } from '@rehab-sport/contract/schemas';
-import { call, listAll } from './client';
+import { type RecordKind, type Records, withoutLeadingZeros } from '@rehab-sport/contract/schemas';
+import { listAll, putRecords } from './client';
 import { Failure } from './failure';
 
 /** Ends the sentence about a ref that is not known. */
@@ -18,20 +18,12 @@ export async function find<Kind extends RecordKind>(kind: Kind, ref: string) {
 
 export type Fields<Kind extends RecordKind> = Omit<NonNullable<Records[Kind]>[number], 'ref' | 'version'>;
 
-export async function edit<Kind extends RecordKind, Stored extends { ref: string; version: number }>(
+export function edit<Kind extends RecordKind, Stored extends { ref: string; version: number }>(
   kind: Kind,
   records: Stored[],
   fieldsFor: (record: Stored) => Fields<Kind>,
   { dryRun = false } = {},
 ) {
-  const outcome = await call<RecordsOutcome>('PUT', `/facility/records?dryRun=${dryRun}`, {
-    [kind]: records.map((record) => ({ ref: record.ref, version: record.version, ...fieldsFor(record) })),
-  });
-  const { kept } = outcome;
-  if (kept.length === 0) return outcome;
-  const rest = kept.length < records.length && !dryRun ? ' The others are done.' : '';
-  throw new Failure(
-    'appointment_changed',
-    `${kept.join(', ')} changed at this very moment. Look at it and try again.${rest}`,
-  );
+  const edits = records.map((record) => ({ ref: record.ref, version: record.version, ...fieldsFor(record) }));
+  return putRecords({ [kind]: edits }, { dryRun, ifCurrent: true });
 }

@@ -4,15 +4,13 @@ import { dayOf, showDate } from '../sheets/times';
 import type { PlanReport } from './plan-files';
 
 export function describePlan(report: PlanReport) {
-  const { from, to, peopleAffected, preview, plannedUntil, kept, ending, leftOut, withoutCourse, clashes, atOdds } =
-    report;
+  const { from, to, peopleAffected, preview, plannedUntil, ending, leftOut, withoutCourse, clashes, atOdds } = report;
   return [
     countLine(report),
     `${showDate(from)} to ${showDate(to)}: it ${preview ? 'would affect' : 'affects'} ${counted(peopleAffected, 'person', 'people')}.`,
     ...(plannedUntil
       ? [`An earlier plan goes on until ${showDate(dayOf(plannedUntil))}. After ${showDate(to)} it stays as it is.`]
       : []),
-    ...section('Changed by someone at this very moment, and left so; plan again', kept),
     ...warningLines(report),
     ...section(
       'Prescriptions that end with no follow-up',

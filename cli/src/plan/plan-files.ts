@@ -82,7 +82,7 @@ export async function planFiles(files: string[], { from, to, dryRun = false }: P
   const total = Object.values(records).reduce((sum, { length }) => sum + length, 0);
   limitRecords(total);
   progress(`${dryRun ? 'Checking' : 'Storing'} ${total} records`);
-  const { outcome, refused } = await sendRecords(records, dryRun);
+  const { outcome, refused } = await sendRecords(records, { dryRun, ifCurrent: true });
   if (!outcome) throw refusal(problemsOf(refused));
 
   // An erased member is one row of the list, whatever appointments it would have made.

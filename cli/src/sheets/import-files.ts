@@ -24,7 +24,7 @@ export async function importFiles(files: string[], dryRun: boolean, progress: Pr
   progress(`${onlyChecking ? 'Checking' : 'Storing'} ${total} rows`);
   const { outcome, refused } = await sendRecords(
     { programmes: asOutgoing(programmes), slots: asOutgoing(slots), appointments: asOutgoing(appointments) },
-    onlyChecking,
+    { dryRun: onlyChecking },
   );
   const faultyRefs = refsOf(faulty);
   for (const { record, source, field, cause } of refused) {

@@ -1,6 +1,6 @@
 import type { Problem } from '@rehab-sport/contract';
-import { RECORD_KINDS, type RecordKind, type RecordsOutcome } from '@rehab-sport/contract/schemas';
-import { call } from '../client';
+import { RECORD_KINDS, type RecordKind, type RecordsQuery } from '@rehab-sport/contract/schemas';
+import { putRecords } from '../client';
 import { Failure } from '../failure';
 import type { Entry } from './read-lists';
 import type { FieldFault } from './read-row';
@@ -14,11 +14,11 @@ export interface Outgoing<Fields = object> {
 export type Refused = Required<Outgoing> & FieldFault;
 
 /** Stores all, or nothing. What the server refuses is traced back to the rows. */
-export async function sendRecords(outgoing: Record<RecordKind, Outgoing[]>, dryRun: boolean) {
+export async function sendRecords(outgoing: Record<RecordKind, Outgoing[]>, query: RecordsQuery) {
   const body = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, outgoing[kind].map(({ record }) => record)]));
   const refused: Refused[] = [];
   try {
-    return { refused, outcome: await call<RecordsOutcome>('PUT', `/facility/records?dryRun=${dryRun}`, body) };
+    return { refused, outcome: await putRecords(body, query) };
   } catch (failure) {
     if (!(failure instanceof Failure && failure.problems)) throw failure;
     for (const { path, message } of failure.problems as Problem[]) {

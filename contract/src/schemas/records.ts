@@ -75,7 +75,14 @@ export const recordsBody = z
   .describe(`At most ${MAX_RECORDS} records and ${MAX_RECORDS_BYTES} bytes. Stored all or nothing.`);
 export type Records = z.output<typeof recordsBody>;
 
-export const recordsQuery = z.strictObject({ dryRun: z.stringbool().optional() });
+export const recordsQuery = z.strictObject({
+  dryRun: z.stringbool().optional(),
+  ifCurrent: z
+    .stringbool()
+    .optional()
+    .describe('Store nothing if a record would be kept, and answer appointment_changed'),
+});
+export type RecordsQuery = z.output<typeof recordsQuery>;
 
 const refsByKind = z.object({
   programmes: z.array(z.string()),

@@ -23,9 +23,8 @@ export function recordRoutes(api: Api, services: Services) {
           part.httpPart === 'body' ? () => true : validatorCompiler({ ...part, schema: recordsQuery }),
       },
       async (request) => {
-        const { dryRun = false } = request.query;
-        const records = await checkRecords(request.body);
-        return outcomeOf(await writeRecords(services, request, records, dryRun), dryRun);
+        const plan = await writeRecords(services, request, await checkRecords(request.body), request.query);
+        return outcomeOf(plan, Boolean(request.query.dryRun));
       },
     );
   });

@@ -1,12 +1,13 @@
 // Holds the facility's lock only while it must: participants' changes wait for it.
-import { RECORD_KINDS, type Records } from '@rehab-sport/contract/schemas';
+import { RECORD_KINDS, type Records, type RecordsQuery } from '@rehab-sport/contract/schemas';
 import { readAsFacility } from '../../db/access';
 import { FACILITY_WAIT_MS, type FacilityCaller, writeAsFacility } from '../../db/facility-lock';
 import { type Db, iso } from '../../db/tables';
 import { createTurns, patienceOf } from '../../db/turns';
+import { ApiError } from '../../errors';
 import type { Services } from '../../services';
 import { erasureMarks } from './erased';
-import { planRecords } from './plan';
+import { type Plan, planRecords } from './plan';
 import { fingerprint } from './rows';
 import { analyseGrowth, storePlan } from './store';
 
@@ -15,15 +16,26 @@ const PLANNED_UNDER_LOCK = 500;
 
 const inTurn = createTurns();
 
+function refuseIfKept(plan: Plan) {
+  const [first, ...others] = RECORD_KINDS.flatMap((kind) => plan[kind].kept);
+  if (first === undefined) return;
+  const changed = others.length > 0 ? `${first} and ${others.length} more` : first;
+  throw new ApiError('appointment_changed', `${changed} changed just now. Nothing was stored. Look, and try again.`);
+}
+
 export async function writeRecords(
   services: Services,
   request: FacilityCaller,
   records: Required<Records>,
-  dryRun: boolean,
+  { dryRun, ifCurrent }: RecordsQuery,
 ) {
   const { facilityId } = request;
   const marks = erasureMarks(services.settings.secret, facilityId);
-  const planIn = (tx: Db) => planRecords(tx, marks, records, iso(services.now()));
+  async function planIn(tx: Db) {
+    const plan = await planRecords(tx, marks, records, iso(services.now()));
+    if (ifCurrent) refuseIfKept(plan);
+    return plan;
+  }
   const planAhead = () =>
     inTurn(facilityId, patienceOf(request, FACILITY_WAIT_MS), () =>
       readAsFacility(services.db, facilityId, async (tx) => ({
