@@ -60,6 +60,20 @@ test('leaves out, and names, those who have been given a replacement', async () 
   expect(await inFirstSlot()).toEqual(['overbooked']);
 });
 
+test('counts no unit for an unmarked session that the figure includes, or for one after the prescription', async () => {
+  const { facility, addPeople, setCancelled, inFirstSlot } = await book();
+  await addPeople(['two units'], { unitsApproved: 2, unitsDone: 1, validUntil: '2027-06-30' });
+  await setCancelled(true);
+  await facility.write({
+    appointments: [
+      { ref: 'unmarked', programmeRef: 'two units', ...details(START - DAY) },
+      { ref: 'too late', programmeRef: 'two units', ...details(START + 40 * DAY) },
+    ],
+  });
+  await setCancelled(false);
+  expect(await inFirstSlot()).toEqual(['A', 'two units']);
+});
+
 test.each([
   ['she has booked a replacement', ({ rebook }) => rebook('S2')],
   ['she has cancelled that replacement too', async ({ rebook, cancel }) => [await rebook('S2'), await ok(cancel())]],

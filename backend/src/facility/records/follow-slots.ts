@@ -1,12 +1,13 @@
 // Appointments follow their slot also when a write leaves them out, or is too old to touch them.
 import { isOpen } from '@rehab-sport/contract';
 import type { RecordWarning } from '@rehab-sport/contract/schemas';
-import type { AppointmentRow, Db } from '../../db/tables';
+import type { AppointmentRow, Db, ProgrammeRow } from '../../db/tables';
 import { asFacilityChange, followSlot, placeIn } from './appointment-rules';
 import { forEachGivingWay, valuesOf } from './give-way';
 import { isChange } from './merge';
 import type { Tallies } from './plan';
 import { loadUnitsDone } from './rows';
+import { isWithin } from './warnings';
 
 export function carryAlong({ slots, appointments }: Tallies, now: string) {
   return forEachGivingWay(appointments.stored.values(), (stored) => {
@@ -22,13 +23,27 @@ export function isTakenOutOfReopened(row: AppointmentRow, slots: Tallies['slots'
   return Boolean(slot?.before.cancelled && !slot.after.cancelled);
 }
 
+/** What lies before the facility's own figure of units done is part of that figure. */
+const holdsUnit = ({ programmeId, status, startsAt }: AppointmentRow, programme: ProgrammeRow) =>
+  programmeId === programme.id &&
+  isOpen(status) &&
+  startsAt > (programme.unitsReportedAt ?? '') &&
+  isWithin(programme, startsAt);
+
 /** A replacement that she booked herself is this very appointment, which has then left the slot. */
-function replacementFor(cancelled: AppointmentRow, back: AppointmentRow, hers: AppointmentRow[], unitsLeft: number) {
+function replacementFor(
+  cancelled: AppointmentRow,
+  back: AppointmentRow,
+  hers: AppointmentRow[],
+  programme: ProgrammeRow,
+  unitsDone = 0,
+) {
   const atThatTime = hers.find(
     ({ status, startsAt, endsAt }) => status !== 'cancelled' && startsAt < back.endsAt && back.startsAt < endsAt,
   );
   if (atThatTime) return `"${atThatTime.ref}" is at the same time`;
-  const booked = hers.filter(({ programmeId, status }) => programmeId === back.programmeId && isOpen(status));
+  const booked = hers.filter((row) => holdsUnit(row, programme));
+  const unitsLeft = (programme.unitsApproved ?? Infinity) - unitsDone;
   const unitIsTaken = booked.length >= unitsLeft && booked.some(({ updatedAt }) => updatedAt >= cancelled.updatedAt);
   return unitIsTaken ? 'other appointments have since taken the remaining units' : undefined;
 }
@@ -50,12 +65,12 @@ export async function bringBack(tx: Db, { programmes, slots, appointments }: Tal
     const stored = appointments.stored.get(ref);
     const slot = slots.withId(row.slotId)?.after;
     const hers = byParticipant.get(row.participantId);
-    if (!stored || !slot || !hers) throw new Error('An appointment to bring back was not loaded whole');
+    const programme = programmes.withId(programmeId)?.after;
+    if (!stored || !slot || !hers || !programme) throw new Error('An appointment to bring back was not loaded whole');
 
     const status = row.previousStartsAt ? 'rescheduled' : 'confirmed';
     const back: AppointmentRow = { ...row, ...placeIn(slot), status, cancelledWithSlot: false };
-    const approved = programmes.withId(programmeId)?.after.unitsApproved ?? Infinity;
-    const replacement = replacementFor(row, back, hers, approved - (unitsDone.get(programmeId) ?? 0));
+    const replacement = replacementFor(row, back, hers, programme, unitsDone.get(programmeId));
     if (replacement) {
       warnings.push({
         kind: 'appointments',

@@ -35,7 +35,7 @@ export async function overfullSlots({ slots, appointments, now }: Plan) {
   return warnings;
 }
 
-function isWithin({ validFrom, validUntil }: ProgrammeRow, startsAt: string) {
+export function isWithin({ validFrom, validUntil }: ProgrammeRow, startsAt: string) {
   // The German date is slow to work out, and is the UTC date or the next.
   const utcDate = startsAt.slice(0, 10);
   const date = validFrom <= utcDate && utcDate < validUntil ? utcDate : germanDate(Date.parse(startsAt));
