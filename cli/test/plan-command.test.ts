@@ -171,6 +171,18 @@ test('a closure makes no session, cancels one that exists with its reason, and l
   expect(await timesOf('004')).toEqual(['10-29T07:00 confirmed', '11-05T08:00 confirmed']);
 });
 
+test('a slot that the desk reopened stays open, and follows the timetable again once the closure is gone', async () => {
+  const closures = closing('29.10.2027;;Reinigung;');
+  await plan();
+  await plan({ closures });
+  await run('reopen-slot', 'Aqua_2027-W43');
+  expect(await plan({ closures })).toMatchObject({ ...NOTHING, atOdds: [{ ref: 'Aqua_2027-W43' }] });
+  expect(await plan()).toMatchObject(NOTHING);
+
+  await plan({ closures: closing(), courses: COURSES.replace('9-9:30', '8-8:30') });
+  expect(await timesOf('004')).toEqual(['10-29T06:00 rescheduled', '11-05T07:00 rescheduled']);
+});
+
 test('lifting a closure books nobody beyond her units', async () => {
   await plan();
   await plan({ closures: closing('19.10.2027;;Umbau;') });

@@ -54,7 +54,9 @@ function detailsOn(day: string, { name, weekday: _weekday, source: _source, ...c
   return { ...course, startsAt, endsAt, title: course.title ?? name };
 }
 
-function closureAt({ startsAt, locationName }: Pick<Details, 'startsAt' | 'locationName'>, { closures }: Context) {
+type Occasion = Pick<Details, 'startsAt' | 'locationName'>;
+
+function closureAt({ startsAt, locationName }: Occasion, { closures }: Context) {
   const day = dayOf(startsAt);
   return closures?.find(
     ({ from, to = from, locationName: place }) =>
@@ -86,7 +88,11 @@ function revise(stored: ListedSlot, wanted: Wanted | undefined, context: Context
   const asStored = { ref, course, week, startsAt, endsAt, isOffered: false };
 
   const wasMoved = startsAt !== memory.details.startsAt || endsAt !== memory.details.endsAt;
-  if (wasMoved || stored.cancelled !== Boolean(memory.cancelled)) {
+  const isClosedAt = (slot: Occasion) => (context.closures ? closureAt(slot, context) : memory.cancelled === 'closed');
+  const wasCancelled = stored.cancelled && !memory.cancelled;
+  // Once the lists no longer cancel a slot that the desk has reopened, it is the plan's again.
+  const isKeptOpen = !stored.cancelled && memory.cancelled && (!wanted || isClosedAt(memory.details));
+  if (wasMoved || wasCancelled || isKeptOpen) {
     const takesPlace = period.includes(startsAt) && !stored.cancelled;
     const isDropped = course && !wanted && period.includes(memory.details.startsAt);
     const isAtOdds = takesPlace && Boolean(isDropped || closureAt(stored, context));
@@ -97,9 +103,8 @@ function revise(stored: ListedSlot, wanted: Wanted | undefined, context: Context
 
   const news = wanted ? newsFor(stored, memory.details, wanted.details, context.address) : {};
   const next = { ...stored, ...news };
-  const closure = closureAt(next, context);
   const isDropped = course && (!wanted || period.isBefore(next.startsAt));
-  const isClosed = context.closures ? closure : memory.cancelled === 'closed';
+  const isClosed = isClosedAt(next);
   const write = (fields: Partial<SlotRecord>, noted: Pick<SlotMemory, 'details' | 'cancelled'>) => ({
     record: { ref, version, ...fields, planned: JSON.stringify({ course, week, ...noted }) },
     source: wanted?.source,
@@ -107,7 +112,7 @@ function revise(stored: ListedSlot, wanted: Wanted | undefined, context: Context
 
   if (isDropped || isClosed) {
     const cancelled = isClosed ? 'closed' : 'dropped';
-    const fields = stored.cancelled ? {} : { cancelled: true, note: closure?.note };
+    const fields = stored.cancelled ? {} : { cancelled: true, note: closureAt(next, context)?.note };
     return { ...asStored, cancelled, ...write(fields, { details: memory.details, cancelled }) };
   }
   if (!wanted && !stored.cancelled) return asStored;
