@@ -390,6 +390,15 @@ describe('a spelling that differs only by leading zeros', () => {
     expect(body.message).toBe(`${path}: "${given}" differs from the known "${known}" only by leading zeros`);
   });
 
+  test.each([
+    [programme('W', '417,00'), '"417,00" is the known "00417"'],
+    [programme('7.0', '00417'), '"7.0" is the known "07"'],
+    [{ ref: '07', prescriptionNo: '56.123' }, '"56.123" is the known "0056123"'],
+  ])('is refused under a number format too %#', async (record, cause) => {
+    const { body } = await (await withZeros()).put('/facility/records', { programmes: [record] });
+    expect(body.message).toContain(cause);
+  });
+
   test('removes nothing, and names the known one', async () => {
     const { status, body } = await (await withZeros()).delete('/facility/participants/417');
     expect([status, body.message]).toEqual([404, expect.stringContaining('"00417"')]);

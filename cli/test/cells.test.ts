@@ -2,12 +2,21 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { guardFormula, guardLiteral, guardNumber, readCount, readRef, readText, tidy } from '../src/sheets/cells';
 
-test.each(['50', '50,0', '50.00', '50x', '50 ×', '50 ÜE', '50 Einheiten', '5.0E+01', '5,00E+01'])(
-  '%s counts 50',
-  (text) => expect(readCount(text)).toBe(50),
-);
+test.each([
+  '50',
+  '50,0',
+  '50.00',
+  '50x',
+  '50 ×',
+  '50-mal die Woche',
+  '50x/Wo.',
+  '50 ÜE',
+  '50 Einheiten',
+  '5.0E+01',
+  '5,00E+01',
+])('%s counts 50', (text) => expect(readCount(text)).toBe(50));
 
-test.each(['1.000', '1,5', '1-2', '2x45', '18 Monate', '1.25E+01', '-3'])('%s is no count', (text) =>
+test.each(['1.000', '1,5', '1-2', '2x45', '18 Monate', '2x pro Monat', '1.25E+01', '-3'])('%s is no count', (text) =>
   expect(() => readCount(text)).toThrow('whole number'),
 );
 
@@ -18,6 +27,8 @@ test.each(['00417', '="00417"', "'00417", ' 00417\u00a0'])('%s is 00417', (text)
 test.each([
   ['1,23E+11', 'digits are lost'],
   ['1.23457e+15', 'digits are lost'],
+  ['1,23457E11', 'digits are lost'],
+  ['123,5E+09', 'digits are lost'],
   ['#BEZUG!', "spreadsheet's error"],
   ['#####', "spreadsheet's error"],
   ['"', 'the cell above'],

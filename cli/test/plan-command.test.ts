@@ -171,6 +171,12 @@ test('a closure makes no session, cancels one that exists with its reason, and l
   expect(await timesOf('004')).toEqual(['10-29T07:00 confirmed', '11-05T08:00 confirmed']);
 });
 
+test('a closure keeps its last day and its place under other usual headers', async () => {
+  await plan({ closures: 'Datum;Enddatum;Anlass;Halle\n25.10.2027;29.10.2027;Reinigung;Becken' });
+  expect(await timesOf('004')).toEqual(['11-05T08:00 confirmed']);
+  expect(await timesOf('001')).toHaveLength(4);
+});
+
 test('a slot that the desk reopened stays open, and follows the timetable again once the closure is gone', async () => {
   const closures = closing('29.10.2027;;Reinigung;');
   await plan();
@@ -231,6 +237,8 @@ test('without "Kurs", "Gruppe" names the course, and limits no alternatives', as
 test.each([
   [{ members: MEMBERS.replace(', Hüfte 2', ', Hüfte 3') }, 'row 3, column Kurs: "Hüfte 3" is not in the timetable'],
   [{ members: MEMBERS.replace('TN-Nr.', 'Nr.') }, 'row 2, column Teilnehmer: must be a number, not a name'],
+  [{ members: MEMBERS.replace('001;', '001 (Eva);') }, 'row 2, column TN-Nr.: must be a number, not a name'],
+  [{ members: MEMBERS.replace('001;', 'PROBE, E. 001;') }, 'row 2, column TN-Nr.: must be a number, not a name'],
   [{ members: MEMBERS.replace(';Kurs', ';Wann') }, 'column Kurs: is missing'],
   [{ members: MEMBERS.replace('Übungs-BKK', '') }, 'row 6, column Kasse: is needed'],
   [{ members: MEMBERS.replace('0818', '') }, 'row 6, column Verordnungsnummer: is'],

@@ -80,7 +80,7 @@ test.each([
 
 test('skips and names totals and headings, but no record of such a name', async () => {
   const { records, ignoredRows } = await read(
-    'Stunde;Ort;Plätze\nJuni 2027\nKW 23;;\nKW 23;Bad;5\n;Gesamt:;5\n======\nSumme',
+    'Stunde;Ort;Plätze\nJuni 2027\nKW 23;;\nKW 23;Bad;5\n;Gesamt:;5 Plätze\n======\nSumme',
   );
   expect(records.slots).toEqual([{ ref: 'KW 23', locationName: 'Bad', capacity: 5 }]);
   expect(ignoredRows.map(({ row }) => row)).toEqual([2, 3, 5, 6, 7]);

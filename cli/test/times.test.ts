@@ -11,6 +11,7 @@ test.each([
   'Mo, 14.06.2027',
   'Mo., 14.06.2027',
   'Montag, 14. Juni 2027',
+  'Montag, den 14. Juni 2027',
   '14.06.2027 (Mo)',
   '14.06.2027, Montag',
   '14. Jun. 2027',
@@ -71,4 +72,5 @@ test.each([
   ['Mo, 08.06.2027 10:00', 'is a Tuesday'],
   ['08.06.2027', 'not a time'],
   ['10:00', 'needs a date'],
+  ['von 10 bis 11 Uhr', 'needs a date'],
 ])('%s is refused: %s', (text, cause) => expect(() => readTimeSpan(text)).toThrow(cause));

@@ -6,6 +6,10 @@ import type { Db } from '../db/tables';
 export const onlyZerosDiffer = (given: string, known: string) =>
   `"${given}" differs from the known "${known}" only by leading zeros`;
 
+/** Under a cell's number format, 0056123 is saved as "56123,00" or "56.123". */
+const FORMATTED = /^(\d+|\d{1,3}(?:[.,]\d{3})+)(?:[.,]00?)?$/;
+const unformatted = (text: string) => FORMATTED.exec(text)?.[1]?.replace(/[.,]/g, '') ?? text;
+
 export class Spellings {
   private readonly known: Set<string>;
   private readonly byDigits: Map<string, string>;
@@ -17,8 +21,11 @@ export class Spellings {
 
   /** What is wrong with it, if it is another spelling of a known one. */
   faultOf(given: string) {
-    const known = this.byDigits.get(withoutLeadingZeros(given)) ?? given;
-    return known === given || this.known.has(given) ? undefined : onlyZerosDiffer(given, known);
+    if (this.known.has(given)) return undefined;
+    const known = this.byDigits.get(withoutLeadingZeros(given));
+    if (known) return known === given ? undefined : onlyZerosDiffer(given, known);
+    const plain = this.byDigits.get(withoutLeadingZeros(unformatted(given)));
+    return plain && `"${given}" is the known "${plain}" in another number format`;
   }
 
   /** As `faultOf`. One without fault is known from now on. */
@@ -37,7 +44,8 @@ export async function loadSpellings(
   given: string[],
 ) {
   if (given.length === 0) return new Spellings([]);
-  const digits = JSON.stringify(given.map(withoutLeadingZeros));
+  const plain = given.map(unformatted).filter((text, index) => text !== given[index]);
+  const digits = JSON.stringify([...given, ...plain].map(withoutLeadingZeros));
   // `is true` makes it one hashed pass, whatever the planner believes about the table's size.
   const { rows } = await sql<{ text: string }>`
     select ${sql.ref(column)} as text from ${sql.table(table)}

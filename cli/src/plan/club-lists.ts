@@ -8,12 +8,16 @@ import {
 } from '@rehab-sport/contract/schemas';
 import { z } from 'zod';
 import { CellFault } from '../sheets/cells';
-import { DETAIL_COLUMNS, OFFER_COLUMNS, PROGRAMME_COLUMNS } from '../sheets/columns';
+import { DETAIL_COLUMNS, LOCATION_COLUMN, OFFER_COLUMNS, PROGRAMME_COLUMNS } from '../sheets/columns';
 import { combineWeeklyTimes } from '../sheets/combine-times';
 import { column, date, type ListFormat, oneOf, ref, text } from '../sheets/list-format';
 import { WEEKDAY_WORDS } from '../sheets/words';
 
 const course = column('course', ref, ['Course', 'Kurs', 'Courses', 'Kurse'], ['Kursnummer', 'Kurs-Nr.']);
+const place = {
+  ...LOCATION_COLUMN,
+  looseHeaders: [...LOCATION_COLUMN.looseHeaders, 'Übungsort', 'Sportstätte', 'Standort', 'Halle'],
+};
 
 const courseRow = slotRecord
   .pick({ title: true, locationAddress: true, bookedElsewhere: true, group: true, type: true })
@@ -29,12 +33,18 @@ const courseRow = slotRecord
   });
 export type CourseRow = z.output<typeof courseRow>;
 
-/** Without a digit, or with two words, it is more likely a name, and a name must not be sent. */
-const isNumberOfPerson = (cell: string) => /\d/.test(cell) && !/\p{L}{2}[., ]+\p{L}{2}/u.test(cell);
+/** A name must not be sent, not even beside a number. One short mark may stand there, as in "Nr. 52" or "TSV 52". */
+function isNumberOfPerson(cell: string) {
+  const words = cell.split(/[\s,()]/).filter((part) => !/\d/.test(part));
+  return /\d/.test(cell) && /^(\p{L}{0,2}|\p{Lu}{3})$/u.test(words.join('').replace(/\P{L}/gu, ''));
+}
 
 const memberRow = programmeRecord.omit({ version: true, planned: true }).extend({
   ref: line(100).optional(),
-  participantRef: line(80).refine(isNumberOfPerson, 'must be a number, not a name; add a column "Teilnehmer-Nr."'),
+  participantRef: line(80).refine(
+    isNumberOfPerson,
+    'must be a number, not a name; put the number alone under "Teilnehmer-Nr."',
+  ),
   course: z.string().optional(),
 });
 export type MemberRow = z.output<typeof memberRow>;
@@ -60,10 +70,20 @@ export const CLUB_LISTS: ListFormat<ClubList>[] = [
   {
     kind: 'closures',
     columns: [
-      column('from', date, ['From', 'Von', 'Vom', 'Ab'], ['Datum', 'Date', 'Beginn', 'Start', 'Tag']),
-      column('to', date, ['To', 'Bis', 'Until'], ['Ende', 'End']),
+      column(
+        'from',
+        date,
+        ['From', 'Von', 'Vom', 'Ab'],
+        ['Datum von', 'Startdatum', 'Erster Tag', 'Datum', 'Date', 'Beginn', 'Start', 'Tag'],
+      ),
+      column(
+        'to',
+        date,
+        ['To', 'Bis', 'Until'],
+        ['Bis einschl.', 'Bis einschließlich', 'Datum bis', 'Enddatum', 'Letzter Tag', 'Ende', 'End'],
+      ),
       column('note', text, ['Reason', 'Grund'], ['Anlass', 'Feiertag']),
-      ...DETAIL_COLUMNS.filter(({ field }) => field === 'locationName'),
+      place,
       column('course', { ...text, read: refuseNarrowing }, course.headers, ['Gruppe', 'Übungsleitung', 'Uhrzeit']),
     ],
     needs: [['from']],
@@ -72,7 +92,8 @@ export const CLUB_LISTS: ListFormat<ClubList>[] = [
   {
     kind: 'courses',
     columns: [
-      ...DETAIL_COLUMNS,
+      ...DETAIL_COLUMNS.filter(({ field }) => field !== place.field),
+      place,
       ...OFFER_COLUMNS,
       column('weekday', oneOf(WEEKDAY_WORDS, Number), ['Weekday', 'Wochentag'], ['Tag', 'Day']),
       // Last, so that "Kurs" means this and not the title.

@@ -1,7 +1,7 @@
 import {
   BLANK_SIGNS,
   BLANK_WORDS,
-  COUNT_UNITS,
+  COUNT_WORDS,
   DITTO_MARKS,
   type Spellings,
   wordFinder,
@@ -16,7 +16,7 @@ export class CellFault extends Error {}
 const FORMULA_START = /^[=+\-@＝＋－＠]/;
 const TEXT_FORMULA = /^="((?:[^"]|"")*)"$/;
 const FAILED_FORMULA = /^#(#{2,}|NV|N\/A|[A-ZÜ/0]+[!?])$/;
-const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
+const ROUNDED_NUMBER = /^\d{1,3}([.,]\d+E\+?|E\+)\d+$/i;
 /** What a spreadsheet takes for a number, date or time. Only a short whole number comes back from it as it was. */
 const NUMERIC = /^[.,(]?\d[\d.,:/ -]*(E[+-]?\d+|[%€)])?$/i;
 const SHORT_NUMBER = /^(0|[1-9]\d{0,10})$/;
@@ -94,12 +94,13 @@ const readYesNoWord = wordReader(YES_NO_WORDS);
 export const readYesNo = (text: string) => readYesNoWord(text) === 'true';
 
 /** Spreadsheets may add ",00". Three zeros could as well be a thousand. */
-const COUNT = /^\+?(\d(?:[.,]\d+)?E[+-]?\d+|\d+(?:[.,]00?)?)\s*([\p{L}×]\D*)?$/iu;
+const COUNT = /^\+?(\d(?:[.,]\d+)?E[+-]?\d+|\d+(?:[.,]00?)?)(?:[\s/-]*([\p{L}×]\D*))?$/iu;
 
 export function readCount(text: string) {
   const [, figure, unit] = COUNT.exec(unguarded(text)) ?? [];
   const count = Number(figure?.replace(',', '.'));
-  if (!Number.isInteger(count) || (unit && !COUNT_UNITS.some((known) => sameWords(known, unit))))
+  const words = unit?.match(/[\p{L}×]+/gu) ?? [];
+  if (!Number.isInteger(count) || !words.every((word) => COUNT_WORDS.some((known) => sameWords(known, word))))
     throw new CellFault('must be a whole number, without separators');
   return count;
 }

@@ -64,6 +64,13 @@ export const PROGRAMME_COLUMNS = [
 
 const day = column('day', date, ['Date', 'Datum'], ['Tag', 'Day']);
 
+export const LOCATION_COLUMN = column(
+  'locationName',
+  text,
+  ['Location', 'Ort', 'Raum', 'Place', 'Room', 'locationName'],
+  ['Übungsstätte'],
+);
+
 export const DETAIL_COLUMNS = [
   column(
     'startsAt',
@@ -84,7 +91,7 @@ export const DETAIL_COLUMNS = [
     ['Trainer', 'Übungsleitung', 'Übungsleiter', 'Übungsleiterin', 'Trainerin', 'trainerName'],
     ['Kursleitung', 'Kursleiter', 'Kursleiterin', 'ÜL'],
   ),
-  column('locationName', text, ['Location', 'Ort', 'Raum', 'Place', 'Room', 'locationName'], ['Übungsstätte']),
+  LOCATION_COLUMN,
   column('locationAddress', text, ['Address', 'Adresse', 'Anschrift', 'locationAddress']),
 ];
 

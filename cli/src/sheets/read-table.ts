@@ -31,9 +31,9 @@ async function readBytes(file: string) {
   throw new FileFault(`is larger than ${MAX_RECORDS_BYTES / 1024 / 1024} MB`);
 }
 
-/** "Summe" with nothing but figures beside it, or "KW 23" alone. A record may be named so, too. */
+/** "Summe" with nothing but counts beside it, or "KW 23" alone. A record may be named so, too. */
 function isNoRecord([first = '', ...others]: string[]) {
-  if (others.some((cell) => !/^[\d.,]+$/.test(cell))) return false;
+  if (others.some((cell) => !/^[\d.,]+( \p{L}+\.?)?$/u.test(cell))) return false;
   const isRuledLine = !wordKey(first) && others.length === 0;
   const word = wordKey(/\p{L}+/u.exec(first)?.[0] ?? '');
   return (

@@ -41,7 +41,7 @@ function dateParts(text: string) {
 }
 
 function splitOffWeekday(text: string) {
-  for (const place of [/^(\p{L}+)[., ]+/u, /[, ] ?\(?(\p{L}+)\.?\)?$/u]) {
+  for (const place of [/^(\p{L}+)[., ]+(?:de[nr] )?/u, /[, ] ?\(?(\p{L}+)\.?\)?$/u]) {
     const weekday = findWeekday(place.exec(text)?.[1] ?? '');
     if (weekday) return { weekday, rest: text.replace(place, '') };
   }
@@ -65,7 +65,7 @@ export const readDate = remembering((text) => {
 const CLOCK = String.raw`\d\d?(?:[:.]\d\d(?::\d\d(?:[.,]\d+)?)?)?(?:\s*(?:uhr|h|[ap]\.?m\.?))?`;
 const ZONE = String.raw`Z|UTC|\+[01]\d(?::?[0-5]\d)?`;
 const TYPED_TIMES = new RegExp(
-  String.raw`^(?:(?<day>.*?[\d)]),?(?:T|\s+(?:um |von )?))??(?<start>${CLOCK})\s*(?<startZone>${ZONE})?` +
+  String.raw`^(?:(?<day>.*?[\d)]),?(?:T|\s+))??(?:um |von |ab )?(?<start>${CLOCK})\s*(?<startZone>${ZONE})?` +
     String.raw`(?:\s*(?:[-–—−]|bis|to)\s*(?<end>${CLOCK})\s*(?<endZone>${ZONE})?)?$`,
   'i',
 );

@@ -89,11 +89,11 @@ export const MONTH_WORDS: Words<string> = {
 export const findWeekday = wordFinder(WEEKDAY_WORDS);
 export const findMonth = wordFinder(MONTH_WORDS);
 
-/** What may follow a count. */
-export const COUNT_UNITS = [
-  ...['x', 'mal', 'x pro Woche', 'mal pro Woche', 'x/Woche', 'x wöchentlich', 'pro Woche', 'per week'],
-  ...['ÜE', 'UE', 'Einheit', 'Einheiten', 'Übungseinheiten', 'units'],
-  ...['Plätze', 'TN', 'Teilnehmer', 'Personen', 'Pers.', 'places'],
+/** The words that may follow a count, as in "2 mal pro Woche". */
+export const COUNT_WORDS = [
+  ...['x', 'mal', 'pro', 'je', 'die', 'Woche', 'Wo.', 'wöchentlich', 'wöchentl.', 'times', 'per', 'week'],
+  ...['ÜE', 'UE', 'Einheit', 'Einheiten', 'Einh.', 'Übungseinheiten', 'units'],
+  ...['Plätze', 'Pl.', 'TN', 'Teilnehmer', 'Personen', 'Pers.', 'places'],
 ];
 
 /** Stand for an empty cell, in any column. Compared in lower case, with their signs. */
