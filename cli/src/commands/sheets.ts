@@ -5,7 +5,6 @@ import { print } from '../output';
 import { describePlan } from '../plan/describe';
 import type { PlanOptions } from '../plan/plan-files';
 import type { ExportOptions } from '../sheets/export-files';
-import { showPlace } from '../sheets/problems';
 import { readDate } from '../sheets/times';
 import { FILE_FORMATS } from '../sheets/write-table';
 
@@ -41,12 +40,8 @@ export function addSheetCommands(facility: Command) {
     .addOption(new Option('--language <language>', 'of the headers and file names').choices(LANGUAGES).default('de'))
     .option('--force', 'replace files that exist');
   exporting.action(async (folder: string | undefined, options: ExportOptions) => {
-    const { exportFiles } = await import('../sheets/export-files');
-    const files = await exportFiles(folder ?? '.', options);
-    print(
-      exporting,
-      { files },
-      files.map(({ rows, ...place }) => `${showPlace(place)}: ${rows} rows`),
-    );
+    const { describeExport, exportFiles } = await import('../sheets/export-files');
+    const report = await exportFiles(folder ?? '.', options);
+    print(exporting, report, describeExport(report));
   });
 }

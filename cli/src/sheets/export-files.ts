@@ -1,5 +1,5 @@
 import { inGermany, type Language } from '@rehab-sport/contract';
-import { RECORD_KINDS, type RecordKind } from '@rehab-sport/contract/schemas';
+import { MAX_RECORDS, MAX_RECORDS_BYTES, RECORD_KINDS, type RecordKind } from '@rehab-sport/contract/schemas';
 import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -9,6 +9,8 @@ import { showTime } from '../output';
 import { guardLiteral, guardNumber } from './cells';
 import { RECORD_LISTS } from './columns';
 import { column, count, ref, time } from './list-format';
+import { showPlace } from './problems';
+import { unpackedSize } from './read-workbook';
 import { remembering } from './times';
 import { inLanguage } from './words';
 import { csvFile, type FileFormat, workbookFile } from './write-table';
@@ -19,6 +21,8 @@ const LIST_NAMES = {
   appointments: ['Appointments', 'Termine'],
 } as const;
 const WORKBOOK_NAME = ['lists.xlsx', 'listen.xlsx'] as const;
+const TOO_LARGE =
+  'That is more than one import takes. To send edits back, copy the header and the edited rows into a new file.';
 
 /** For whoever reads the export. An import passes them over. */
 const READ_ONLY_COLUMNS = {
@@ -83,6 +87,9 @@ async function rowsOf<Kind extends RecordKind>(kind: Kind, { format, language }:
   return rows;
 }
 
+const sizeAsRead = (content: string | Buffer) =>
+  typeof content === 'string' ? Buffer.byteLength(content) : unpackedSize(content);
+
 export async function exportFiles(folder: string, options: ExportOptions) {
   const { format, language, force } = options;
   const workbook = join(folder, inLanguage(WORKBOOK_NAME, language));
@@ -108,5 +115,15 @@ export async function exportFiles(folder: string, options: ExportOptions) {
   } catch (error) {
     throw new Failure('cannot_write', `Cannot write to ${folder} (${error instanceof Error ? error.message : error}).`);
   }
-  return lists.map(({ rows, ...place }) => ({ ...place, rows: rows.length - 1 }));
+
+  const written = lists.map(({ rows, ...place }) => ({ ...place, rows: rows.length - 1 }));
+  const fitsOneImport =
+    written.reduce((sum, { rows }) => sum + rows, 0) <= MAX_RECORDS &&
+    files.every(({ content }) => sizeAsRead(content) <= MAX_RECORDS_BYTES);
+  return { files: written, fitsOneImport };
 }
+
+export const describeExport = ({ files, fitsOneImport }: Awaited<ReturnType<typeof exportFiles>>) => [
+  ...files.map(({ rows, ...place }) => `${showPlace(place)}: ${rows} rows`),
+  ...(fitsOneImport ? [] : [TOO_LARGE]),
+];

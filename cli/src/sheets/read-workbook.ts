@@ -11,17 +11,18 @@ const unreadable = () =>
     'is not a workbook that can be read; save it as "Excel Workbook (.xlsx)" without a password, or as CSV',
   );
 
-/** No part unpacks to more than the size that the archive states for it. */
-function unpack(bytes: Uint8Array) {
-  let size = 0;
-  return unzipSync(bytes, {
-    filter({ name, size: packedSize, originalSize }) {
-      if (!/\.(xml|rels)$/.test(name)) return false;
-      size += Math.max(packedSize, originalSize);
-      if (size > MAX_RECORDS_BYTES) throw new FileFault(`unpacks to more than ${MAX_RECORDS_BYTES / 1024 / 1024} MB`);
-      return true;
+const isRead = ({ name }: { name: string }) => /\.(xml|rels)$/.test(name);
+
+/** Unpacks nothing: no part unpacks to more than the size that the archive states for it. */
+export function unpackedSize(bytes: Uint8Array) {
+  let total = 0;
+  unzipSync(bytes, {
+    filter(part) {
+      if (isRead(part)) total += Math.max(part.size, part.originalSize);
+      return false;
     },
   });
+  return total;
 }
 
 /** The reader fills in every cell up to the last row and column, so one stray value far out would exhaust the memory. */
@@ -42,7 +43,9 @@ function cellsSpanned(xml: string) {
 
 /** The reader has no limits of its own, and would pass off a formula's error as an empty cell. */
 function checked(bytes: Uint8Array) {
-  const parts = unpack(bytes);
+  if (unpackedSize(bytes) > MAX_RECORDS_BYTES)
+    throw new FileFault(`unpacks to more than ${MAX_RECORDS_BYTES / 1024 / 1024} MB`);
+  const parts = unzipSync(bytes, { filter: isRead });
   let cells = 0;
   for (const [name, content] of Object.entries(parts)) {
     const xml = strFromU8(content);
