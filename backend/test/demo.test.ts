@@ -1,6 +1,7 @@
 import { germanDate } from '@rehab-sport/contract';
 import { expect, test } from 'vitest';
 import { DEMO_SIGN_IN, loadDemo } from '../src/demo/load-demo';
+import { writeState } from '../src/trial-folder';
 import { caller, ok } from './support/client';
 import { useServer } from './support/test-server';
 
@@ -22,4 +23,18 @@ test('the demo keeps the holidays, and shows a cancellation with its note and a 
     seenVersions: [],
     actions: { rebook: { allowed: true } },
   });
+});
+
+test("an older trial's demo gains rebooking and excuses, once", async () => {
+  const facilities = await loadDemo(server);
+  const desk = caller(server.url, facilities[0].key);
+  const OFF = { allowsRebooking: false, acceptsLateNotice: false };
+  await ok(desk.patch('/facility', OFF));
+  await writeState(server.dataDir, 'demo.json', Object.fromEntries(facilities.map(({ name, key }) => [name, { key }])));
+  await loadDemo(server);
+  expect(await ok(desk.get('/facility'))).toMatchObject({ allowsRebooking: true, acceptsLateNotice: true });
+
+  await ok(desk.patch('/facility', OFF));
+  await loadDemo(server);
+  expect(await ok(desk.get('/facility'))).toMatchObject(OFF);
 });
