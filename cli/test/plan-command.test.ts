@@ -33,6 +33,15 @@ const appointmentsOf = async (participant) =>
 const timesOf = async (participant) =>
   (await appointmentsOf(participant)).map(({ startsAt, status }) => `${startsAt.slice(5, 16)} ${status}`);
 
+/** Turns her notifications on. The result gives all pushes so far. */
+async function listen(participant) {
+  const her = await newParticipant(server, [facility, participant]);
+  const token = crypto.randomUUID();
+  await ok(her.put('/prefs', { enabled: true, reminderHours: 1, changes: true, messages: true }));
+  await ok(her.post('/devices', { token, platform: 'android' }));
+  return () => server.runJobs().then(() => server.relay.to(token));
+}
+
 test('books each member within her prescription, in German time, and sends no name or phone number', async () => {
   expect((await run(...planning(), '--dry-run')).out).toMatch(/nothing stored.* 30 created.*\n.*would affect 4 people/);
   expect(await facility.all('slots')).toEqual([]);
@@ -102,14 +111,11 @@ describe('planning again', () => {
   test('moves her to a new course from --from on, with one push, and leaves the past alone', async () => {
     await plan();
     server.now = Date.parse('2027-10-20T08:00:00Z');
-    const her = await newParticipant(server, [facility, '001']);
-    await ok(her.put('/prefs', { enabled: true, reminderHours: 1, changes: true, messages: true }));
-    await ok(her.post('/devices', { token: 'her-phone', platform: 'android' }));
+    const pushes = await listen('001');
 
     const members = MEMBERS.replace('Orthopädie;Hüfte 1', 'Orthopädie;hüfte 2');
     expect(await plan({ members, from: '01.11.2027' })).toMatchObject({ created: 0, updated: 2, peopleAffected: 1 });
-    await server.runJobs();
-    expect(server.relay.to('her-phone')).toHaveLength(1);
+    expect(await pushes()).toHaveLength(1);
     expect(await timesOf('001')).toEqual([
       '10-19T08:00 confirmed',
       '10-26T08:00 confirmed',
@@ -124,6 +130,15 @@ describe('planning again', () => {
       '11-01T09:00 rescheduled',
       '11-08T09:00 rescheduled',
     ]);
+  });
+
+  test('tells her once of an added course, and not of a plan that only goes on', async () => {
+    const pushes = await listen('001');
+    await plan({ to: '31.10.2027' });
+    await plan();
+    expect(await pushes()).toEqual([]);
+    await plan({ members: MEMBERS.replace('Orthopädie;Hüfte 1', '$&, Hüfte 2') });
+    expect(await pushes()).toHaveLength(1);
   });
 
   test('counts past sessions that nobody has marked, until the list gives a new count', async () => {
