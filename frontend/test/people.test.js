@@ -1,4 +1,4 @@
-import { nextTogether, toBookings, whose } from '@/schedule/bookings';
+import { nextTogether, runningTogether, toBookings, whose } from '@/schedule/bookings';
 import { nameLinks } from '@/schedule/people';
 import { appointment } from './support/records';
 
@@ -31,11 +31,11 @@ test.each([
 });
 
 test.each([
-  [{}, ['Werner', 'Helga']],
-  [{ status: 'cancelled' }, ['Helga']],
-  [{ status: 'missed' }, ['Helga']],
-  [{ title: 'Heart group' }, ['Werner']],
-])('with his appointment at %j, the next one is for %j', (his, names) => {
+  [{}, [['Helga', 'Werner']]],
+  [{ status: 'cancelled' }, [['Helga']]],
+  [{ status: 'missed' }, [['Helga']]],
+  [{ title: 'Heart group' }, [['Helga'], ['Werner']]],
+])('with his appointment at %j, they go as %j', (his, sessions) => {
   const links = nameLinks([link('Club', '1', 'Helga'), link('Club', '2', 'Werner')]);
   const of = (participantRef) => ({
     ...appointment(participantRef, '2027-06-08T08:00Z', 'Water gym'),
@@ -43,5 +43,6 @@ test.each([
     participantRef,
   });
   const bookings = toBookings([{ ...of('2'), ...his }, of('1')], links);
-  expect(nextTogether(bookings, Date.now()).map(whose)).toEqual(names);
+  expect(nextTogether(bookings, Date.now()).map(whose)).toEqual(sessions[0]);
+  expect(runningTogether(bookings, bookings[0].start).map(({ together }) => together.map(whose))).toEqual(sessions);
 });

@@ -5,7 +5,7 @@ import versionOne from './fixtures/cache-v1.json';
 import { happen, launch, press, screen, signedInBefore } from './support/app';
 import { CACHE_FILE, disk } from './support/disk';
 import { phone } from './support/phone';
-import { LINK } from './support/records';
+import { hourFrom, LINK } from './support/records';
 import { server } from './support/server';
 
 const { data: old } = versionOne.synced;
@@ -29,7 +29,7 @@ const NEVER_MOVED = { previousStartsAt: null, movedBy: null };
 
 test.each([
   ['left alone', { ...NEVER_MOVED, status: 'confirmed', changedBy: null }, [], {}],
-  ['moved by the facility', {}, [2], { startsAt: moved.previousStartsAt }],
+  ['moved by the facility', {}, [2], hourFrom(moved.previousStartsAt)],
   ['moved by her', { movedBy: 'participant', changedBy: 'participant' }, [], { startsAt: moved.startsAt }],
   ['edited', { ...NEVER_MOVED, status: 'confirmed' }, [2], { startsAt: moved.startsAt }],
   [

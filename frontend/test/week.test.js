@@ -63,6 +63,13 @@ test('a first sync that is overdue says so, and the change that it brings is ann
   expect(phone.spoken).toEqual(['Still checking for changes …', 'Cancelled: Tue 29 June, 17:30, Heart group']);
 });
 
+test('the next card names two lost times, and counts the rest apart from them', async () => {
+  for (const id of ['water', 'back', 'heart']) server.cancelAsFacility(id);
+  await start();
+  expect(button('Cancelled by the facility: Tue 15 June, 10:00, Back school')).toBeOnTheScreen();
+  expect(screen.getByText('and 1 more change')).toBeOnTheScreen();
+});
+
 test('a prescription that ends marks what it does not cover, and its line stays closed', async () => {
   server.data.programmes[0].validUntil = '2027-06-14';
   await start();

@@ -28,7 +28,7 @@ export const linkOf = (
   { facilityId, participantRef }: { facilityId: string; participantRef: string },
 ) => links.find((link) => link.facility.id === facilityId && link.participantRef === participantRef);
 
-/** By start. What no link leads to any more is left out. */
+/** By start, then by facility and name, however the list arrived. What no link leads to any more is left out. */
 export function toBookings<Listed extends RemovedAppointment>(appointments: Listed[], links: NamedLink[]) {
   const bookings: (Listed & Placement)[] = [];
   for (const appointment of appointments) {
@@ -36,7 +36,7 @@ export function toBookings<Listed extends RemovedAppointment>(appointments: List
     const link = linkOf(links, appointment);
     if (link) bookings.push({ ...appointment, start: Date.parse(startsAt), end: Date.parse(endsAt), link });
   }
-  return bookings.sort((a, b) => a.start - b.start);
+  return bookings.sort((a, b) => a.start - b.start || (a.link.title + a.id < b.link.title + b.id ? -1 : 1));
 }
 
 export const overlap = (a: { start: number; end: number }, b: { start: number; end: number }) =>
@@ -47,6 +47,14 @@ export const isRunning = ({ start, end, status }: Booking, now: number) =>
 
 const goTogether = (a: Booking, b: Booking) =>
   a.start === b.start && a.facilityId === b.facilityId && a.title === b.title && a.locationName === b.locationName;
+
+/** The sessions under way, each with the appointments of all the account's people who are at it. */
+export function runningTogether(bookings: Booking[], now: number) {
+  const running = bookings.filter((booking) => isRunning(booking, now));
+  return running
+    .map((booking) => ({ booking, together: running.filter((other) => goTogether(booking, other)) }))
+    .filter(({ booking, together }) => booking === together[0]);
+}
 
 /** The next appointment, of each of the account's people who is expected at that session. */
 export function nextTogether(bookings: Booking[], now: number) {

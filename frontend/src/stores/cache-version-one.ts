@@ -39,16 +39,17 @@ interface OldSynced extends Pick<Synced, 'syncedAt' | 'clockOffset'> {
 
 /** As much as its fields tell, just as the server's own upgrade works it out. */
 function historyOf(old: OldAppointment) {
-  const { status, startsAt, previousStartsAt, movedBy, changedBy, cancelReason, updatedAt, version } = old;
+  const { status, startsAt, endsAt, previousStartsAt, movedBy, changedBy, cancelReason, updatedAt, version } = old;
   const changes: Omit<AppointmentChange, 'version' | 'note'>[] = [];
   if (movedBy && previousStartsAt) {
     const kind = movedBy === 'participant' ? 'rescheduled' : 'edited';
+    const previousEnd = Date.parse(previousStartsAt) + Date.parse(endsAt) - Date.parse(startsAt);
     changes.push({
       kind,
       changedBy: movedBy,
       changedAt: null,
-      before: { startsAt: previousStartsAt },
-      after: { startsAt },
+      before: { startsAt: previousStartsAt, endsAt: new Date(previousEnd).toISOString() },
+      after: { startsAt, endsAt },
     });
   }
   if (status === 'cancelled' && changedBy) {

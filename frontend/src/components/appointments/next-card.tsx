@@ -7,7 +7,7 @@ import { useOpenStep } from '@/hooks/use-news';
 import { useRemarks } from '@/hooks/use-remarks';
 import { t } from '@/i18n';
 import { deadlineRemarks } from '@/schedule/action-texts';
-import { type Booking, isRunning, nextTogether, whose, withName } from '@/schedule/bookings';
+import { type Booking, nextTogether, runningTogether, whose, withName } from '@/schedule/bookings';
 import { isCallOff, type Step } from '@/schedule/last-seen';
 import { useNow, useZone } from '@/stores/clock';
 import { useBookings } from '@/stores/synced';
@@ -26,13 +26,23 @@ export const LOST_TIMES_SHOWN = 2;
 const HERO_LETTERS = 24;
 const POSTCODE_AND_TOWN = /,\s*\d{5}\s[^,]+$/;
 
-function RunningCard({ booking: { id, end, title, locationName, link } }: { booking: Booking }) {
+interface Shared {
+  booking: Booking;
+  /** With those of the account's other people at that session. */
+  together: Booking[];
+}
+
+const namesOf = (together: Booking[]) => listed([...new Set(together.flatMap((one) => whose(one) ?? []))]);
+
+/** With large text it is one line, which leaves the next time in view. */
+function RunningCard({ booking: { id, end, title, locationName, link }, together }: Shared) {
+  const { cramped } = useLayout();
   const until = t('next.nowUntil', { clock: germanClock(end) });
-  const what = joined([title, locationName, link.title]);
+  const what = joined([title, locationName, link.facility.name, namesOf(together)]);
   return (
     <LinkCard label={`${until}, ${what}`} onPress={() => openAppointment(id)}>
       <Chip icon="play" label={until} fill="green" text="paper" />
-      <Text variant="strong">{what}</Text>
+      {!cramped && <Text variant="strong">{what}</Text>}
     </LinkCard>
   );
 }
@@ -47,12 +57,12 @@ const Label = () => (
 const placeOf = ({ locationAddress: address, link: { facility } }: Booking) =>
   joined([facility.name, address === facility.address ? address.replace(POSTCODE_AND_TOWN, '') : address], ', ');
 
-function Upcoming({ booking, together, now }: { booking: Booking; together: Booking[]; now: number }) {
+function Upcoming({ booking, together, now }: Shared & { now: number }) {
   const { id, start, title, locationName, status } = booking;
   const [remarksOf, { textScale }] = [useRemarks(), useLayout()];
   const when = headline(start, now);
   const zoneNote = differsFromGermanTime(start, useZone()) && t('time.german');
-  const names = listed([...new Set(together.flatMap((one) => whose(one) ?? []))].sort());
+  const names = namesOf(together);
   const remarks = [
     ...together.flatMap((one) =>
       remarksOf(one).map(({ icon, text }) => ({ icon, text: together.length > 1 ? withName(one, text) : text })),
@@ -88,10 +98,10 @@ function Upcoming({ booking, together, now }: { booking: Booking; together: Book
 }
 
 /** So that nobody travels in vain. It stands first, as it does in time, and so is in view at any text size. */
-function LostTime({ step, more, now }: { step: Step; more: number; now: number }) {
+function LostTime({ step, now }: { step: Step; now: number }) {
   const openStep = useOpenStep();
   const lost = t(isCallOff(step) ? 'next.cancelledBefore' : 'next.movedBefore', { when: spokenMoment(step.was, now) });
-  const text = joined([withName(step.appointment, lost), more > 0 && t('next.more', { count: more })], ' ');
+  const text = withName(step.appointment, lost);
   const movedTo = !isCallOff(step) && t('next.movedTo', { when: spokenMoment(step.appointment.start, now) });
   const what = joined([step.before.title, movedTo]);
   const label = joined([text, what], ', ');
@@ -113,20 +123,18 @@ export function NextCard({ lost }: { lost: Step[] }) {
   const [next] = together;
   return (
     <>
-      {bookings
-        .filter((booking) => isRunning(booking, now))
-        .map((booking) => (
-          <RunningCard key={booking.id} booking={booking} />
-        ))}
+      {runningTogether(bookings, now).map((running) => (
+        <RunningCard key={running.booking.id} {...running} />
+      ))}
       <LinearGradient colors={gradients.feature} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
-        {lost.slice(0, LOST_TIMES_SHOWN).map((step, position) => (
-          <LostTime
-            key={step.appointment.id}
-            step={step}
-            more={position === LOST_TIMES_SHOWN - 1 ? lost.length - LOST_TIMES_SHOWN : 0}
-            now={now}
-          />
+        {lost.slice(0, LOST_TIMES_SHOWN).map((step) => (
+          <LostTime key={step.appointment.id} step={step} now={now} />
         ))}
+        {lost.length > LOST_TIMES_SHOWN && (
+          <View style={styles.lost}>
+            <Remark icon="alert-circle" colour="red" text={t('news.more', { count: lost.length - LOST_TIMES_SHOWN })} />
+          </View>
+        )}
         {next ? (
           <Upcoming booking={next} together={together} now={now} />
         ) : (

@@ -41,7 +41,6 @@ export const week: typeof english = {
     cancelledBefore: 'Fällt aus: {{when}}',
     movedBefore: 'Verschoben: nicht {{when}}',
     movedTo: 'neu: {{when}}',
-    more: 'und {{count}} weitere',
   },
   week: {
     previous: 'Vorige Woche',

@@ -39,7 +39,6 @@ export const week = {
     cancelledBefore: 'Cancelled by the facility: {{when}}',
     movedBefore: 'Moved by the facility: not {{when}}',
     movedTo: 'now {{when}}',
-    more: 'and {{count}} more',
   },
   week: {
     previous: 'Previous week',
