@@ -64,7 +64,7 @@ test('at 320 × 568 with 200% text, the next time or its cancellation is in view
   context,
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await app.setTextSize(200);
   const { club, pool } = await startMidweek(app, page);
   const fontSize = (part, text) =>
     part
