@@ -172,7 +172,7 @@ for (const [locale, texts] of [
 
     test('nothing is clipped at 320 wide with 200% text', async ({ app, page, context }) => {
       await page.setViewportSize({ width: 320, height: 640 });
-      await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+      await app.setTextSize(200);
       await visitEveryScreen({ app, page, context }, texts, async () =>
         expect.soft(await page.evaluate(layoutFaults)).toEqual([]),
       );

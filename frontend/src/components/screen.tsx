@@ -15,7 +15,7 @@ import { RoundButton } from './button';
 import { ChangeNotes } from './changes/change-notes';
 import { Text } from './text';
 
-export function Ground({ children }: PropsWithChildren) {
+function Ground({ children }: PropsWithChildren) {
   return (
     <LinearGradient
       colors={gradients.ground}
@@ -34,7 +34,7 @@ export function Ground({ children }: PropsWithChildren) {
 }
 
 /** One centred column, clear of the home bar. */
-export function useColumnStyle() {
+function useColumnStyle() {
   const { columnWidth, gutter } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -44,7 +44,7 @@ export function useColumnStyle() {
   ];
 }
 
-export function Header({ title, back = true, children }: PropsWithChildren<{ title: string; back?: boolean }>) {
+function Header({ title, back = true, children }: PropsWithChildren<{ title: string; back?: boolean }>) {
   return (
     <>
       <ConnectionNote />

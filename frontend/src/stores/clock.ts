@@ -1,7 +1,6 @@
 import { GERMAN_ZONE, MINUTE_MS } from '@rehab-sport/contract';
 import { getCalendars } from 'expo-localization';
 import { create } from 'zustand';
-import { weekOf } from '@/utils/calendar';
 import { nextTurningPoint } from '@/schedule/bookings';
 import { scheduleOf, useSynced } from './synced';
 
@@ -14,7 +13,6 @@ const useClock = create(reading);
 export const useNow = () => useClock(({ now }) => now);
 export const useZone = () => useClock(({ zone }) => zone);
 export const currentZone = () => useClock.getState().zone;
-export const currentWeek = () => weekOf(useClock.getState().now, currentZone());
 
 /** Ticks on each minute, and at the very instant of a deadline, start or end. Returns the way to stop it. */
 export function runClock() {

@@ -15,7 +15,7 @@ export const daysOfWeek = (week: string) => [0, 1, 2, 3, 4, 5, 6].map((days) => 
 
 // Asking a zone is slow on a phone, and every row and week asks the same several times.
 const offsetAt = remembered((instant: number, zone: string) => DateTime.fromMillis(instant, { zone }).offset);
-export const startOfDay = remembered((day: string, zone: string) => DateTime.fromISO(day, { zone }).toMillis());
+const startOfDay = remembered((day: string, zone: string) => DateTime.fromISO(day, { zone }).toMillis());
 
 export const weekNumber = (week: string) => DateTime.fromISO(week, { zone: 'utc' }).weekNumber;
 
