@@ -18,7 +18,13 @@ export interface Synced {
   closedNotices: string[];
 }
 
-export const NOTHING_SYNCED: Synced = { syncedAt: 0, clockOffset: 0, unsentMarks: [], ownChanges: [], closedNotices: [] };
+export const NOTHING_SYNCED: Synced = {
+  syncedAt: 0,
+  clockOffset: 0,
+  unsentMarks: [],
+  ownChanges: [],
+  closedNotices: [],
+};
 
 export const serialiseCache = (synced: Synced) => JSON.stringify({ version: VERSION, synced });
 
