@@ -36,7 +36,7 @@ const config: ExpoConfig = {
   name: 'Rehasport',
   slug: 'rehab-sport',
   scheme: 'rehabsport',
-  version: '0.1.0',
+  version: '0.2.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'light',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
