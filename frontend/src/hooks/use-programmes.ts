@@ -1,4 +1,5 @@
 import { type Programme, type ProgrammeStanding, programmeStanding } from '@rehab-sport/contract';
+import { useMemo } from 'react';
 import { linkOf } from '@/schedule/bookings';
 import type { NamedLink } from '@/schedule/people';
 import { useNow } from '@/stores/clock';
@@ -9,15 +10,19 @@ export type ShownProgramme = Programme & ProgrammeStanding & { link: NamedLink; 
 
 /** Their standing is worked out for today, since the cache may be days old. */
 export function useProgrammes(): ShownProgramme[] {
-  const programmes = useSynced(({ data }) => data?.programmes) ?? [];
+  const programmes = useSynced(({ data }) => data?.programmes);
   const links = useLinks();
   const today = germanDay(useNow());
-  return programmes.flatMap((programme) => {
-    const link = linkOf(links, programme);
-    if (!link) return [];
-    const standing = programmeStanding(programme, link.facility.expiryWarnDays, today);
-    return [{ ...programme, ...standing, link, begun: programme.validFrom <= today }];
-  });
+  return useMemo(
+    () =>
+      (programmes ?? []).flatMap((programme) => {
+        const link = linkOf(links, programme);
+        if (!link) return [];
+        const standing = programmeStanding(programme, link.facility.expiryWarnDays, today);
+        return [{ ...programme, ...standing, link, begun: programme.validFrom <= today }];
+      }),
+    [programmes, links, today],
+  );
 }
 
 export const useProgramme = (id: string) => useProgrammes().find((programme) => programme.id === id);

@@ -1,5 +1,5 @@
 import { isOpen, type Programme, type ProgrammeStanding } from '@rehab-sport/contract';
-import { germanDay } from '@/utils/calendar';
+import { germanDay, germanDayEnd } from '@/utils/calendar';
 import type { Booking } from './bookings';
 
 type Prescription = Programme & ProgrammeStanding & Pick<Booking, 'link'>;
@@ -24,9 +24,10 @@ export const runningOut = <Shown extends Prescription>(programmes: Shown[]) =>
  */
 export function bookedUnits({ id, validUntil, unitsReportedAt }: Programme, bookings: Booking[]) {
   const countedUntil = unitsReportedAt ? Date.parse(unitsReportedAt) : -Infinity;
+  const validityEnd = germanDayEnd(validUntil);
   return bookings.filter(
     ({ programmeId, status, start }) =>
-      programmeId === id && isOpen(status) && start > countedUntil && germanDay(start) <= validUntil,
+      programmeId === id && isOpen(status) && start > countedUntil && start < validityEnd,
   );
 }
 
@@ -35,12 +36,13 @@ export function uncoveredIds(bookings: Booking[], programmes: Prescription[], no
   const coming = bookings.filter(({ status, end }) => isOpen(status) && end > now);
   const uncovered = programmes.flatMap((programme) => {
     const beyondUnits = bookedUnits(programme, bookings).slice(programme.remaining ?? Infinity);
+    const validityEnd = germanDayEnd(programme.validUntil);
     const followUps = followUpsOf(programme, programmes);
     const isFollowedUp = ({ start }: Booking) =>
       followUps.some(({ validFrom, validUntil }) => validFrom <= germanDay(start) && germanDay(start) <= validUntil);
     return coming
       .filter(({ programmeId }) => programmeId === programme.id)
-      .filter((booking) => germanDay(booking.start) > programme.validUntil || beyondUnits.includes(booking))
+      .filter((booking) => booking.start >= validityEnd || beyondUnits.includes(booking))
       .filter((booking) => !isFollowedUp(booking));
   });
   return new Set(uncovered.map(({ id }) => id));

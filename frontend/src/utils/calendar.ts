@@ -21,6 +21,8 @@ export const weekNumber = (week: string) => DateTime.fromISO(week, { zone: 'utc'
 
 export const weekOf = remembered((instant: number, zone: string) => mondayOf(dateIn(zone, instant)));
 
+export const germanDayEnd = (day: string) => startOfDay(addDays(day, 1), GERMAN_ZONE);
+
 export const weekBounds = (week: string, zone: string) => ({
   from: startOfDay(week, zone),
   to: startOfDay(addDays(week, 7), zone),

@@ -15,10 +15,9 @@ export interface WeekRowsProps {
   onDayView(day: string, view: View | null): void;
 }
 
-type DayRowsProps = WeekDay & Omit<WeekRowsProps, 'days'> & { news: Step[] };
+type DayRowsProps = WeekDay & Omit<WeekRowsProps, 'days'> & { news: Step[]; remarksOf: ReturnType<typeof useRemarks> };
 
-const DayRows = memo(function DayRows({ day, entries, news, now, onDayView }: DayRowsProps) {
-  const remarksOf = useRemarks();
+const DayRows = memo(function DayRows({ day, entries, news, remarksOf, now, onDayView }: DayRowsProps) {
   return (
     <View ref={(view) => onDayView(day, view)} collapsable={false} style={styles.day}>
       <Text variant="cardTitle" level={3}>
@@ -42,8 +41,8 @@ const DayRows = memo(function DayRows({ day, entries, news, now, onDayView }: Da
 });
 
 export function WeekRows({ days, ...shared }: WeekRowsProps) {
-  const { news } = useNews();
-  return days.map((day) => <DayRows key={day.day} {...day} {...shared} news={news} />);
+  const [{ news }, remarksOf] = [useNews(), useRemarks()];
+  return days.map((day) => <DayRows key={day.day} {...day} {...shared} {...{ news, remarksOf }} />);
 }
 
 const styles = StyleSheet.create({ day: { gap: space.tight } });

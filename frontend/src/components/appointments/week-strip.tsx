@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { daysBetween } from '@rehab-sport/contract';
-import { createContext, use, useLayoutEffect, useRef, useState } from 'react';
+import { createContext, memo, use, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CalendarProvider, type DateData } from 'react-native-calendars';
 // The package exports another strip under this name, which moves without reporting a date.
@@ -29,6 +29,21 @@ function Day({ date }: { date?: DateData }) {
   return daysAway > 7 ? null : <DayCell {...shown} day={date.dateString} hidden={daysAway > 0} />;
 }
 
+const Pages = memo(function Pages({ width }: { width: number }) {
+  return (
+    <WeekCalendar
+      firstDay={1}
+      hideDayNames
+      allowShadow={false}
+      calendarWidth={width}
+      dayComponent={Day}
+      theme={THEME}
+      style={styles.week}
+      testID="week-strip"
+    />
+  );
+});
+
 function SwipedDays({ width, ...shown }: WeekStripProps & { width: number }) {
   const { week, onWeek } = shown;
   // It is mounted anew wherever it would lose its place: on a jump, and when a browser has hidden it.
@@ -51,16 +66,7 @@ function SwipedDays({ width, ...shown }: WeekStripProps & { width: number }) {
         onDateChanged={(day) => report.current?.(mondayOf(day))}
         style={styles.provider}
       >
-        <WeekCalendar
-          firstDay={1}
-          hideDayNames
-          allowShadow={false}
-          calendarWidth={width}
-          dayComponent={Day}
-          theme={THEME}
-          style={styles.week}
-          testID="week-strip"
-        />
+        <Pages width={width} />
       </CalendarProvider>
     </Shown>
   );
