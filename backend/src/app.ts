@@ -56,7 +56,7 @@ async function apiRoutes(api: Api, services: Services, hub: Hub) {
   await api.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
-    zlibOptions: { level: 4 },
+    zlibOptions: { level: 5 },
     syncThreshold: COMPRESS_IN_PLACE_BYTES,
   });
   api.addHook('onRequest', (_request, reply, done) => {
