@@ -1,9 +1,10 @@
 // Random clubs plan, change things by hand, rewrite their lists and plan again.
+import { addDays } from '@rehab-sport/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { makePlan } from '../src/plan/make-plan';
 import { periodOf } from '../src/plan/period';
-import { addDays, dayOf } from '../src/sheets/times';
+import { dayOf } from '../src/sheets/times';
 
 /** From a Monday, across the start of summer time. */
 const day = (number) => addDays('2027-03-08', number);

@@ -18,3 +18,9 @@ export const germanDate = (instant: number) => dateIn(GERMAN_ZONE, instant);
 
 /** Calendar days from one YYYY-MM-DD to another. Both parse as UTC midnight, so clock changes play no part. */
 export const daysBetween = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+export const addDays = (day: string, days: number) =>
+  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+
+/** YYYY-MM-DD as DD.MM.YYYY. */
+export const showDate = (day: string) => day.split('-').reverse().join('.');

@@ -1,6 +1,6 @@
-import { DAY_MS, GERMAN_ZONE, HOUR_MS } from '@rehab-sport/contract';
+import { addDays, DAY_MS, GERMAN_ZONE, HOUR_MS } from '@rehab-sport/contract';
 import * as fc from 'fast-check';
-import { addDays, daysOfWeek, germanClock, mondayOf, weekBounds, weekNumber, weekOf } from '@/utils/calendar';
+import { daysOfWeek, germanClock, mondayOf, weekBounds, weekNumber, weekOf } from '@/utils/calendar';
 import { isAllowed } from '@/schedule/actions';
 import { toBookings } from '@/schedule/bookings';
 import { nameLinks } from '@/schedule/people';

@@ -1,6 +1,7 @@
+import { showDate } from '@rehab-sport/contract';
 import { counted, section, showTime } from '../output';
 import { countLine, unreadLines, warningLines } from '../sheets/outcome';
-import { dayOf, showDate } from '../sheets/times';
+import { dayOf } from '../sheets/times';
 import type { PlanReport } from './plan-files';
 
 export function describePlan(report: PlanReport) {

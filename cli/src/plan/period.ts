@@ -1,6 +1,6 @@
+import { addDays } from '@rehab-sport/contract';
 import { DateTime } from 'luxon';
 import { onDays } from '../days';
-import { addDays } from '../sheets/times';
 
 /** `from` and `to` are German days, both included. What has begun by `now` is no part of it. */
 export function periodOf(from: string, to: string, now: string) {

@@ -1,4 +1,4 @@
-import { daysBetween, type Facility } from '@rehab-sport/contract';
+import { addDays, daysBetween, type Facility } from '@rehab-sport/contract';
 import { MAX_RECORDS } from '@rehab-sport/contract/schemas';
 import { call, listAll, listPages, serverNow } from '../client';
 import { Failure } from '../failure';
@@ -6,7 +6,7 @@ import { hasColumn } from '../sheets/header';
 import { refusal, showPlace } from '../sheets/problems';
 import { problemAt, type Progress, readLists } from '../sheets/read-lists';
 import { type Refused, sendRecords } from '../sheets/send-records';
-import { addDays, dayOf } from '../sheets/times';
+import { dayOf } from '../sheets/times';
 import type { ClubRows } from './club';
 import { CLUB_LISTS } from './club-lists';
 import { groupBy } from './collections';

@@ -1,10 +1,11 @@
 // A course has one slot in each calendar week. A new weekday or time moves that slot, and its ref stays.
+import { addDays, showDate } from '@rehab-sport/contract';
 import type { ListedSlot, SlotRecord } from '@rehab-sport/contract/schemas';
 import { CellFault, sameWords } from '../sheets/cells';
 import type { ListProblem } from '../sheets/problems';
 import { problemAt } from '../sheets/read-lists';
 import type { Outgoing } from '../sheets/send-records';
-import { addDays, dayOf, instantOn, showDate } from '../sheets/times';
+import { dayOf, instantOn } from '../sheets/times';
 import type { Course } from './club';
 import type { ClosureRow } from './club-lists';
 import { fieldsWhere } from './collections';

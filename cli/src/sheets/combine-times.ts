@@ -1,7 +1,7 @@
-import { germanDate } from '@rehab-sport/contract';
+import { germanDate, showDate } from '@rehab-sport/contract';
 import { CellFault } from './cells';
 import type { RowReading } from './read-row';
-import { asEnd, instantOn, readTimes, readTimeSpan, showDate } from './times';
+import { asEnd, instantOn, readTimes, readTimeSpan } from './times';
 
 const OTHER_END = 'is not the end that stands with the start';
 const NO_RANGE = 'must be one time, not a range';

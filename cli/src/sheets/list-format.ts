@@ -1,9 +1,9 @@
 // How a kind of list is described, so that one reader serves them all.
-import type { Language } from '@rehab-sport/contract';
+import { type Language, showDate } from '@rehab-sport/contract';
 import type { ZodType } from 'zod';
 import { readCount, readOptionalRef, readText, wordReader } from './cells';
 import type { RowReading } from './read-row';
-import { readDate, showDate } from './times';
+import { readDate } from './times';
 import { inLanguage, type Spellings, type Words } from './words';
 
 export interface Column {

@@ -1,4 +1,4 @@
-import { DAY_MS, GERMAN_ZONE, germanDate } from '@rehab-sport/contract';
+import { GERMAN_ZONE, germanDate, showDate } from '@rehab-sport/contract';
 import { DateTime } from 'luxon';
 import { CellFault, tidy, unguarded } from './cells';
 import { findMonth, findWeekday, WEEKDAY_WORDS } from './words';
@@ -13,12 +13,7 @@ export function remembering<Result>(compute: (text: string) => Result) {
   };
 }
 
-export const addDays = (day: string, days: number) =>
-  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
-
 export const dayOf = remembering((instant) => germanDate(Date.parse(instant)));
-
-export const showDate = (day: string) => day.split('-').reverse().join('.');
 
 /** Year, month and day. */
 function dateParts(text: string) {

@@ -91,7 +91,6 @@ const refsByKind = z.object({
 });
 
 const namedRecord = z.object({ kind: z.enum(RECORD_KINDS), ref: z.string() });
-export type NamedRecord = z.infer<typeof namedRecord>;
 
 const recordWarning = namedRecord.extend({
   code: z.enum([

@@ -1,5 +1,5 @@
-import { isOpen } from '@rehab-sport/contract';
-import { addDays, germanDay, weekBounds, weekOf } from '@/utils/calendar';
+import { addDays, isOpen } from '@rehab-sport/contract';
+import { germanDay, weekBounds, weekOf } from '@/utils/calendar';
 import { type Booking, overlap, type Remembered, samePerson } from './bookings';
 import { isStillBooked, lostTime, type Step } from './last-seen';
 

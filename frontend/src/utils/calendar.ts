@@ -1,10 +1,7 @@
 // A day is a YYYY-MM-DD string, and a week is its Monday. Only `weekOf` and `weekBounds` depend on the device's zone.
-import { DAY_MS, dateIn, GERMAN_ZONE, germanDate, inGermany } from '@rehab-sport/contract';
+import { addDays, dateIn, GERMAN_ZONE, germanDate, inGermany } from '@rehab-sport/contract';
 import { DateTime } from 'luxon';
 import { remembered } from './remembered';
-
-export const addDays = (day: string, days: number) =>
-  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 
 /** From 0 for Monday. */
 export const weekdayIndex = (day: string) => (new Date(day).getUTCDay() + 6) % 7;

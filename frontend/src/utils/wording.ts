@@ -1,7 +1,7 @@
 // Dates as people say them, always in German time. Names come from the translations, since Hermes's Intl is partial.
-import { daysBetween, HOUR_MS, MINUTE_MS } from '@rehab-sport/contract';
+import { addDays, daysBetween, HOUR_MS, MINUTE_MS } from '@rehab-sport/contract';
 import { t } from '@/i18n';
-import { addDays, germanClock, germanDay, weekdayIndex } from './calendar';
+import { germanClock, germanDay, weekdayIndex } from './calendar';
 
 const COUNTDOWN_FROM_MS = 12 * HOUR_MS;
 

@@ -1,11 +1,10 @@
 // What a facility may do, but should know that it did.
-import { germanDate } from '@rehab-sport/contract';
+import { germanDate, showDate } from '@rehab-sport/contract';
 import type { RecordWarning } from '@rehab-sport/contract/schemas';
 import type { AppointmentRow, ProgrammeRow, SlotRow } from '../../db/tables';
 import { forEachGivingWay } from './give-way';
 import type { Plan } from './plan';
 
-const showDate = (date: string) => date.split('-').reverse().join('.');
 const showType = (type: string) => type.replace('_', ' ');
 
 const placeOf = (row: AppointmentRow | undefined) => (row?.status === 'cancelled' ? undefined : row?.slotId);

@@ -1,9 +1,10 @@
+import { addDays } from '@rehab-sport/contract';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLayout } from '@/hooks/use-layout';
 import { t } from '@/i18n';
 import { colours, radius, size, space } from '@/theme';
-import { addDays, weekNumber } from '@/utils/calendar';
+import { weekNumber } from '@/utils/calendar';
 import { joined, shortWeekRange, weekRange } from '@/utils/wording';
 import { RoundButton } from '../button';
 import { Card } from '../card';

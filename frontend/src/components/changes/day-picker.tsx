@@ -1,3 +1,4 @@
+import { addDays } from '@rehab-sport/contract';
 import { createContext, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
@@ -5,7 +6,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLayout } from '@/hooks/use-layout';
 import { t } from '@/i18n';
 import { colours, radius, size, space } from '@/theme';
-import { addDays, daysOfWeek, mondayOf } from '@/utils/calendar';
+import { daysOfWeek, mondayOf } from '@/utils/calendar';
 import { joined, longDay, monthName, shortWeekday } from '@/utils/wording';
 import { RoundButton } from '../button';
 import { Card } from '../card';
