@@ -6,9 +6,9 @@ test.use({ locale: 'de-DE', viewport: { width: 390, height: 760 } });
 
 /** On a Thursday morning, with one session behind her and two ahead. The app takes the time from the server. */
 async function startMidweek(app, page) {
-  await page.route('**/api/appointments*', async (route) => {
-    const list = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...list, serverTime: inWeek(2, 4, 9).toUTC().toISO() } });
+  const thursday = (name, value) => (name === 'serverTime' ? inWeek(2, 4, 9).toUTC().toISO() : value);
+  await page.route('**/api/{appointments,sync}*', async (route) => {
+    await route.fulfill({ json: JSON.parse(await (await route.fetch()).text(), thursday) });
   });
   const title = 'Rückentraining';
   const club = await newFacility(

@@ -5,6 +5,7 @@ import websocket from '@fastify/websocket';
 import { errorReply } from '@rehab-sport/contract/schemas';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { constants } from 'node:zlib';
 import { accountRoutes } from './accounts/account-routes';
 import { authRoutes } from './accounts/auth-routes';
 import { mailTokenPages } from './accounts/mail-token-pages';
@@ -27,6 +28,7 @@ import { programmeRoutes } from './programmes/routes';
 import { pushRoutes } from './push/routes';
 import type { Services } from './services';
 import type { Settings } from './settings';
+import { syncRoutes } from './sync/routes';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 const FRAME_LIMIT_BYTES = 4096;
@@ -54,8 +56,10 @@ export function createApp({ trustProxy }: Pick<Settings, 'trustProxy'>, logTo: {
 
 async function apiRoutes(api: Api, services: Services, hub: Hub) {
   await api.register(compress, {
-    encodings: ['gzip'],
+    encodings: ['br', 'gzip'],
     globalDecompression: false,
+    // As small as gzip, in under half of its time.
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
     zlibOptions: { level: 5 },
     syncThreshold: COMPRESS_IN_PLACE_BYTES,
   });
@@ -86,6 +90,7 @@ async function apiRoutes(api: Api, services: Services, hub: Hub) {
     messageRoutes,
     pushRoutes,
     calendarRoutes,
+    syncRoutes,
   );
   await scope(requireFacility, facilityRoutes);
   await scope(requireOperator, operatorRoutes);

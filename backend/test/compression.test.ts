@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { get } from 'node:http';
 import { buffer } from 'node:stream/consumers';
-import { gunzipSync } from 'node:zlib';
+import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { DAY, newFacility, newParticipant, programme, slot } from './support/client';
 import { START, useServer } from './support/test-server';
@@ -18,9 +18,11 @@ test.each([
   await facility.write({ programmes: [programme('V', 'P')], slots, appointments });
   const { token } = await newParticipant(server, [facility, 'P']);
 
-  const headers = { authorization: `Bearer ${token}`, 'accept-encoding': 'gzip' };
-  const [reply] = await once(get(`${server.url}/api/appointments`, { headers }), 'response');
-  const bytes = await buffer(reply);
-  expect(bytes.length).toBeLessThanOrEqual(budget);
-  expect(JSON.parse(String(gunzipSync(bytes))).appointments).toHaveLength(count);
+  for (const [encoding, unpack] of Object.entries({ gzip: gunzipSync, br: brotliDecompressSync })) {
+    const headers = { authorization: `Bearer ${token}`, 'accept-encoding': encoding };
+    const [reply] = await once(get(`${server.url}/api/appointments`, { headers }), 'response');
+    const bytes = await buffer(reply);
+    expect(bytes.length, encoding).toBeLessThanOrEqual(budget);
+    expect(JSON.parse(String(unpack(bytes))).appointments).toHaveLength(count);
+  }
 });

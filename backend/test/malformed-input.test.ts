@@ -43,7 +43,7 @@ const PROPER_TEXT = [
   [/ (phonePublic|code)$/, /^[\d-]+$/],
   [/changes after$/, /^\d{1,15}$/],
   // One that the server cannot read gets the whole list.
-  [/ cursor$/, /^/],
+  [/( c|C)ursor$/, /^/],
 ];
 const MAY_BE_BLANK = ['reason', 'label', 'phonePublic', 'participantRef', 'body'];
 
@@ -65,6 +65,7 @@ const PLAUSIBLE = {
   code: 'ABCDEFGH',
   participantRef: 'P',
   phonePublic: '030 1',
+  parts: 'links,messages',
 };
 
 function example(schema, name?) {

@@ -11,3 +11,4 @@ export * from './vocabulary';
 export type * from './schemas/appointments';
 export type * from './schemas/facility-settings';
 export type * from './schemas/replies';
+export type * from './schemas/sync';

@@ -46,6 +46,10 @@ export const PROGRAMME_TYPES = ['rehab_sport', 'functional_training'] as const;
 export const PROGRAMME_STATES = ['active', 'completed', 'expired'] as const;
 export type ProgrammeState = (typeof PROGRAMME_STATES)[number];
 
+/** What the app holds of an account. Each has a route of its name. */
+export const PARTS = ['appointments', 'links', 'programmes', 'messages', 'account', 'prefs', 'config'] as const;
+export type Part = (typeof PARTS)[number];
+
 export const REMINDER_HOURS = [1, 3, 24] as const;
 export const PLATFORMS = ['ios', 'android'] as const;
 export const PUSH_KINDS = ['reminder', 'change', 'message'] as const;

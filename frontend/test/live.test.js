@@ -76,10 +76,35 @@ test('events and launches fetch only what changed, and a pull fetches everything
   expect(messages()).toEqual([['sauna'], [], ['sauna']]);
 });
 
+test('a launch and an event each take one request, which brings every part that changed', async () => {
+  server.calls = [];
+  server.data.messages[0].title = 'Pool open again';
+  server.data.links[0] = { ...server.data.links[0], label: 'Helga' };
+  await launch();
+  server.edit('water', 'facility', { status: 'attended' });
+  server.data.programmes[0].unitsDone = 13;
+  await tellOfChange();
+
+  expect(server.calls).toEqual(['GET /sync', 'GET /sync']);
+  const { appointments, ...rest } = server.data;
+  expect(cachedData()).toMatchObject({ ...rest, appointments: expect.arrayContaining(appointments) });
+});
+
+test('messages that go on failing keep no other list out of date', async () => {
+  server.routes['GET /messages'] = () => refuse('server_error');
+  await launch('/programmes');
+  await wait(5000);
+  server.data.programmes[0].unitsDone = 13;
+  await happen(() => server.fire({ type: 'ready' }));
+
+  expect(screen.getByRole('button', { name: /13 of 50 done/ })).toBeOnTheScreen();
+  expect(screen.queryByText(/^This list could not be refreshed/)).toBeNull();
+});
+
 describe.each([
-  ['fail', () => refuse('server_error')],
-  ['hang', () => new Promise(() => undefined)],
-])('while messages and programmes %s', (_, answer) => {
+  ['fail', () => refuse('server_error'), 0],
+  ['hang', () => new Promise(() => undefined), 2000],
+])('while messages and programmes %s', (_, answer, patience) => {
   beforeEach(() => void Object.assign(server.routes, { 'GET /messages': answer, 'GET /programmes': answer }));
 
   test('appointments arrive, also the very first time, and can be changed', async () => {
@@ -91,10 +116,19 @@ describe.each([
     expect(screen.getByRole('button', { name: 'Cancel appointment' })).toBeEnabled();
   });
 
+  test('a later launch brings the changed appointment, and shows no offline banner', async () => {
+    server.moveAsFacility('water', '2027-06-10T12:00:00Z');
+    await launch();
+    await wait(patience);
+    expect(nextCard()).toHaveAccessibleName(/Thursday 10 June/);
+    expect(screen.queryByText(/updated/i)).toBeNull();
+  });
+
   test('a revoked code still takes all of its data off the phone, and her export too', async () => {
     disk.files.set('cache/rehab-sport.json', JSON.stringify(server.data));
     server.revokeAsFacility('link-1');
     await happen(() => server.fire({ type: 'link.changed', id: 'link-1' }));
+    await wait(patience);
     expect(disk.cached()).toEqual([expect.not.stringMatching(/Water gym|RX-56|Pool closed/)]);
   });
 });

@@ -1,6 +1,5 @@
 import { accountReply, deleteAccountBody, tokenReply } from '@rehab-sport/contract/schemas';
 import { z } from 'zod';
-import { asParticipant } from '../db/access';
 import { type Api, noContent } from '../http/api';
 import type { Services } from '../services';
 import { deleteAccount, readAccount } from './account';
@@ -20,7 +19,7 @@ export function accountRoutes(api: Api, services: Services) {
   });
 
   api.get('/account', { schema: { response: { 200: accountReply } } }, ({ sessionId }) =>
-    asParticipant(services.db, sessionId, readAccount),
+    readAccount(services.db, sessionId),
   );
 
   api.get('/account/export', { schema: { response: { 200: exportReply } } }, ({ sessionId }) =>

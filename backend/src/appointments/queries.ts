@@ -7,7 +7,8 @@ import {
   lastSeenVersion,
   type RemovedAppointment,
 } from '@rehab-sport/contract';
-import { CompiledQuery, sql } from 'kysely';
+import { sql } from 'kysely';
+import { rowsOf } from '../db/access';
 import { type Db, iso } from '../db/tables';
 import { notFound } from '../errors';
 import type { Services } from '../services';
@@ -15,7 +16,12 @@ import type { Services } from '../services';
 type Remembered = 'history' | 'seenVersions';
 
 /** What the SQL function `appointment_memory` gives. */
-type Memory = { [Part in Remembered]: Record<string, Appointment[Part]> };
+type Memory = { [Part in Remembered]: [id: string, Appointment[Part]][] };
+
+function recall(memory: Memory) {
+  const [history, seenVersions] = [new Map(memory.history), new Map(memory.seenVersions)];
+  return (id: string) => ({ history: history.get(id) ?? [], seenVersions: seenVersions.get(id) ?? [] });
+}
 
 /** A row of the SQL function `booking_terms`. */
 interface Terms {
@@ -43,7 +49,12 @@ export interface ShownRow extends Omit<
   locationAddress: string | null;
 }
 
-function toAppointment(row: ShownRow, terms: Terms | undefined, memory: Memory, now: number): Appointment {
+function toAppointment(
+  row: ShownRow,
+  terms: Terms | undefined,
+  { history, seenVersions }: Pick<Appointment, Remembered>,
+  now: number,
+): Appointment {
   if (!terms) throw new Error('An appointment was read without its programme');
   const { id, status, startsAt, excused } = row;
   const { facility, hasUnitsLeft } = terms;
@@ -71,8 +82,8 @@ function toAppointment(row: ShownRow, terms: Terms | undefined, memory: Memory, 
     excuseReason: row.excuseReason,
     updatedAt: row.updatedAt,
     version: row.version,
-    history: memory.history[id] ?? [],
-    seenVersions: memory.seenVersions[id] ?? [],
+    history,
+    seenVersions,
     actions: allowedActions(facts, facility, now),
   };
 }
@@ -81,14 +92,11 @@ export function toList([first, ...rows]: ShownRow[], now: number): AppointmentLi
   if (!first?.head) throw new Error('A list was read without its head');
   const { terms, memory, removed, ...head } = first.head;
   const termsOf = new Map(terms.map((entry) => [entry.id, entry]));
+  const memoryOf = recall(memory);
   return {
-    appointments: rows.map((row) => toAppointment(row, termsOf.get(row.programmeId), memory, now)),
+    appointments: rows.map((row) => toAppointment(row, termsOf.get(row.programmeId), memoryOf(row.id), now)),
     removed: removed
-      .map((one) => ({
-        ...one,
-        history: memory.history[one.id] ?? [],
-        seenVersions: memory.seenVersions[one.id] ?? [],
-      }))
+      .map((one) => ({ ...one, ...memoryOf(one.id) }))
       .filter((one) => lastSeenVersion(one) < one.version),
     ...head,
     serverTime: iso(now),
@@ -102,21 +110,19 @@ export async function listAppointments(
 ) {
   const now = services.now();
   const query = 'select * from list_appointments(enter_as_participant($1), $2, $3, $4, $5)';
-  // The columns have their names already, and the plugin would copy every row.
-  const { rows } = await services.db
-    .withoutPlugins()
-    .executeQuery<ShownRow>(CompiledQuery.raw(query, [sessionId, iso(now), from, to, cursor]));
-  return toList(rows, now);
+  return toList(await rowsOf(services.db, query, [sessionId, iso(now), from, to, cursor]), now);
 }
 
+const ONE_APPOINTMENT = `
+  select a.*, to_json(t) as terms, appointment_memory(array[a.id]) as memory
+  from shown_appointment a
+  join booking_terms($2, $1) t on t.id = a."programmeId"
+  where a.id = $1`;
+
 export async function readAppointment(tx: Db, id: string, now: number): Promise<Appointment> {
-  const { rows } = await sql<ShownRow & { terms: Terms; memory: Memory }>`
-    select a.*, to_json(t) as terms, appointment_memory(array[a.id]) as memory
-    from shown_appointment a
-    join booking_terms(${iso(now)}, ${id}) t on t.id = a."programmeId"
-    where a.id = ${id}`.execute(tx);
-  if (!rows[0]) throw notFound('appointment');
-  return toAppointment(rows[0], rows[0].terms, rows[0].memory, now);
+  const [row] = await rowsOf<ShownRow & { terms: Terms; memory: Memory }>(tx, ONE_APPOINTMENT, [id, iso(now)]);
+  if (!row) throw notFound('appointment');
+  return toAppointment(row, row.terms, recall(row.memory)(row.id), now);
 }
 
 /** The reply as JSON text: there may be thousands of slots, and nothing here needs to look at them. */

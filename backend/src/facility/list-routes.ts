@@ -14,7 +14,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import { asFacility } from '../db/access';
 import { iso } from '../db/tables';
 import type { Api } from '../http/api';
-import { selectProgrammes, withStanding } from '../programmes/queries';
+import { type ShownProgramme, withStanding } from '../programmes/queries';
 import type { Services } from '../services';
 
 /** A programme is in a period if its validity overlaps it. */
@@ -65,9 +65,15 @@ export function listRoutes(api: Api, { db, now }: Services) {
     { schema: { querystring: pageQuery, response: { 200: programmePage } } },
     ({ facilityId, query }) =>
       asFacility(db, facilityId, async (tx) => {
-        const select = selectProgrammes(tx).select(['programme.ref', 'version', 'unitsReported']);
+        const select = tx
+          .selectFrom('programme')
+          .select(['ref', 'version', 'unitsReported'])
+          .select(
+            sql<ShownProgramme>`(select to_json(p) from shown_programme p where p.id = programme.id)`.as('shown'),
+          );
         const { rows, next } = await readPage('programme', select, query);
-        return { programmes: withStanding(rows, now()), next };
+        const programmes = rows.map(({ shown, ...record }) => ({ ...shown, ...record }));
+        return { programmes: withStanding(programmes, now()), next };
       }),
   );
 

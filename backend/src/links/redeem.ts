@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import { readAccount } from '../accounts/account';
 import { writeOwnRows } from '../accounts/own-rows';
 import { refundLastAttempt, spendAttemptOrRefuse, waitAfter } from '../accounts/throttle';
-import { asParticipant } from '../db/access';
 import { iso } from '../db/tables';
 import { ApiError } from '../errors';
 import type { Services } from '../services';
@@ -12,7 +11,7 @@ import { listLinks } from './queries';
 
 export async function redeemCode(services: Services, sessionId: string, code: string): Promise<Redemption> {
   const { db, now } = services;
-  const { email } = await asParticipant(db, sessionId, readAccount);
+  const { email } = await readAccount(db, sessionId);
   const wait = waitAfter(await spendAttemptOrRefuse(services, 'appCode', email));
 
   const redemption = await writeOwnRows(services, sessionId, async (tx) => {
@@ -20,9 +19,12 @@ export async function redeemCode(services: Services, sessionId: string, code: st
       select * from redeem_code(${hashAppCode(services, code)}, ${iso(now())})`.execute(tx);
     const { was, participant } = rows[0] ?? {};
     if (was === 'redeemed' && !participant) throw new ApiError('code_used', 'Code already used', wait);
-    const [link] = participant ? await listLinks(tx, participant) : [];
-    if (!participant || !link) throw new ApiError('code_invalid', 'This code is not valid.', wait);
+    const invalid = () => new ApiError('code_invalid', 'This code is not valid.', wait);
+    if (!participant) throw invalid();
 
+    const made = await tx.selectFrom('link').select('id').where('participantId', '=', participant).executeTakeFirst();
+    const link = (await listLinks(tx, sessionId)).links.find(({ id }) => id === made?.id);
+    if (!link) throw invalid();
     const programmes = await tx.selectFrom('programme').select('id').where('participantId', '=', participant).execute();
     return { link, programmeCount: programmes.length };
   });

@@ -1,20 +1,16 @@
 import { idParams, linkLabelBody, linksReply, redeemBody, redeemReply } from '@rehab-sport/contract/schemas';
 import { writeOwnRows } from '../accounts/own-rows';
-import { asParticipant } from '../db/access';
 import { notFound } from '../errors';
 import { type Api, noContent } from '../http/api';
 import type { Services } from '../services';
-import { listEndedLinks, listLinks } from './queries';
+import { listLinks } from './queries';
 import { redeemCode } from './redeem';
 
 export function linkRoutes(api: Api, services: Services) {
   const orNotFound = () => notFound('link');
 
   api.get('/links', { schema: { response: { 200: linksReply } } }, ({ sessionId }) =>
-    asParticipant(services.db, sessionId, async (tx) => ({
-      links: await listLinks(tx),
-      ended: await listEndedLinks(tx),
-    })),
+    listLinks(services.db, sessionId),
   );
 
   api.post('/links', { schema: { body: redeemBody, response: { 201: redeemReply } } }, async (request, reply) =>

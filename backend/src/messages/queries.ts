@@ -1,10 +1,6 @@
 import type { MessageList } from '@rehab-sport/contract';
-import { sql } from 'kysely';
-import type { Services } from '../services';
+import { readAsParticipant } from '../db/access';
+import type { Db } from '../db/tables';
 
-export async function listMessages({ db }: Services, sessionId: string, cursor: string | null = null) {
-  const { list } = await db
-    .selectNoFrom(sql<MessageList>`list_messages(enter_as_participant(${sessionId}), ${cursor})`.as('list'))
-    .executeTakeFirstOrThrow();
-  return list;
-}
+export const listMessages = (db: Db, sessionId: string, cursor?: string) =>
+  readAsParticipant<MessageList>(db, sessionId, 'list_messages', cursor);

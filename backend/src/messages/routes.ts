@@ -11,7 +11,7 @@ export function messageRoutes(api: Api, services: Services) {
   api.get(
     '/messages',
     { schema: { querystring: messagesQuery, response: { 200: messagesReply } } },
-    ({ sessionId, query }) => listMessages(services, sessionId, query.cursor),
+    ({ sessionId, query }) => listMessages(services.db, sessionId, query.cursor),
   );
 
   api.post('/messages/:id/read', { schema: { params: idParams, response: noContent } }, async (request, reply) => {

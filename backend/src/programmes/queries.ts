@@ -1,19 +1,11 @@
 import { germanDate, type Programme, programmeStanding } from '@rehab-sport/contract';
-import { sql } from 'kysely';
+import { readAsParticipant } from '../db/access';
 import type { Db } from '../db/tables';
 
-export const selectProgrammes = (tx: Db) =>
-  tx
-    .selectFrom('programme')
-    .innerJoin('participant', 'participant.id', 'programme.participantId')
-    .innerJoin('facility', 'facility.id', 'programme.facilityId')
-    .select(['programme.id', 'programme.facilityId', 'participant.ref as participantRef', 'type', 'prescriptionNo'])
-    .select(['issuedOn', 'validFrom', 'validUntil', 'unitsApproved', 'costBearer', 'perWeek', 'group'])
-    .select([sql<number>`units_done(programme)`.as('unitsDone'), 'unitsReportedAt', 'expiryWarnDays']);
+/** A row of the view `shown_programme`. */
+export type ShownProgramme = Omit<Programme, 'remaining' | 'state' | 'expiryWarning'> & { expiryWarnDays: number };
 
-type Stored = Omit<Programme, 'remaining' | 'state' | 'expiryWarning'> & { expiryWarnDays: number };
-
-export function withStanding<Row extends Stored>(rows: Row[], now: number) {
+export function withStanding<Row extends ShownProgramme>(rows: Row[], now: number) {
   const today = germanDate(now);
   return rows.map((row) => {
     const { expiryWarnDays, ...programme } = row;
@@ -22,5 +14,5 @@ export function withStanding<Row extends Stored>(rows: Row[], now: number) {
   });
 }
 
-export const listProgrammes = async (tx: Db, now: number): Promise<Programme[]> =>
-  withStanding(await selectProgrammes(tx).orderBy('validFrom', 'desc').orderBy('programme.id').execute(), now);
+export const listProgrammes = async (db: Db, sessionId: string, now: number): Promise<Programme[]> =>
+  withStanding(await readAsParticipant<ShownProgramme[]>(db, sessionId, 'list_programmes'), now);

@@ -2,22 +2,16 @@ import type { Prefs } from '@rehab-sport/contract';
 import { deviceBody, prefs, prefsPatch } from '@rehab-sport/contract/schemas';
 import { sql } from 'kysely';
 import { writeOwnRows } from '../accounts/own-rows';
-import { asParticipant } from '../db/access';
+import { readAsParticipant } from '../db/access';
 import { type Db, iso } from '../db/tables';
 import { type Api, languageOf, noContent } from '../http/api';
 import type { Services } from '../services';
 
-const DEFAULT_PREFS: Prefs = { enabled: false, reminderHours: 3, changes: true, messages: true };
-
-export const readPrefs = async (tx: Db): Promise<Prefs> =>
-  (await tx
-    .selectFrom('notificationPrefs')
-    .select(['enabled', 'reminderHours', 'changes', 'messages'])
-    .executeTakeFirst()) ?? DEFAULT_PREFS;
+export const readPrefs = (db: Db, sessionId: string) => readAsParticipant<Prefs>(db, sessionId, 'read_prefs');
 
 function changePrefs(services: Services, sessionId: string, change: Partial<Prefs>) {
   return writeOwnRows(services, sessionId, async (tx, accountId) => {
-    const changed = { ...(await readPrefs(tx)), ...change };
+    const changed = { ...(await readPrefs(tx, sessionId)), ...change };
     await tx
       .insertInto('notificationPrefs')
       .values({ accountId, ...changed })
@@ -30,9 +24,7 @@ function changePrefs(services: Services, sessionId: string, change: Partial<Pref
 export function pushRoutes(api: Api, services: Services) {
   const { db, now } = services;
 
-  api.get('/prefs', { schema: { response: { 200: prefs } } }, ({ sessionId }) =>
-    asParticipant(db, sessionId, readPrefs),
-  );
+  api.get('/prefs', { schema: { response: { 200: prefs } } }, ({ sessionId }) => readPrefs(db, sessionId));
 
   api.put('/prefs', { schema: { body: prefs, response: { 200: prefs } } }, ({ sessionId, body }) =>
     changePrefs(services, sessionId, body),

@@ -72,7 +72,7 @@ test("an account's requests reach every growing table through an index condition
       expect(reply.statusCode, reply.body).toBeLessThan(300);
       return reply.body && reply.json();
     }
-    for (const path of ['/account', '/links', '/programmes', '/messages']) await call('GET', path);
+    for (const path of ['/account', '/links', '/programmes', '/messages', '/sync']) await call('GET', path);
     const { cursor } = await call('GET', '/appointments');
     const { appointments } = await call('GET', `/appointments?from=${iso(Date.now() + 2 * DAY)}`);
     const { id, slotId } = appointments.find(({ actions }) => actions.cancel.allowed);

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { MAX_SEEN_MARKS } from '../history';
 import { ACTORS, APPOINTMENT_STATUSES, CANCEL_REASONS, CHANGE_KINDS, REFUSAL_REASONS } from '../vocabulary';
-import { instant as sentInstant, line, version } from './fields';
+import { cursor, instant as sentInstant, line, version } from './fields';
 import { periodQuery } from './requests';
 
 const id = z.uuid();
@@ -66,9 +66,7 @@ export const appointmentReply = removedAppointment.extend({
 });
 export type Appointment = z.infer<typeof appointmentReply>;
 
-export const appointmentsQuery = periodQuery.extend({
-  cursor: line(8000).optional().describe('From an earlier list, to get only what changed since. Ignored with a period'),
-});
+export const appointmentsQuery = periodQuery.extend({ cursor });
 
 export const appointmentsReply = z.object({
   appointments: z.array(appointmentReply),

@@ -12,6 +12,8 @@ export const paragraphs = (maxLength: number) =>
 
 export const ref = line(100);
 
+export const cursor = line(8000).optional().describe('From an earlier list, to get only what changed since');
+
 /** What a spreadsheet leaves of a number. Two that agree in this are taken for spellings of the same. */
 export const withoutLeadingZeros = (text: string) => text.replace(/^0+/, '');
 

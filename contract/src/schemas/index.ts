@@ -5,3 +5,4 @@ export * from './fields';
 export * from './records';
 export * from './replies';
 export * from './requests';
+export * from './sync';

@@ -9,7 +9,7 @@ import {
   PASSWORD_MIN_LENGTH,
 } from '../inputs';
 import { PLATFORMS } from '../vocabulary';
-import { instant, line } from './fields';
+import { cursor, instant, line } from './fields';
 import { prefs } from './replies';
 
 const email = z.string().trim().toLowerCase().refine(isEmail, 'must be an e-mail address');
@@ -36,9 +36,7 @@ export const linkLabelBody = z.object({ label: line(LINK_LABEL_MAX_LENGTH).nulla
 export const idParams = z.object({ id: z.guid() });
 export const periodQuery = z.object({ from: instant.optional(), to: instant.optional() });
 
-export const messagesQuery = z.object({
-  cursor: line(8000).optional().describe('From an earlier list, to get only what changed since'),
-});
+export const messagesQuery = z.object({ cursor });
 
 export const prefsPatch = z.strictObject(prefs.shape).partial();
 export const deviceBody = z.object({ token: line(600), platform: z.enum(PLATFORMS) });

@@ -1,8 +1,8 @@
-// Programmes, messages and settings are each fetched by themselves, so one can be missing while the appointments are there.
+// Programmes, messages and settings can each fail by themselves, and so be missing while the appointments are there.
+import type { Part } from '@rehab-sport/contract';
 import { t } from '@/i18n';
 import { catchUp } from '@/services/stay-in-sync';
-import { hasFailed, useConnection } from '@/stores/connection';
-import type { Part } from '@/stores/server-data';
+import { hasFailed, hasFailedAlone, useConnection } from '@/stores/connection';
 import { Notice } from './notice';
 import { FailedCard, LoadingCard, MissingCard } from './state-card';
 
@@ -15,8 +15,6 @@ export function MissingPart({ parts }: { parts: Part[] }) {
 
 /** When the appointments could not be fetched either, the banner says so. */
 export function StalePart({ part }: { part: Part }) {
-  const stale = useConnection(
-    ({ hasNetwork, lastSync, outcomes }) => hasNetwork && lastSync === 'done' && hasFailed(outcomes[part]),
-  );
+  const stale = useConnection((connection) => hasFailedAlone(connection, part));
   return stale ? <Notice tone="warning" text={t('app.stalePart')} /> : null;
 }

@@ -1,9 +1,11 @@
+import type { Part, PartReplies } from '@rehab-sport/contract';
 import { correctedOffset } from '@/stores/clock';
-import type { Part, ServerData } from '@/stores/server-data';
+import type { ServerData } from '@/stores/server-data';
 import { useSynced } from '@/stores/synced';
 import { accounts, facilities, notifications, schedule } from './api';
 
-export type Fetched = Partial<ServerData> & { clockOffset?: number };
+export type Held = Partial<ServerData>;
+export type Fetched = Held & { clockOffset?: number };
 
 /** The list that a reply stands for: its own rows if it is complete, else what was held with its changes. */
 function updated<Row extends { id: string }>(
@@ -16,31 +18,46 @@ function updated<Row extends { id: string }>(
   return replaced.size === 0 ? held : [...held.filter(({ id }) => !replaced.has(id)), ...rows];
 }
 
+const REQUESTS: { [P in Part]: (held: Held) => Promise<PartReplies[P]> } = {
+  appointments: (held) => schedule.listAppointments({ cursor: held.appointmentCursor }),
+  messages: (held) => facilities.listMessages(held.messageCursor),
+  links: facilities.listLinks,
+  programmes: facilities.listProgrammes,
+  account: accounts.getAccount,
+  prefs: notifications.getPrefs,
+  config: accounts.getConfig,
+};
+
 /**
  * Each gives its part whole. The two long lists ask only for what changed since their cursor, and apply that to the
  * list that was held with that cursor, so replies may arrive in any order.
  */
-export const fetchPart: Record<Part, (held: Partial<ServerData>) => Promise<Fetched>> = {
-  async appointments(held) {
-    const sentAt = Date.now();
-    const reply = await schedule.listAppointments({ cursor: held.appointmentCursor });
-    return {
-      appointments: updated(held.appointments, reply.appointments, reply),
-      removed: reply.removed,
-      appointmentCursor: reply.cursor,
-      clockOffset: correctedOffset(useSynced.getState().clockOffset, Date.parse(reply.serverTime), sentAt, Date.now()),
-    };
-  },
-  async messages(held) {
-    const reply = await facilities.listMessages(held.messageCursor);
-    return { messages: updated(held.messages, reply.messages, reply), messageCursor: reply.cursor };
-  },
-  async links() {
-    const { links, ended } = await facilities.listLinks();
-    return { links, endedLinks: ended };
-  },
-  programmes: async () => ({ programmes: await facilities.listProgrammes() }),
-  account: async () => ({ account: await accounts.getAccount() }),
-  prefs: async () => ({ prefs: await notifications.getPrefs() }),
-  config: async () => ({ config: await accounts.getConfig() }),
+const READERS: { [P in Part]: (reply: PartReplies[P], held: Held, sentAt: number) => Fetched } = {
+  appointments: (reply, held, sentAt) => ({
+    appointments: updated(held.appointments, reply.appointments, reply),
+    removed: reply.removed,
+    appointmentCursor: reply.cursor,
+    clockOffset: correctedOffset(useSynced.getState().clockOffset, Date.parse(reply.serverTime), sentAt, Date.now()),
+  }),
+  messages: (reply, held) => ({ messages: updated(held.messages, reply.messages, reply), messageCursor: reply.cursor }),
+  links: ({ links, ended }) => ({ links, endedLinks: ended }),
+  programmes: ({ programmes }) => ({ programmes }),
+  account: (account) => ({ account }),
+  prefs: (prefs) => ({ prefs }),
+  config: (config) => ({ config }),
 };
+
+/** With a request for each part, or, if `together`, with one for all. */
+export async function fetchParts(parts: readonly Part[], held: Held, together = false) {
+  const sentAt = Date.now();
+  const { appointmentCursor, messageCursor } = held;
+  const replies: Partial<PartReplies> = together
+    ? await schedule.listWithParts(parts, { appointmentCursor, messageCursor })
+    : {};
+
+  async function read<P extends Part>(part: P) {
+    const reply = replies[part] ?? (await REQUESTS[part](held));
+    return { part, fetched: READERS[part](reply, held, sentAt) };
+  }
+  return Promise.all(parts.map(read));
+}

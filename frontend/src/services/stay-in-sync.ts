@@ -1,11 +1,10 @@
-import type { ChangeEvent, ServerFrame } from '@rehab-sport/contract';
+import { type ChangeEvent, type Part, PARTS, type ServerFrame } from '@rehab-sport/contract';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { localGateway } from '@/push/local-gateway';
 import { registerIfWanted } from '@/push/registration';
 import { runClock } from '@/stores/clock';
 import { askNetwork, hasFailed, noteNetwork, useConnection } from '@/stores/connection';
-import { type Part, PARTS } from '@/stores/server-data';
 import { useSession } from '@/stores/session';
 import { useSynced } from '@/stores/synced';
 import { deliverSignOuts, tendSession } from './account';

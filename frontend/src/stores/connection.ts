@@ -1,6 +1,6 @@
+import type { Part } from '@rehab-sport/contract';
 import { getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { create } from 'zustand';
-import type { Part } from './server-data';
 
 export type Outcome = 'done' | 'unreachable' | 'failed';
 
@@ -18,6 +18,10 @@ interface Connection {
   /** Counts the times that a facility's free places may have changed. */
   slotChanges: number;
 }
+
+/** The part could not be fetched, although the appointments could. */
+export const hasFailedAlone = ({ hasNetwork, lastSync, outcomes }: Connection, part: Part) =>
+  hasNetwork && lastSync === 'done' && hasFailed(outcomes[part]);
 
 export const useConnection = create<Connection>(() => ({
   hasNetwork: true,

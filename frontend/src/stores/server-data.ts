@@ -25,10 +25,6 @@ export interface ServerData {
   config?: ServerConfig;
 }
 
-/** What one request fetches. */
-export const PARTS = ['appointments', 'links', 'programmes', 'messages', 'account', 'prefs', 'config'] as const;
-export type Part = (typeof PARTS)[number];
-
 /** She has seen an appointment's version, read a message, or closed the notice of an ended link. */
 export type Mark = { part: 'appointments'; id: string; version: number } | { part: 'messages' | 'links'; id: string };
 

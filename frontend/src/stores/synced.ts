@@ -1,3 +1,4 @@
+import type { Part } from '@rehab-sport/contract';
 import { create } from 'zustand';
 import { cacheFile } from '@/platform/cache-file';
 import { removeDataCopy } from '@/platform/save-file';
@@ -5,7 +6,7 @@ import { type Booking, toBookings } from '@/schedule/bookings';
 import type { OwnChange } from '@/schedule/own-change';
 import { type NamedLink, nameLinks } from '@/schedule/people';
 import { NOTHING_SYNCED, parseCache, serialiseCache, type Synced } from './cache-format';
-import { type Mark, type Part, type ServerData, withMarks, withoutUnlinked } from './server-data';
+import { type Mark, type ServerData, withMarks, withoutUnlinked } from './server-data';
 
 /** Read before the first render, so that the first screen already has the appointments. */
 export const useSynced = create<Synced>(() => parseCache(cacheFile.read));

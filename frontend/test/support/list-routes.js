@@ -18,6 +18,11 @@ export function listRoutes(server) {
   const drop = (name, id) => void (server.data[name] = server.data[name].filter((row) => row.id !== id));
 
   return {
+    'GET /sync': async ({ query }) => {
+      const cursors = { appointments: query.appointmentCursor, messages: query.messageCursor };
+      const answer = async (part) => [part, await server.routes[`GET /${part}`]({ query: { cursor: cursors[part] } })];
+      return Object.fromEntries(await Promise.all(query.parts.split(',').map(answer)));
+    },
     'GET /links': () => ({ links: server.data.links, ended: server.data.endedLinks }),
     'POST /links': () => refuse('code_invalid'),
     'PATCH /links/:id': ({ id, body }) => void Object.assign(withId(server.data.links, id), body),

@@ -7,6 +7,8 @@ create or replace function current_account() returns uuid language sql stable
 create or replace function current_facility() returns uuid language sql stable
   return nullif(current_setting('rehab.facility', true), '')::uuid;
 
+-- A routine that reads for an account takes this call as its first argument, so the role needs no round trip of its own.
+-- It must be PL/pgSQL: a table in the calling statement itself would be read with the rights from before.
 create or replace function enter_as_participant(session_id uuid) returns uuid language plpgsql as $$
 declare
   account uuid;

@@ -17,3 +17,25 @@ begin
   select c.account_id, c.language into account, language from calendar c where c.secret_hash = hash;
   perform set_config('rehab.account', coalesce(account::text, ''), true), set_config('role', 'rehab_participant', true);
 end $$;
+
+create or replace function read_account(account uuid) returns json language plpgsql stable as $$
+begin
+  return (
+    select row_to_json(shown) from (
+      select id, email, email_verified as "emailVerified", iso(created_at) as "createdAt",
+        exists (select from calendar) as "hasCalendar"
+      from account
+    ) shown
+  );
+end $$;
+
+create or replace function read_prefs(account uuid) returns json language plpgsql stable as $$
+begin
+  return coalesce(
+    (
+      select row_to_json(shown)
+      from (select enabled, reminder_hours as "reminderHours", changes, messages from notification_prefs) shown
+    ),
+    '{"enabled": false, "reminderHours": 3, "changes": true, "messages": true}'
+  );
+end $$;

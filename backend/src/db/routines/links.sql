@@ -1,3 +1,34 @@
+create or replace view shown_facility with (security_invoker) as
+  select id, name, address, phone_public as "phonePublic", allows_cancel as "allowsCancel",
+    allows_reschedule as "allowsReschedule", allows_rebooking as "allowsRebooking",
+    accepts_late_notice as "acceptsLateNotice", cancel_deadline_hours as "cancelDeadlineHours",
+    reschedule_deadline_hours as "rescheduleDeadlineHours", expiry_warn_days as "expiryWarnDays"
+  from facility;
+grant select on shown_facility to rehab_participant;
+
+create or replace function list_links(account uuid) returns json language plpgsql stable as $$
+begin
+  return json_build_object(
+    'links', array(
+      select json_build_object(
+        'id', l.id, 'participantRef', p.ref, 'label', l.label, 'createdAt', iso(l.created_at), 'facility', f
+      )
+      from link l
+      join participant p on p.id = l.participant_id
+      join shown_facility f on f.id = l.facility_id
+      order by l.created_at, l.id
+    ),
+    'ended', array(
+      select json_build_object(
+        'id', id, 'participantRef', participant_ref, 'label', label,
+        'facility', json_build_object('id', facility_id, 'name', facility_name, 'phonePublic', facility_phone)
+      )
+      from ended_link
+      order by facility_name, id
+    )
+  );
+end $$;
+
 -- The one way for a participant to reach a row that no link leads to yet. Gives the participant that the account is
 -- linked to through this code, also when it was linked before: the first reply may have been lost.
 create or replace function redeem_code(hash text, at timestamptz, out was text, out participant uuid)

@@ -12,7 +12,7 @@ language sql stable as $$
   ) shown
 $$;
 
--- STABLE, so that the cursor and the rows are of one snapshot. It takes its account as `list_appointments` does.
+-- STABLE, so that the cursor and the rows are of one snapshot.
 create or replace function list_messages(account uuid, given_cursor text) returns json language plpgsql stable as $$
 declare
   last_read pg_snapshot := cursor_snapshot(given_cursor, 'messages');

@@ -8,3 +8,19 @@ begin
     where a.participant_id = p.participant_id and a.programme_id = p.id and a.status = 'attended'
   );
 end $$;
+
+-- As the API gives it to participants and to the facility, apart from its standing.
+create or replace view shown_programme with (security_invoker) as
+  select p.id, p.facility_id as "facilityId", person.ref as "participantRef", type, prescription_no as "prescriptionNo",
+    issued_on as "issuedOn", valid_from as "validFrom", valid_until as "validUntil", units_approved as "unitsApproved",
+    cost_bearer as "costBearer", per_week as "perWeek", "group", units_done(p) as "unitsDone",
+    iso(units_reported_at) as "unitsReportedAt", f.expiry_warn_days as "expiryWarnDays"
+  from programme p
+  join participant person on person.id = p.participant_id
+  join facility f on f.id = p.facility_id;
+grant select on shown_programme to rehab_participant, rehab_facility;
+
+create or replace function list_programmes(account uuid) returns json language plpgsql stable as $$
+begin
+  return array_to_json(array(select p from shown_programme p order by "validFrom" desc, id));
+end $$;

@@ -38,7 +38,7 @@ export const facilities = {
   nameLink: (id: string, label: string | null) => send('patch', one('links', id), { data: { label } }),
   removeLink: (id: string) => send('delete', one('links', id)),
   closeEndedLink: (id: string) => send('delete', one('links/ended', id)),
-  listProgrammes: async () => (await get<{ programmes: Programme[] }>('/programmes')).programmes,
+  listProgrammes: () => get<{ programmes: Programme[] }>('/programmes'),
   listMessages: (cursor?: string) => get<MessageList>('/messages', { cursor }),
   markRead: (id: string) => post(`${one('messages', id)}/read`),
 };
