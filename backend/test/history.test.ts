@@ -12,6 +12,7 @@ import {
   PASSWORD,
   times,
 } from './support/client';
+import { JUNE_8, newDevice } from './support/device';
 import { START, useServer } from './support/test-server';
 
 const server = useServer();
@@ -120,11 +121,23 @@ describe('a removed appointment', () => {
     expect(await removedFor(participant)).toEqual([]);
   });
 
-  test('is not told once the desk has entered it anew', async () => {
+  test('is not told once the desk has entered it anew, also after a change of address', async () => {
     const { facility, participant, list } = await newBooking(server, TUESDAY);
     await ok(facility.delete('/facility/programmes/V'));
     await facility.write(list);
     expect(await removedFor(participant)).toEqual([]);
+    await ok(facility.patch('/facility', { address: 'Neuer Weg 1' }));
+    expect(await removedFor(participant)).toEqual([]);
+  });
+
+  test.each([
+    ['is told and pushed if its double is at another address', 'Schulweg 9', 1],
+    ['is neither if its double is at the same one', 'Musterweg 4', 0],
+  ])('%s', async (_, locationAddress, told) => {
+    const { facility, participant, kindsAt } = await newDevice(server);
+    await facility.write({ appointments: [{ ref: 'B', programmeRef: 'V', ...details(JUNE_8), locationAddress }] });
+    await ok(facility.delete('/facility/appointments/A'));
+    expect([(await removedFor(participant)).length, (await kindsAt()).length]).toEqual([told, told]);
   });
 
   test('that was moved onto another of hers is told only if she had not seen that move', async () => {

@@ -71,7 +71,9 @@ language sql stable as $$
   )
   from appointment_change c
   where c.kind = 'removed' and c.before <> '{}' and (c.before ->> 'endsAt')::timestamptz > at
-    and not is_still_booked(c.participant_id, last_seen(c, 'startsAt')::timestamptz, last_seen(c, 'title'))
+    and not is_still_booked(
+      c.participant_id, last_seen(c, 'startsAt')::timestamptz, last_seen(c, 'title'), last_seen(c, 'locationAddress')
+    )
 $$;
 
 -- A removed appointment's field, before the changes that the account has not seen. Null once it has seen them all.
@@ -87,12 +89,19 @@ begin
   );
 end $$;
 
-create or replace function is_still_booked(participant uuid, start timestamptz, its_title text) returns boolean
-language plpgsql stable as $$
+-- The app asks the same of moved and cancelled appointments, in `isStillBooked`.
+create or replace function is_still_booked(participant uuid, start timestamptz, its_title text, its_address text)
+returns boolean language plpgsql stable as $$
 begin
   return exists (
-    select from appointment
+    select from appointment a
     where participant_id = participant and starts_at = start and title = its_title and is_open(status)
+      and its_address in (
+        select coalesce(a.location_address, address) from facility where id = a.facility_id
+        union all
+        -- If it has left that address since, its own history tells her.
+        select before ->> 'locationAddress' from appointment_change where (participant_id, appointment_id) = (participant, a.id)
+      )
   );
 end $$;
 

@@ -113,8 +113,9 @@ begin
     participant_id, appointment_id, facility_id, version, kind, changed_by, changed_at, matters_until, before, after
   )
     select p.id, old.id, f.id, old.version + 1, 'removed', 'facility', at,
-      case when is_open(old.status) and old.starts_at > at
-        and not is_still_booked(old.participant_id, old.starts_at, old.title) then old.starts_at end,
+      case when is_open(old.status) and old.starts_at > at and not is_still_booked(
+        old.participant_id, old.starts_at, old.title, coalesce(old.location_address, f.address)
+      ) then old.starts_at end,
       appointment_facts(old, f.address), '{}'
     from participant p
     join facility f on f.id = p.facility_id
