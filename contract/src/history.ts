@@ -21,5 +21,3 @@ export const factsAt = (appointment: Remembering, version: number) =>
     (facts, { before }) => ({ ...facts, ...before }),
     appointment,
   );
-
-export const asLastSeen = (appointment: Remembering) => factsAt(appointment, lastSeenVersion(appointment));

@@ -1,5 +1,14 @@
 import { expect, test } from 'vitest';
-import { actionsAt, allowedActions, asLastSeen, germanDate, HOUR_MS, nextAppointment, programmeStanding } from '../src';
+import {
+  actionsAt,
+  allowedActions,
+  factsAt,
+  germanDate,
+  HOUR_MS,
+  lastSeenVersion,
+  nextAppointment,
+  programmeStanding,
+} from '../src';
 
 test.each([
   [50, 12, '2027-06-30', { remaining: 38, state: 'active', expiryWarning: false }],
@@ -77,7 +86,8 @@ test('what was last seen is the appointment with all later changes undone', () =
     { version: 2, before: { title: 'A' } },
     { version: 3, before: { title: 'B', trainerName: 'Mara' } },
   ];
-  const lastSeen = (...seenVersions) => asLastSeen({ title: 'C', trainerName: 'Jörg', history, seenVersions });
+  const lastSeen = (...seenVersions) =>
+    factsAt({ title: 'C', trainerName: 'Jörg', history }, lastSeenVersion({ seenVersions }));
   expect([lastSeen(), lastSeen(2), lastSeen(2, 3)]).toMatchObject([
     { title: 'A', trainerName: 'Mara' },
     { title: 'B', trainerName: 'Mara' },

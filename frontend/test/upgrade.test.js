@@ -1,5 +1,5 @@
 // The fixture stands for what is on people's phones. Never make it anew: a new format gets a new file beside it.
-import { asLastSeen, unseenChanges } from '@rehab-sport/contract';
+import { factsAt, lastSeenVersion, unseenChanges } from '@rehab-sport/contract';
 import { parseCache } from '@/stores/cache-format';
 import versionOne from './fixtures/cache-v1.json';
 import { happen, launch, press, screen, signedInBefore } from './support/app';
@@ -41,7 +41,7 @@ test.each([
 ])('an appointment that was %s keeps its news, and gains no action', (_, fields, unseenVersions, lastSeen) => {
   const appointment = migrate({ ...moved, ...fields });
   expect(unseenChanges(appointment).map(({ version }) => version)).toEqual(unseenVersions);
-  expect(asLastSeen(appointment)).toMatchObject({ ...lastSeen, excused: false });
+  expect(factsAt(appointment, lastSeenVersion(appointment))).toMatchObject({ ...lastSeen, excused: false });
   expect(appointment.actions).toMatchObject({
     ...moved.actions,
     rebook: { allowed: false },

@@ -20,5 +20,3 @@ export function useTask() {
 
   return { ...state, run };
 }
-
-export type Task = ReturnType<typeof useTask>;
