@@ -67,7 +67,9 @@ export function nextTogether(bookings: Booking[], now: number) {
 /** The next instant at which something on screen changes by itself: a deadline, a start or an end. */
 export function nextTurningPoint(bookings: Booking[], now: number) {
   let soonest = Infinity;
-  for (const { start, end, actions } of bookings) {
+  for (const { start, end, status, actions } of bookings) {
+    // Only a replacement can be booked after the end.
+    if (end <= now && status !== 'cancelled') continue;
     for (const point of [start, end, ...Object.values(actions).map(({ closesAt }) => Date.parse(closesAt))]) {
       if (point > now && point < soonest) soonest = point;
     }

@@ -79,8 +79,7 @@ const cameCancelled = (appointment: Remembered): Step => ({
 
 export const isCallOff = ({ kind }: Step) => kind === 'cancelled' || kind === 'removed';
 
-/** Newest first. */
-export function stepsOf(appointment: Remembered): Step[] {
+function findSteps(appointment: Remembered): Step[] {
   const isOneStep = (earlier: AppointmentChange, later: AppointmentChange) =>
     [earlier, later].every(({ changedBy }) => changedBy !== 'participant') &&
     !appointment.seenVersions.some((seen) => seen >= earlier.version && seen < later.version);
@@ -93,6 +92,16 @@ export function stepsOf(appointment: Remembered): Step[] {
   }
   const steps = groups.map((changes) => toStep(appointment, changes));
   return isCancelled(appointment) && !steps.some(isCallOff) ? [...steps, cameCancelled(appointment)] : steps;
+}
+
+// Notices, the next card and every week ask for those of all her appointments.
+const knownSteps = new WeakMap<Remembered, readonly Step[]>();
+
+/** Newest first. */
+export function stepsOf(appointment: Remembered) {
+  const steps = knownSteps.get(appointment) ?? findSteps(appointment);
+  knownSteps.set(appointment, steps);
+  return steps;
 }
 
 export const changesPlace = ({ differing }: Step) =>

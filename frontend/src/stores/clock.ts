@@ -14,19 +14,19 @@ export const useNow = () => useClock(({ now }) => now);
 export const useZone = () => useClock(({ zone }) => zone);
 export const currentZone = () => useClock.getState().zone;
 
-/** Ticks on each minute, and at the very instant of a deadline, start or end. Returns the way to stop it. */
+/** The next minute, or before it the very instant of a deadline, start or end. */
+const nextTick = (now: number) =>
+  Math.min(now - (now % MINUTE_MS) + MINUTE_MS, nextTurningPoint(scheduleOf(useSynced.getState()).bookings, now));
+
+/** A new time draws every screen anew, so they get one only when it changes what they show. Returns the way to stop. */
 export function runClock() {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function tick() {
-    const { now, zone } = reading();
-    useClock.setState({ now, zone });
-    const nextMinute = now - (now % MINUTE_MS) + MINUTE_MS;
+    const [{ now, zone }, shown] = [reading(), useClock.getState()];
+    if (now < shown.now || now >= nextTick(shown.now) || zone !== shown.zone) useClock.setState({ now, zone });
     clearTimeout(timer);
-    timer = setTimeout(
-      tick,
-      Math.min(nextMinute, nextTurningPoint(scheduleOf(useSynced.getState()).bookings, now)) - now,
-    );
+    timer = setTimeout(tick, nextTick(now) - now);
   }
 
   tick();

@@ -45,7 +45,7 @@ export default function Appointments() {
       )}
       {/* Above the week there is room for one line, and a change comes first. */}
       {untold ? <NewsNotice first={untold} more={more.length} /> : <ExpiryLine />}
-      <WeekFilter />
+      {painted && <WeekFilter />}
       {linked && painted && <WeekList {...{ onDayView, scrollToDay }}>{untold && <ExpiryLine />}</WeekList>}
     </TabScreen>
   );

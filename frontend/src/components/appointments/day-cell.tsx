@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { colours, radius, size, space } from '@/theme';
@@ -20,6 +21,20 @@ export interface DayCellProps {
 
 const APPOINTMENT_WORDS = { marked: t('week.dayWithAppointment'), unmarked: t('week.dayWithout') };
 
+const Face = memo(function Face({ day, isToday, hasDot }: { day: string; isToday: boolean; hasDot: boolean }) {
+  return (
+    <>
+      <Text variant="small" colour={isToday ? 'paper' : 'muted'}>
+        {shortWeekday(day)}
+      </Text>
+      <Text variant="cardTitle" colour={isToday ? 'paper' : 'ink'}>
+        {Number(day.slice(8))}
+      </Text>
+      <View style={[styles.dot, hasDot && { backgroundColor: isToday ? colours.amber : colours.deepTeal }]} />
+    </>
+  );
+});
+
 export function DayCell({ day, now, marked, dayWords = APPOINTMENT_WORDS, onDay, hidden }: DayCellProps) {
   const [isToday, hasDot] = [day === germanDay(now), marked.has(day)];
   const label = joined([longDay(day, now), isToday && t('time.today'), dayWords[hasDot ? 'marked' : 'unmarked']], ', ');
@@ -31,13 +46,7 @@ export function DayCell({ day, now, marked, dayWords = APPOINTMENT_WORDS, onDay,
       onPress={() => onDay(day)}
       style={[styles.cell, isToday && styles.today]}
     >
-      <Text variant="small" colour={isToday ? 'paper' : 'muted'}>
-        {shortWeekday(day)}
-      </Text>
-      <Text variant="cardTitle" colour={isToday ? 'paper' : 'ink'}>
-        {Number(day.slice(8))}
-      </Text>
-      <View style={[styles.dot, hasDot && { backgroundColor: isToday ? colours.amber : colours.deepTeal }]} />
+      <Face {...{ day, isToday, hasDot }} />
     </Touchable>
   );
 }

@@ -36,7 +36,7 @@ export function StepDetails({ step, now }: { step: Step; now: number }) {
 }
 
 /** Newest first. What the facility did stands out; her own changes are a line each. */
-export function History({ steps, now }: { steps: Step[]; now: number }) {
+export function History({ steps, now }: { steps: readonly Step[]; now: number }) {
   return steps.map((step) => {
     const { version = 0, changedAt } = step.changes.at(-1) ?? {};
     const isMinor = step.by === 'participant' || step.kind === 'none';

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { daysBetween } from '@rehab-sport/contract';
-import { createContext, memo, use, useLayoutEffect, useRef, useState } from 'react';
+import { addDays, daysBetween } from '@rehab-sport/contract';
+import { createContext, memo, use, useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CalendarProvider, type DateData } from 'react-native-calendars';
 // The package exports another strip under this name, which moves without reporting a date.
@@ -19,14 +19,13 @@ export interface WeekStripProps extends Omit<DayCellProps, 'day' | 'hidden'> {
 const REACH_DAYS = 5 * 7;
 const THEME = { calendarBackground: 'transparent' };
 
-const Shown = createContext<WeekStripProps | undefined>(undefined);
+/** With the days that are drawn. Only a neighbouring week can slide into view, so the others stay blank. */
+const Shown = createContext<(WeekStripProps & { inView: string[]; beside: string[] }) | undefined>(undefined);
 
-/** Only a neighbouring week can slide into view, so the others stay blank. */
 function Day({ date }: { date?: DateData }) {
-  const shown = use(Shown);
-  if (!shown || !date) return null;
-  const daysAway = Math.abs(daysBetween(shown.week, mondayOf(date.dateString)));
-  return daysAway > 7 ? null : <DayCell {...shown} day={date.dateString} hidden={daysAway > 0} />;
+  const [shown, day] = [use(Shown), date?.dateString ?? ''];
+  if (shown?.inView.includes(day)) return <DayCell {...shown} day={day} />;
+  return shown?.beside.includes(day) ? <DayCell {...shown} day={day} hidden /> : null;
 }
 
 const Pages = memo(function Pages({ width }: { width: number }) {
@@ -58,8 +57,12 @@ function SwipedDays({ width, ...shown }: WeekStripProps & { width: number }) {
     report.current = (monday) => !hidden && monday !== week && onWeek(monday);
   });
 
+  // The neighbours follow a moment later, so that the week itself does not wait for them.
+  const settled = useDeferredValue<string | null>(week, null);
+  const beside = settled ? [-7, 0, 7].flatMap((days) => daysOfWeek(addDays(settled, days))) : [];
+
   return (
-    <Shown value={shown}>
+    <Shown value={{ ...shown, inView: daysOfWeek(week), beside }}>
       <CalendarProvider
         key={JSON.stringify(mounted)}
         date={week}
