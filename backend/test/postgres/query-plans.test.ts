@@ -25,7 +25,13 @@ const GROWING = [
   'account',
   'message',
 ];
-const REPORT_PLANS = ['log_min_duration=0', 'log_nested_statements=on', 'log_level=notice', 'log_format=json'];
+const REPORT_PLANS = [
+  'log_min_duration=0',
+  'log_nested_statements=on',
+  'log_analyze=on',
+  'log_level=notice',
+  'log_format=json',
+];
 
 const stepsOf = (plan) => [plan, ...(plan.Plans ?? []).flatMap(stepsOf)];
 
@@ -50,28 +56,33 @@ async function explainedApp(adminUrl, steps) {
   const settings = { publicUrl: 'https://termine.example.org' };
   await addRoutes(app, { db: createQueryBuilder(pool), settings, tokens, now: Date.now, log: app.log }, new Hub());
   onTestFinished(() => app.close());
-  return { app, tokens };
+  return (sessionId) => async (method, path, body?) => {
+    const headers = { authorization: `Bearer ${tokens.issue(sessionId, Date.now() + DAY)}` };
+    const reply = await app.inject({ method, url: `/api${path}`, headers, body });
+    expect(reply.statusCode, reply.body).toBeLessThan(300);
+    return reply.body && reply.json();
+  };
+}
+
+async function migratedDatabase() {
+  const database = await createDatabase(inject('postgres'));
+  const db = createQueryBuilder(new pg.Pool({ connectionString: database.url }));
+  await migrate(db);
+  await db.destroy();
+  return database;
 }
 
 test("an account's requests reach every growing table through an index condition", async () => {
-  const { url, adminUrl } = await createDatabase(inject('postgres'));
-  const db = createQueryBuilder(new pg.Pool({ connectionString: url }));
-  await migrate(db);
-  await db.destroy();
+  const { url, adminUrl } = await migratedDatabase();
   const accounts = await seed(adminUrl, { facilities: 200, participants: 50, appointments: 10 });
   expect(await runSql(url, 'select count(*)::int from appointment')).toEqual([{ count: 100_000 }]);
   await runSql(url, 'update facility set allows_rebooking = true');
 
   const steps = [];
-  const { app, tokens } = await explainedApp(adminUrl, steps);
+  const callerFor = await explainedApp(adminUrl, steps);
   // More than five, after which PostgreSQL may go over to a statement's generic plan.
   for (const { sessionId } of accounts.slice(0, 8)) {
-    async function call(method, path, body?) {
-      const headers = { authorization: `Bearer ${tokens.issue(sessionId, Date.now() + DAY)}` };
-      const reply = await app.inject({ method, url: `/api${path}`, headers, body });
-      expect(reply.statusCode, reply.body).toBeLessThan(300);
-      return reply.body && reply.json();
-    }
+    const call = callerFor(sessionId);
     for (const path of ['/account', '/links', '/programmes', '/messages', '/sync']) await call('GET', path);
     const { cursor } = await call('GET', '/appointments');
     const { appointments } = await call('GET', `/appointments?from=${iso(Date.now() + 2 * DAY)}`);
@@ -95,6 +106,25 @@ test("an account's requests reach every growing table through an index condition
   expect([
     ...new Set(unbounded.map((scan) => `${scan['Node Type']} on ${scan['Relation Name']}: ${scan.query}`)),
   ]).toEqual([]);
+});
+
+test('a sync after ten years does not read all appointments again for each prescription', async () => {
+  const { adminUrl } = await migratedDatabase();
+  const young = new Set(
+    (await seed(adminUrl, { facilities: 20, participants: 100, appointments: 50 })).map(({ sessionId }) => sessionId),
+  );
+  const accounts = await seed(adminUrl, { facilities: 1, participants: 10, appointments: 1000 });
+  const steps = [];
+  const call = (await explainedApp(adminUrl, steps))(accounts.find(({ sessionId }) => !young.has(sessionId)).sessionId);
+  const { cursor } = (await call('GET', '/sync')).appointments;
+
+  steps.length = 0;
+  const { programmes } = await call('GET', `/sync?${new URLSearchParams({ appointmentCursor: cursor })}`);
+  const rowsRead = steps
+    .filter((step) => step['Relation Name'] === 'appointment')
+    .map((scan) => (scan['Actual Rows'] + (scan['Rows Removed by Filter'] ?? 0)) * scan['Actual Loops']);
+  expect(programmes.programmes).toHaveLength(20);
+  expect(rowsRead.reduce((sum, rows) => sum + rows)).toBeLessThan(3000);
 });
 
 test('an import that outgrows the tables renews their statistics, and a small one does not', async () => {

@@ -5,7 +5,7 @@ begin
   return (
     select greatest(count(*), p.units_reported + count(*) filter (where a.starts_at > p.units_reported_at))
     from appointment a
-    where a.participant_id = p.participant_id and a.programme_id = p.id and a.status = 'attended'
+    where a.programme_id = p.id and a.status = 'attended'
   );
 end $$;
 

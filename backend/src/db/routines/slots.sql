@@ -12,7 +12,7 @@ begin
   return p.units_approved is null or p.units_approved > units_done(p) + (
     select count(*)
     from appointment a
-    where a.participant_id = p.participant_id and a.programme_id = p.id and is_open(a.status)
+    where a.programme_id = p.id and is_open(a.status)
       and a.starts_at > coalesce(p.units_reported_at, '-infinity') and a.starts_at < programme_end(p)
   );
 end $$;
@@ -65,7 +65,7 @@ begin
   return array(
     select a.id
     from appointment a
-    where a.participant_id = p.participant_id and a.programme_id = p.id and a.id = coalesce(only_id, a.id)
+    where a.programme_id = p.id and a.id = coalesce(only_id, a.id)
       and (a.starts_at > at or a.status = 'cancelled') and has_alternative(a.id, p.id, held_slot(a), at)
     order by a.id
   );
