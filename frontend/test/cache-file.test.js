@@ -52,7 +52,7 @@ test('on a full disk, no outdated cache stays', () => {
   cacheFile.write(cacheAt(1));
   const { useSynced } = require('@/stores/synced');
   disk.full = true;
-  useSynced.setState({ syncedAt: 2 });
+  useSynced.setState({ syncedAt: Date.now() });
   expect(disk.files.size).toBe(0);
   expect(useSynced.getState().data).toEqual(startingData());
 });

@@ -90,6 +90,19 @@ test('a launch and an event each take one request, which brings every part that 
   expect(cachedData()).toMatchObject({ ...rest, appointments: expect.arrayContaining(appointments) });
 });
 
+test('a sync without news writes the cache only once its time has another minute', async () => {
+  const written = disk.cached();
+  await wait(1000);
+  await happen(() => server.fire({ type: 'ready' }));
+  expect(disk.cached()).toEqual(written);
+
+  await wait(60_000);
+  await happen(() => server.fire({ type: 'ready' }));
+  server.reachable = false;
+  await launch();
+  expect(screen.getByText('Offline · updated 08:01')).toBeOnTheScreen();
+});
+
 test('messages that go on failing keep no other list out of date', async () => {
   server.routes['GET /messages'] = () => refuse('server_error');
   await launch('/programmes');

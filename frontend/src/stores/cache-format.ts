@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@rehab-sport/contract';
+import { shallow } from 'zustand/shallow';
 import type { OwnChange } from '@/schedule/own-change';
 import { migrateVersionOne } from './cache-version-one';
 import type { Mark, ServerData } from './server-data';
@@ -27,6 +29,17 @@ export const NOTHING_SYNCED: Synced = {
 };
 
 export const serialiseCache = (synced: Synced) => JSON.stringify({ version: VERSION, synced });
+
+/** The banner shows the last sync to the minute, and an older cursor serves as well for the same data. */
+const worthKeeping = ({ data, syncedAt, ...rest }: Synced) => ({
+  ...rest,
+  ...data,
+  appointmentCursor: Boolean(data?.appointmentCursor),
+  messageCursor: Boolean(data?.messageCursor),
+  minute: Math.floor(syncedAt / MINUTE_MS),
+});
+
+export const makesSameCache = (a: Synced, b: Synced) => shallow(worthKeeping(a), worthKeeping(b));
 
 function isWhole({ data, syncedAt, clockOffset, unsentMarks, ownChanges, closedNotices }: Synced) {
   if (!data) return false;

@@ -5,13 +5,14 @@ import { removeDataCopy } from '@/platform/save-file';
 import { type Booking, toBookings } from '@/schedule/bookings';
 import type { OwnChange } from '@/schedule/own-change';
 import { type NamedLink, nameLinks } from '@/schedule/people';
-import { NOTHING_SYNCED, parseCache, serialiseCache, type Synced } from './cache-format';
+import { makesSameCache, NOTHING_SYNCED, parseCache, serialiseCache, type Synced } from './cache-format';
 import { type Mark, type ServerData, withMarks, withoutUnlinked } from './server-data';
 
 /** Read before the first render, so that the first screen already has the appointments. */
 export const useSynced = create<Synced>(() => parseCache(cacheFile.read));
 
-function saveCache(synced: Synced) {
+function saveCache(synced: Synced, before: Synced) {
+  if (synced.data && makesSameCache(synced, before)) return;
   try {
     if (synced.data) return cacheFile.write(serialiseCache(synced));
   } catch {
